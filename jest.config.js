@@ -1,0 +1,50 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+/** Packages that ship only ES modules, in addition to the preset's list. */
+const TRANSFORMED_PACKAGES = [
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'react-error-boundary',
+];
+
+function createProject(preset, platform, testOptions) {
+  const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
+  const babelTransform = [
+    'babel-jest',
+    {
+      caller: {
+        name: 'metro',
+        bundler: 'jest',
+        platform,
+        supportsReactCompiler: true,
+      },
+    },
+  ];
+  return {
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/test'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    moduleNameMapper: {'^@/(.*)$': '<rootDir>/$1'},
+    transform: {'\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform},
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    ...testOptions,
+  };
+}
+
+module.exports = {
+  // The first test of a file also transforms the modules that it renders.
+  testTimeout: 120_000,
+  projects: [
+    createProject(iosPreset, 'ios', {
+      testMatch: ['**/*.test.ts?(x)', '!**/*.android.test.ts?(x)'],
+    }),
+    createProject(androidPreset, 'android', {
+      testMatch: ['**/*.android.test.ts?(x)'],
+    }),
+  ],
+};
