@@ -1,0 +1,3 @@
+export const MIN_COLUMN_COUNT = 2;
+export const MAX_COLUMN_COUNT = 10;
+export const DEFAULT_COLUMN_COUNT = 3;

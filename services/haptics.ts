@@ -1,0 +1,3 @@
+export type HapticKind = 'selection' | 'longPress' | 'success' | 'error';
+
+export type Haptics = {playHaptic: (kind: HapticKind) => void};

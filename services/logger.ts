@@ -1,0 +1,1 @@
+export type Logger = {logError: (message: string, error: unknown) => void};

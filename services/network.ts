@@ -1,0 +1,5 @@
+/** An unknown network state counts as online. */
+export type Network = {
+  isOnline: () => Promise<boolean>;
+  subscribeToState: (listener: (isOnline: boolean) => void) => () => void;
+};

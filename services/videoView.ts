@@ -1,0 +1,23 @@
+import type {ComponentType, Ref} from 'react';
+
+export type VideoViewHandle = {seekTo: (positionMs: number) => void};
+
+export type VideoViewProps = {
+  /** An asset's `uri` or a `file://` URI. Key the component by it. */
+  uri: string;
+  isPlaying: boolean;
+  isMuted: boolean;
+  ref?: Ref<VideoViewHandle>;
+  /** The first frame can be shown. */
+  onReady?: () => void;
+  /** Fires several times a second while playback advances. */
+  onProgress?: (positionMs: number) => void;
+  onEnd?: () => void;
+  onError?: () => void;
+};
+
+/**
+ * Owns one player and fills its parent without cropping. It has no native
+ * controls, frame analysis or external playback: each is an exit from a lock.
+ */
+export type VideoView = ComponentType<VideoViewProps>;
