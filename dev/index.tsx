@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import {App} from '@/components/root/App';
+import {registerRootComponent} from 'expo';
+
+import {createBrowserDevice} from '@/dev/browser/createBrowserDevice';
+import {isDesktopWindow, showPhoneFrame} from '@/dev/browser/phoneFrame';
+import {createFakeServices} from '@/dev/createFakeServices';
+
+async function startApp(): Promise<void> {
+  const startTime = performance.now();
+  const fakeDevice = await createBrowserDevice();
+  const services = createFakeServices(fakeDevice);
+  performance.measure('createFakeServices', {start: startTime});
+
+  // Lets the console and browser tests act as the system or another app.
+  Object.assign(window, {fakeDevice});
+  registerRootComponent(() => <App services={services} />);
+}
+
+if (isDesktopWindow()) {
+  showPhoneFrame();
+} else {
+  startApp().catch((error: unknown) => {
+    document.body.textContent = `Failed to start the dev entry: ${String(error)}`;
+  });
+}

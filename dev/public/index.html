@@ -1,0 +1,60 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, maximum-scale=1, viewport-fit=cover"
+    />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="/system-prompt.css" />
+    <title>Vitrine</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+      }
+      #root {
+        display: flex;
+        user-select: none;
+        -webkit-touch-callout: none;
+      }
+      * {
+        scrollbar-width: none;
+      }
+      /* A phone's images cannot be dragged out or given a context menu. */
+      img,
+      video {
+        pointer-events: none;
+      }
+      input,
+      textarea {
+        outline: none;
+      }
+      /* gesture-handler 3.3 sets touch-action: none, which stops a list under a detector from scrolling. */
+      [class*='r-overflowY-'],
+      [class*='r-overflowY-'] * {
+        touch-action: pan-y !important;
+      }
+      body.desktop {
+        display: grid;
+        place-items: center;
+        background: #cdd5d7;
+      }
+      body.desktop iframe {
+        width: 390px;
+        height: min(844px, 100vh - 48px);
+        border: 8px solid #0f1314;
+        border-radius: 32px;
+        box-shadow: 0 20px 60px rgb(0 0 0 / 25%);
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
