@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {type Role, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {MAX_FORM_WIDTH} from '@/constants/theme';
+import {useTheme} from '@/hooks/useTheme';
+
+type ToolbarProps = {children: ReactNode; role?: Role; isTransparent?: boolean};
+
+/** A row of `ToolbarButton`s along the bottom edge of the window. */
+export function Toolbar({
+  children,
+  role = 'toolbar',
+  isTransparent = false,
+}: ToolbarProps): ReactNode {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        {
+          paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+        !isTransparent && {
+          backgroundColor: colors.screenBackground,
+          borderTopColor: colors.separator,
+          borderTopWidth: 1,
+        },
+      ]}
+    >
+      <View role={role} style={styles.row}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_FORM_WIDTH,
+  },
+});

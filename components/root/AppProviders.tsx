@@ -1,0 +1,38 @@
+import {StatusBar} from 'expo-status-bar';
+import {type ReactNode, useState} from 'react';
+import {useColorScheme} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+
+import {COLORS} from '@/constants/theme';
+import {useAppStartup} from '@/hooks/useAppStartup';
+import {ServicesContext} from '@/hooks/useServices';
+import {StoresContext} from '@/hooks/useStores';
+import {ColorSchemeContext} from '@/hooks/useTheme';
+import type {Services} from '@/services/services';
+import {createStores} from '@/store/createStores';
+
+type AppProvidersProps = {services: Services; children: ReactNode};
+
+export function AppProviders({
+  services,
+  children,
+}: AppProvidersProps): ReactNode {
+  const [stores] = useState(() => createStores(services));
+  const isReady = useAppStartup(services, stores);
+  const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+
+  return (
+    <GestureHandlerRootView
+      style={{flex: 1, backgroundColor: COLORS[colorScheme].screenBackground}}
+    >
+      <StatusBar style="auto" />
+      <ServicesContext value={services}>
+        <StoresContext value={stores}>
+          <ColorSchemeContext value={colorScheme}>
+            {isReady && children}
+          </ColorSchemeContext>
+        </StoresContext>
+      </ServicesContext>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,29 @@
+import {defineConfig} from '@playwright/test';
+
+import baseConfig from '@/playwright.config';
+
+const VIEWPORTS = [
+  {width: 320, height: 640},
+  {width: 390, height: 844},
+  {width: 844, height: 390},
+  {width: 820, height: 1180},
+  {width: 1180, height: 820},
+];
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.screens.ts',
+  outputDir: '../../test-results',
+  webServer: baseConfig.webServer && {...baseConfig.webServer, cwd: '../..'},
+  projects: VIEWPORTS.flatMap(viewport =>
+    ['light', 'dark'].map(colorScheme => ({
+      name: `${viewport.width}-${colorScheme}`,
+      use: {
+        viewport,
+        colorScheme,
+        deviceScaleFactor: viewport.width < 500 ? 2 : 1,
+      },
+    })),
+  ),
+});

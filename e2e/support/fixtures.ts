@@ -1,0 +1,59 @@
+import {expect, test as baseTest} from '@playwright/test';
+
+import {createTouchscreen} from '@/e2e/support/touchscreen';
+
+export {expect};
+
+/** An asset in the format of the dev entry's `libraryUrl` file. */
+export function createLibraryAsset(id, creationDate, overrides = {}) {
+  return {
+    id,
+    uri: '/photos/desert-dune-hike.jpg',
+    filename: `${id}.jpg`,
+    creationDate,
+    modificationDate: creationDate,
+    width: 1200,
+    height: 800,
+    ...overrides,
+  };
+}
+
+export const test = baseTest.extend({
+  /** Opens `path` with photo access. `library` replaces the seeded data. */
+  openApp: async ({page}, provideFixture) => {
+    await provideFixture(async (path = '/', {library, ...parameters} = {}) => {
+      const query = new URLSearchParams({
+        permissionStatus: 'granted',
+        ...parameters,
+      });
+      if (library) {
+        await page.route(
+          url => url.pathname === '/library.json',
+          route => route.fulfill({json: library}),
+        );
+        query.set('libraryUrl', '/library.json');
+      }
+      await page.goto(`${path}?${query}`);
+    });
+  },
+
+  touchscreen: async ({page}, provideFixture) => {
+    await provideFixture(await createTouchscreen(page));
+  },
+
+  /** Fails every test during which the page logs an error or a warning. */
+  consoleProblems: [
+    async ({page}, provideFixture) => {
+      const messages = [];
+      page.on('pageerror', error => messages.push(error.message));
+      page.on('console', message => {
+        if (['error', 'warning'].includes(message.type())) {
+          messages.push(message.text());
+        }
+      });
+      await provideFixture(messages);
+      expect(messages).toEqual([]);
+    },
+    {auto: true},
+  ],
+});

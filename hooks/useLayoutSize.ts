@@ -1,0 +1,21 @@
+import {useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+
+import type {Size} from '@/domain/geometry';
+
+/** `size` is null until the first layout and is kept while a view is hidden. */
+export function useLayoutSize(): {
+  size: Size | null;
+  onLayout: (event: LayoutChangeEvent) => void;
+} {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function onLayout(event: LayoutChangeEvent): void {
+    const {width, height} = event.nativeEvent.layout;
+    if (width > 0 && (width !== size?.width || height !== size.height)) {
+      setSize({width, height});
+    }
+  }
+
+  return {size, onLayout};
+}

@@ -1,0 +1,5 @@
+import {useServices} from '@/hooks/useServices';
+
+export function useLocale(): string {
+  return useServices().deviceInfo.locale;
+}

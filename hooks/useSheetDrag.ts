@@ -1,0 +1,38 @@
+import {type PanGesture, usePanGesture} from 'react-native-gesture-handler';
+import {
+  type SharedValue,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
+
+import {SPRING_CONFIG} from '@/constants/theme';
+
+const DISMISS_DISTANCE = 90;
+const DISMISS_VELOCITY_PER_SECOND = 700;
+
+/** Follows a downward drag on a sheet's handle and closes it past a threshold. */
+export function useSheetDrag(onClose: () => void): {
+  dragGesture: PanGesture;
+  dragOffset: SharedValue<number>;
+} {
+  const dragOffset = useSharedValue(0);
+  const dragGesture = usePanGesture({
+    testID: 'sheet-drag',
+    activeOffsetY: 8,
+    onUpdate: event => {
+      dragOffset.set(Math.max(0, event.translationY));
+    },
+    onDeactivate: event => {
+      dragOffset.set(withSpring(0, SPRING_CONFIG));
+      if (
+        event.translationY > DISMISS_DISTANCE ||
+        event.velocityY > DISMISS_VELOCITY_PER_SECOND
+      ) {
+        scheduleOnRN(onClose);
+      }
+    },
+  });
+
+  return {dragGesture, dragOffset};
+}

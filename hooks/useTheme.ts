@@ -1,0 +1,11 @@
+import {createContext, use} from 'react';
+
+import {COLORS, type ColorScheme, type ThemeColors} from '@/constants/theme';
+
+/** The root provides the system's scheme; an always-black screen, `dark`. */
+export const ColorSchemeContext = createContext<ColorScheme>('light');
+
+export function useTheme(): {colorScheme: ColorScheme; colors: ThemeColors} {
+  const colorScheme = use(ColorSchemeContext);
+  return {colorScheme, colors: COLORS[colorScheme]};
+}

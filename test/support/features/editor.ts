@@ -1,0 +1,3 @@
+export function createTestEditorServices(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTestImportServices(_device) {
+  return {};
+}

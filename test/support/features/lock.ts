@@ -1,0 +1,3 @@
+export function createTestLockServices(_device) {
+  return {};
+}

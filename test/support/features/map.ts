@@ -1,0 +1,3 @@
+export function createTestMapServices(_device) {
+  return {};
+}

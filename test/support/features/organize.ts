@@ -1,0 +1,3 @@
+export function createTestOrganizeServices(_device) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createTestPreviewServices(_device) {
+  return {};
+}

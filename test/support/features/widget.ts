@@ -1,0 +1,3 @@
+export function createTestWidgetServices(_device) {
+  return {};
+}
