@@ -1,7 +1,97 @@
-import type {VideoView} from '@/services/videoView';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {VideoView, VideoViewProps} from '@/services/videoView';
 
-export function createBrowserVideoView(_device: FakeDevice): VideoView {
-  return () => null;
+const MS_PER_SECOND = 1000;
+
+/** A record's `uri` is a still image; its `videoUri` is the movie. */
+async function resolveVideoUri(
+  device: FakeDevice,
+  uri: string,
+): Promise<string> {
+  await device.beginCall('loadVideo');
+  const record = device.mediaStore
+    .listRecords()
+    .find(other => other.mediaType === 'video' && other.uri === uri);
+  return record?.videoUri ?? uri;
+}
+
+async function startPlayback(video: HTMLVideoElement): Promise<void> {
+  // Unlike a phone, a browser refuses sound before the first interaction.
+  video.muted ||= !navigator.userActivation.hasBeenActive;
+  try {
+    await video.play();
+  } catch (error) {
+    // A pause interrupted the request, or the `error` event reports the cause.
+    console.debug(`Playback did not start for src=${video.src}`, error);
+  }
+}
+
+function HtmlVideoView({
+  device,
+  uri,
+  isPlaying,
+  isMuted,
+  ref,
+  onReady,
+  onProgress,
+  onEnd,
+  onError,
+}: VideoViewProps & {device: FakeDevice}): ReactNode {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const [videoUri, setVideoUri] = useState<string>();
+  const reportError = useEffectEvent(() => onError?.());
+
+  useImperativeHandle(ref, () => ({
+    seekTo: positionMs => {
+      if (videoRef.current) {
+        videoRef.current.currentTime = positionMs / MS_PER_SECOND;
+      }
+    },
+  }));
+
+  useEffect(() => {
+    resolveVideoUri(device, uri).then(setVideoUri, () => reportError());
+  }, [device, uri]);
+
+  useEffect(() => {
+    const video = videoRef.current;
+    if (video && videoUri && isPlaying) {
+      void startPlayback(video);
+      return () => video.pause();
+    }
+  }, [videoUri, isPlaying]);
+
+  return (
+    <video
+      ref={videoRef}
+      src={videoUri}
+      muted={isMuted}
+      playsInline
+      preload="auto"
+      disablePictureInPicture
+      disableRemotePlayback
+      onLoadedData={() => onReady?.()}
+      onTimeUpdate={event =>
+        onProgress?.(event.currentTarget.currentTime * MS_PER_SECOND)
+      }
+      onEnded={() => onEnd?.()}
+      onError={() => onError?.()}
+      style={{position: 'absolute', inset: 0, width: '100%', height: '100%'}}
+    />
+  );
+}
+
+export function createBrowserVideoView(device: FakeDevice): VideoView {
+  return function BrowserVideoView(props) {
+    return <HtmlVideoView {...props} device={device} />;
+  };
 }

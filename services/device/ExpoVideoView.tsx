@@ -1,0 +1,99 @@
+import {useEventListener} from 'expo';
+import {useVideoPlayer, type VideoPlayer, VideoView} from 'expo-video';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import {StyleSheet} from 'react-native';
+
+import type {VideoViewProps} from '@/services/videoView';
+
+const MS_PER_SECOND = 1000;
+const PROGRESS_INTERVAL_SECONDS = 0.25;
+
+function configurePlayer(player: VideoPlayer): void {
+  player.allowsExternalPlayback = false;
+  player.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
+}
+
+function setMuted(player: VideoPlayer, isMuted: boolean): void {
+  player.muted = isMuted;
+}
+
+function setPosition(player: VideoPlayer, positionMs: number): void {
+  player.currentTime = positionMs / MS_PER_SECOND;
+}
+
+export function ExpoVideoView({
+  uri,
+  isPlaying,
+  isMuted,
+  ref,
+  onReady,
+  onProgress,
+  onEnd,
+  onError,
+}: VideoViewProps): ReactNode {
+  const player = useVideoPlayer(uri, configurePlayer);
+  const reportedSecondsRef = useRef(0);
+
+  useImperativeHandle(ref, () => ({
+    seekTo: positionMs => setPosition(player, positionMs),
+  }));
+
+  useEffect(() => setMuted(player, isMuted), [player, isMuted]);
+
+  useEffect(() => {
+    if (isPlaying) {
+      player.play();
+    } else {
+      player.pause();
+    }
+  }, [player, isPlaying]);
+
+  // A source that fails to load rejects nothing: it only sets the status.
+  const reportErrorStatus = useEffectEvent((status: VideoPlayer['status']) => {
+    if (status === 'error') {
+      onError?.();
+    }
+  });
+
+  useEffect(() => {
+    // Loading starts during render, so it can fail before this subscription.
+    reportErrorStatus(player.status);
+    const subscription = player.addListener('statusChange', ({status}) =>
+      reportErrorStatus(status),
+    );
+    return () => subscription.remove();
+  }, [player]);
+
+  useEventListener(player, 'timeUpdate', ({currentTime}) => {
+    // Android emits this on a timer, also while paused or stalled.
+    if (currentTime !== reportedSecondsRef.current) {
+      reportedSecondsRef.current = currentTime;
+      onProgress?.(currentTime * MS_PER_SECOND);
+    }
+  });
+
+  useEventListener(player, 'playToEnd', () => onEnd?.());
+
+  return (
+    <VideoView
+      player={player}
+      contentFit="contain"
+      nativeControls={false}
+      allowsVideoFrameAnalysis={false}
+      // Android's default SurfaceView ignores opacity and clipping.
+      surfaceType="textureView"
+      onFirstFrameRender={() => onReady?.()}
+      style={styles.video}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  video: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});
