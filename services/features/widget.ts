@@ -1,1 +1,6 @@
-export type WidgetServices = object;
+import type {WidgetPublisher} from '@/services/widgetPublisher';
+
+export type WidgetServices = {
+  /** Null on Android, which has no widget. */
+  widgetPublisher: WidgetPublisher | null;
+};

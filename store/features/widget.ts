@@ -1,11 +1,12 @@
 import type {Services} from '@/services/services';
 import type {CoreStores} from '@/store/createStores';
+import {createWidgetStore, type WidgetStore} from '@/store/widgetStore';
 
-export type WidgetStores = object;
+export type WidgetStores = {widgetStore: WidgetStore};
 
 export function createWidgetStores(
-  _services: Services,
-  _core: CoreStores,
+  services: Services,
+  core: CoreStores,
 ): WidgetStores {
-  return {};
+  return {widgetStore: createWidgetStore(services, core.libraryStore)};
 }

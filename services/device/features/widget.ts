@@ -1,8 +1,7 @@
+import {createDeviceWidgetPublisher} from '@/services/device/createDeviceWidgetPublisher';
 import type {WidgetServices} from '@/services/features/widget';
 import type {CoreServices} from '@/services/services';
 
-export function createDeviceWidgetServices(
-  _core: CoreServices,
-): WidgetServices {
-  return {};
+export function createDeviceWidgetServices(core: CoreServices): WidgetServices {
+  return {widgetPublisher: createDeviceWidgetPublisher(core)};
 }

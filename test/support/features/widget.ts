@@ -1,3 +1,5 @@
-export function createTestWidgetServices(_device) {
-  return {};
+import {createFakeWidgetPublisher} from '@/dev/fakes/createFakeWidgetPublisher';
+
+export function createTestWidgetServices(device) {
+  return {widgetPublisher: createFakeWidgetPublisher(device)};
 }

@@ -1,0 +1,22 @@
+import {Redirect} from 'expo-router';
+import type {ReactNode} from 'react';
+
+import {FormScreen} from '@/components/common/FormScreen';
+import {WidgetInstructions} from '@/components/widget/WidgetInstructions';
+import {WidgetPreviewCard} from '@/components/widget/WidgetPreviewCard';
+import {useServices} from '@/hooks/useServices';
+
+export default function WidgetHelpRoute(): ReactNode {
+  const {deviceInfo} = useServices();
+
+  if (deviceInfo.platform !== 'ios') {
+    return <Redirect href="/settings" />;
+  }
+
+  return (
+    <FormScreen title="Widget">
+      <WidgetPreviewCard />
+      <WidgetInstructions />
+    </FormScreen>
+  );
+}

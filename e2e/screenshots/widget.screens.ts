@@ -1,0 +1,52 @@
+import {test} from '@/e2e/screenshots/screenshotTest';
+
+test('widget help', async ({page, openApp, captureScreen}) => {
+  await openApp('/settings/widget', {stalledCalls: 'listAssetPage'});
+  await page.getByText('Add the widget').waitFor();
+  await captureScreen('widget-loading');
+
+  await page.evaluate(() =>
+    window.fakeDevice.state.setState({stalledCalls: []}),
+  );
+  await page
+    .getByRole('button', {name: /Photo, /})
+    .first()
+    .waitFor();
+  await captureScreen('widget-medium');
+
+  await page.getByRole('radio', {name: 'Small'}).tap();
+  await captureScreen('widget-small');
+
+  await page.getByRole('radio', {name: 'Large'}).tap();
+  await captureScreen('widget-large');
+});
+
+test('widget help without recent photos', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/settings/widget', {assetCount: 0});
+  await page.getByText('No recent photos').waitFor();
+  await captureScreen('widget-empty');
+});
+
+test('widget help with limited access', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/settings/widget', {permissionStatus: 'limited'});
+  await page.getByText('Of the photos you chose').waitFor();
+  await captureScreen('widget-limited');
+});
+
+test('widget help after a failed listing', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/settings/widget', {failingCalls: 'listAssetPage'});
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen('widget-error');
+});

@@ -1,0 +1,64 @@
+import {ExtensionStorage} from '@bacons/apple-targets';
+import {Directory, File, Paths} from 'expo-file-system';
+import {
+  ImageManipulator,
+  type ImageRef,
+  SaveFormat,
+} from 'expo-image-manipulator';
+
+import type {WidgetStorage} from '@/services/widgetStorage';
+
+// RecentPhotosWidget.swift has the same two values. Caches is not backed up.
+const SNAPSHOT_KEY = 'widgetSnapshot';
+const THUMBNAIL_DIRECTORY_PATH = 'Library/Caches/WidgetThumbnails';
+
+/**
+ * For a `ph://` id the manipulator asks PhotoKit for an image of this size,
+ * which is the poster if the asset is a video. expo-image's `loadAsync` would
+ * ask for the full size and keep it in its disk cache.
+ */
+async function renderJpeg(assetId: string, maxSizePx: number): Promise<File> {
+  const context = ImageManipulator.manipulate(assetId, {
+    maxWidth: maxSizePx,
+    maxHeight: maxSizePx,
+  });
+  let image: ImageRef | undefined;
+  try {
+    image = await context.renderAsync();
+    const {uri} = await image.saveAsync({
+      format: SaveFormat.JPEG,
+      compress: 0.8,
+    });
+    return new File(uri);
+  } finally {
+    image?.release();
+    context.release();
+  }
+}
+
+/** Returns null on Android, which has no app group and no widget. */
+export function createWidgetStorage(): WidgetStorage | null {
+  const containers = Object.entries(Paths.appleSharedContainers);
+  if (containers.length === 0) {
+    return null;
+  }
+  // app.config.ts declares exactly one app group.
+  const [appGroupId, containerDirectory] = containers[0];
+  const userDefaults = new ExtensionStorage(appGroupId);
+  const directory = new Directory(containerDirectory, THUMBNAIL_DIRECTORY_PATH);
+
+  return {
+    listThumbnailFilenames: () =>
+      directory.exists ? directory.list().map(entry => entry.name) : [],
+    writeThumbnail: async ({assetId, filename, maxSizePx}) => {
+      const jpegFile = await renderJpeg(assetId, maxSizePx);
+      directory.create({intermediates: true, idempotent: true});
+      await jpegFile.move(new File(directory, filename));
+    },
+    deleteThumbnail: filename => new File(directory, filename).delete(),
+    writeSnapshot: snapshot => {
+      userDefaults.set(SNAPSHOT_KEY, JSON.stringify(snapshot));
+      ExtensionStorage.reloadWidget();
+    },
+  };
+}
