@@ -35,10 +35,25 @@
       textarea {
         outline: none;
       }
-      /* gesture-handler 3.3 sets touch-action: none, which stops a list under a detector from scrolling. */
-      [class*='r-overflowY-'],
-      [class*='r-overflowY-'] * {
+      /*
+       * gesture-handler 3.3 sets touch-action: none, which stops a list under a
+       * detector from scrolling. react-native-web's class names end in 1rnoaur
+       * for overflow-y: auto and in lltvgl for overflow-x: auto; an export
+       * keeps only these hashes.
+       */
+      [class*='-1rnoaur'],
+      [class*='-1rnoaur'] * {
         touch-action: pan-y !important;
+      }
+      [class*='-lltvgl'],
+      [class*='-lltvgl'] * {
+        touch-action: pan-x !important;
+      }
+      [class*='-1rnoaur'] [class*='-lltvgl'],
+      [class*='-1rnoaur'] [class*='-lltvgl'] *,
+      [class*='-lltvgl'] [class*='-1rnoaur'],
+      [class*='-lltvgl'] [class*='-1rnoaur'] * {
+        touch-action: pan-x pan-y !important;
       }
       body.desktop {
         display: grid;
