@@ -1,5 +1,7 @@
 import type {ComponentType, Ref} from 'react';
 
+export const VIDEO_PROGRESS_INTERVAL_MS = 250;
+
 export type VideoViewHandle = {seekTo: (positionMs: number) => void};
 
 export type VideoViewProps = {
@@ -7,9 +9,13 @@ export type VideoViewProps = {
   uri: string;
   isPlaying: boolean;
   isMuted: boolean;
+  /** Restarts at the end, without calling `onEnd`. */
+  isLooping?: boolean;
   ref?: Ref<VideoViewHandle>;
   /** The first frame can be shown. */
   onReady?: () => void;
+  /** Slow motion plays for longer than the asset's listed duration. */
+  onDurationLoad?: (durationMs: number) => void;
   /** Fires several times a second while playback advances. */
   onProgress?: (positionMs: number) => void;
   onEnd?: () => void;

@@ -1,29 +1,169 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type ReactNode, useEffect, useState} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+} from 'react-native-gesture-handler';
+import {type SharedValue, useSharedValue} from 'react-native-reanimated';
+import type {EdgeInsets} from 'react-native-safe-area-context';
+import {scheduleOnUI} from 'react-native-worklets';
 
-import {AssetImage} from '@/components/common/AssetImage';
+import {AssetPage, type PageAction} from '@/components/pager/AssetPage';
+import {LivePhotoLayer} from '@/components/pager/LivePhotoLayer';
+import {PagerOverlayHost} from '@/components/pager/PagerOverlay';
+import {VideoLayer} from '@/components/pager/VideoLayer';
+import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
+import {fitSize} from '@/domain/geometry';
+import {getMountedPages} from '@/domain/preview/paging';
+import {
+  useDragAndPinch,
+  type VerticalDragHandlers,
+} from '@/hooks/preview/useDragAndPinch';
+import {useLivePhoto} from '@/hooks/preview/useLivePhoto';
+import {usePaging} from '@/hooks/preview/usePaging';
+import {usePressGestures} from '@/hooks/preview/usePressGestures';
+import {useZoom} from '@/hooks/preview/useZoom';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 type AssetPagerProps = {
   /** Not empty, in any order. */
   assets: readonly Asset[];
   assetIndex: number;
   onIndexChange: (assetIndex: number) => void;
-  /** Videos play muted and without controls. */
+  /** Leaves only paging and zooming. Videos loop, muted. */
   isLocked?: boolean;
+  /** False releases the player, for example while another screen is on top. */
+  isPlaybackEnabled?: boolean;
+  /** False fades out the video controls and the Live button. */
+  hasControls?: boolean;
+  /** The edges that controls keep clear of; by default the safe area's. */
+  controlInsets?: EdgeInsets;
+  /** Follows the fractional index. It must start at `assetIndex`. */
+  pageOffset?: SharedValue<number>;
+  verticalDrag?: VerticalDragHandlers;
+  onTap?: () => void;
+  /** The first page has an image, or has timed out waiting for one. */
+  onReady?: () => void;
 };
 
 /** Pages and zooms over a transparent background. It fills its parent. */
-export function AssetPager({assets, assetIndex}: AssetPagerProps): ReactNode {
+export function AssetPager({
+  assets,
+  assetIndex,
+  onIndexChange,
+  isLocked = false,
+  isPlaybackEnabled = true,
+  hasControls = true,
+  controlInsets,
+  pageOffset: externalPageOffset,
+  verticalDrag,
+  onTap,
+  onReady,
+}: AssetPagerProps): ReactNode {
   const asset = assets[assetIndex];
+  const [displayedAsset, setDisplayedAsset] = useState<Asset | null>(null);
+  const isReady = displayedAsset !== null;
+  const livePhoto = useLivePhoto(asset.id);
+  const isLivePhotoEnabled = asset.mediaType === 'live' && !isLocked;
+
+  const windowSize = useWindowDimensions();
+  const {size, onLayout} = useLayoutSize();
+  const {width, height} = size ?? windowSize;
+  const viewportSize = {width, height};
+  const layout = {viewportSize, contentSize: fitSize(asset, viewportSize)};
+  const pageStride = width + SPACING.xl;
+
+  const internalPageOffset = useSharedValue(assetIndex);
+  const pageOffset = externalPageOffset ?? internalPageOffset;
+  const {zoomValues, zoomController, isZoomed} = useZoom(asset.id, layout);
+  const pagingController = usePaging({
+    assetIndex,
+    assetCount: assets.length,
+    pageStride,
+    pageOffset,
+    onIndexChange,
+  });
+  const gesture = useCompetingGestures(
+    useDragAndPinch(layout, zoomController, pagingController, verticalDrag),
+    usePressGestures({
+      isLongPressEnabled: isLivePhotoEnabled,
+      onTap,
+      onDoubleTap: zoomController.toggleZoom,
+      onLongPressStart: livePhoto.startPlayback,
+      onLongPressEnd: livePhoto.stopPlayback,
+    }),
+  );
+
+  useEffect(() => {
+    if (isReady) {
+      onReady?.();
+    }
+  }, [isReady, onReady]);
+
+  const actions: PageAction[] = [
+    {
+      label: 'Next',
+      isEnabled: assetIndex < assets.length - 1,
+      onSelect: () => onIndexChange(assetIndex + 1),
+    },
+    {
+      label: 'Previous',
+      isEnabled: assetIndex > 0,
+      onSelect: () => onIndexChange(assetIndex - 1),
+    },
+    {
+      label: isZoomed ? 'Zoom out' : 'Zoom in',
+      isEnabled: true,
+      onSelect: () =>
+        scheduleOnUI(zoomController.toggleZoom, {x: width / 2, y: height / 2}),
+    },
+    {
+      label: 'Play Live Photo',
+      isEnabled: isLivePhotoEnabled,
+      onSelect: livePhoto.startPlayback,
+    },
+    {
+      label: hasControls ? 'Hide controls' : 'Show controls',
+      isEnabled: onTap !== undefined,
+      onSelect: () => onTap?.(),
+    },
+  ];
+
+  const playerLayer = isPlaybackEnabled && (
+    <>
+      {asset.mediaType === 'video' && (
+        <VideoLayer asset={asset} isLocked={isLocked} />
+      )}
+      {isLivePhotoEnabled && <LivePhotoLayer playback={livePhoto} />}
+    </>
+  );
 
   return (
-    <View testID={`page-${asset.id}`} style={StyleSheet.absoluteFill}>
-      <AssetImage
-        asset={asset}
-        contentFit="contain"
-        style={StyleSheet.absoluteFill}
-      />
-    </View>
+    <PagerOverlayHost hasControls={hasControls} insets={controlInsets}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} onLayout={onLayout} style={styles.viewport}>
+          {getMountedPages(assets, assetIndex, displayedAsset).map(page => (
+            <AssetPage
+              key={page.asset.id}
+              {...page}
+              isCurrent={page.asset.id === asset.id}
+              isLocked={isLocked}
+              isZoomed={isZoomed}
+              viewportSize={viewportSize}
+              pageStride={pageStride}
+              pageOffset={pageOffset}
+              zoomValues={zoomValues}
+              actions={actions}
+              onDisplay={setDisplayedAsset}
+            >
+              {page.asset.id === asset.id && playerLayer}
+            </AssetPage>
+          ))}
+        </View>
+      </GestureDetector>
+    </PagerOverlayHost>
   );
 }
+
+const styles = StyleSheet.create({viewport: {flex: 1, overflow: 'hidden'}});

@@ -40,8 +40,10 @@ function HtmlVideoView({
   uri,
   isPlaying,
   isMuted,
+  isLooping,
   ref,
   onReady,
+  onDurationLoad,
   onProgress,
   onEnd,
   onError,
@@ -75,10 +77,14 @@ function HtmlVideoView({
       ref={videoRef}
       src={videoUri}
       muted={isMuted}
+      loop={isLooping}
       playsInline
       preload="auto"
       disablePictureInPicture
       disableRemotePlayback
+      onLoadedMetadata={event =>
+        onDurationLoad?.(event.currentTarget.duration * MS_PER_SECOND)
+      }
       onLoadedData={() => onReady?.()}
       onTimeUpdate={event =>
         onProgress?.(event.currentTarget.currentTime * MS_PER_SECOND)

@@ -9,18 +9,24 @@ import {
 } from 'react';
 import {StyleSheet} from 'react-native';
 
-import type {VideoViewProps} from '@/services/videoView';
+import {
+  VIDEO_PROGRESS_INTERVAL_MS,
+  type VideoViewProps,
+} from '@/services/videoView';
 
 const MS_PER_SECOND = 1000;
-const PROGRESS_INTERVAL_SECONDS = 0.25;
 
 function configurePlayer(player: VideoPlayer): void {
   player.allowsExternalPlayback = false;
-  player.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;
+  player.timeUpdateEventInterval = VIDEO_PROGRESS_INTERVAL_MS / MS_PER_SECOND;
 }
 
 function setMuted(player: VideoPlayer, isMuted: boolean): void {
   player.muted = isMuted;
+}
+
+function setLooping(player: VideoPlayer, isLooping: boolean): void {
+  player.loop = isLooping;
 }
 
 function setPosition(player: VideoPlayer, positionMs: number): void {
@@ -31,8 +37,10 @@ export function ExpoVideoView({
   uri,
   isPlaying,
   isMuted,
+  isLooping = false,
   ref,
   onReady,
+  onDurationLoad,
   onProgress,
   onEnd,
   onError,
@@ -45,6 +53,7 @@ export function ExpoVideoView({
   }));
 
   useEffect(() => setMuted(player, isMuted), [player, isMuted]);
+  useEffect(() => setLooping(player, isLooping), [player, isLooping]);
 
   useEffect(() => {
     if (isPlaying) {
@@ -78,7 +87,17 @@ export function ExpoVideoView({
     }
   });
 
-  useEventListener(player, 'playToEnd', () => onEnd?.());
+  useEventListener(player, 'sourceLoad', ({duration}) => {
+    if (duration > 0) {
+      onDurationLoad?.(duration * MS_PER_SECOND);
+    }
+  });
+
+  useEventListener(player, 'playToEnd', () => {
+    if (!isLooping) {
+      onEnd?.();
+    }
+  });
 
   return (
     <VideoView
