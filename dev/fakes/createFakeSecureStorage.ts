@@ -1,0 +1,33 @@
+import {hashPasscode, SALT_BYTE_COUNT} from '@/domain/lock/passcode';
+import type {SecureStorage} from '@/services/secureStorage';
+import {PASSCODE_HASH_KEY} from '@/store/lock/passcodeStore';
+
+import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+
+const KEY_PATTERN = /^[\w.-]+$/;
+
+function getStorageKey(key: string): string {
+  if (!KEY_PATTERN.test(key)) {
+    throw new Error(`Invalid secure storage key=${key}`);
+  }
+  return `dev.keychain.${key}`;
+}
+
+/** The `passcode` parameter stands for a passcode set before the launch. */
+export function createFakeSecureStorage(device: FakeDevice): SecureStorage {
+  const {passcode} = device.parameters;
+
+  return {
+    getSecret: async key => {
+      await device.beginCall('getSecret');
+      if (key === PASSCODE_HASH_KEY && passcode !== undefined) {
+        return hashPasscode(passcode, new Uint8Array(SALT_BYTE_COUNT));
+      }
+      return device.storage.getItem(getStorageKey(key));
+    },
+    setSecret: async (key, value) => {
+      await device.beginCall('setSecret');
+      await device.storage.setItem(getStorageKey(key), value);
+    },
+  };
+}

@@ -1,0 +1,5 @@
+/** `filename` without its last extension. A leading dot starts none. */
+export function getFilenameStem(filename: string): string {
+  const dotIndex = filename.lastIndexOf('.');
+  return dotIndex > 0 ? filename.slice(0, dotIndex) : filename;
+}

@@ -1,0 +1,4 @@
+export type SecureRandom = {
+  /** Cryptographically secure. */
+  getRandomBytes: (byteCount: number) => Uint8Array;
+};

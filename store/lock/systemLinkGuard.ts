@@ -1,0 +1,17 @@
+/**
+ * Module state, because expo-router calls `redirectSystemPath` outside React,
+ * where no store is in reach.
+ */
+let isBlocking = false;
+
+/** Drops incoming links until the returned function is called. */
+export function blockSystemLinks(): () => void {
+  isBlocking = true;
+  return () => {
+    isBlocking = false;
+  };
+}
+
+export function isBlockingSystemLinks(): boolean {
+  return isBlocking;
+}
