@@ -1,0 +1,128 @@
+import {type ReactNode, useState} from 'react';
+import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+
+import {AppText} from '@/components/common/AppText';
+import {Button} from '@/components/common/Button';
+import {Keypad, type KeypadKey} from '@/components/lock/passcode/Keypad';
+import {PasscodeDots} from '@/components/lock/passcode/PasscodeDots';
+import {SPACING, TYPOGRAPHY} from '@/constants/theme';
+import {isValidPasscode, MAX_PASSCODE_LENGTH} from '@/domain/lock/passcode';
+import {useServices} from '@/hooks/useServices';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+
+type PasscodeFormProps = {
+  submitLabel: string;
+  errorMessage: string | null;
+  isDisabled?: boolean;
+  accessoryKey?: KeypadKey;
+  /** Returns whether the passcode was accepted. */
+  onSubmit: (passcode: string) => boolean;
+  onCancel: () => void;
+};
+
+export function PasscodeForm({
+  submitLabel,
+  errorMessage,
+  isDisabled = false,
+  accessoryKey,
+  onSubmit,
+  onCancel,
+}: PasscodeFormProps): ReactNode {
+  const {haptics} = useServices();
+  const {isShort, width, height} = useWindowLayout();
+  const [passcode, setPasscode] = useState('');
+  const [rejectionCount, setRejectionCount] = useState(0);
+
+  function submitPasscode(): void {
+    setPasscode('');
+    const isAccepted = onSubmit(passcode);
+    haptics.playHaptic(isAccepted ? 'success' : 'error');
+    if (!isAccepted) {
+      setRejectionCount(rejectionCount + 1);
+      AccessibilityInfo.announceForAccessibility('Passcode not accepted');
+    }
+  }
+
+  const status = (
+    <View style={styles.status}>
+      <PasscodeDots
+        digitCount={passcode.length}
+        rejectionCount={rejectionCount}
+      />
+      <AppText
+        variant="captionStrong"
+        color="destructive"
+        isCentered
+        style={styles.errorMessage}
+      >
+        {errorMessage}
+      </AppText>
+    </View>
+  );
+  const keypad = (
+    <Keypad
+      accessoryKey={accessoryKey}
+      isDisabled={isDisabled}
+      onDigit={digit =>
+        setPasscode(digits => (digits + digit).slice(0, MAX_PASSCODE_LENGTH))
+      }
+      onDelete={() => setPasscode(digits => digits.slice(0, -1))}
+    />
+  );
+  const buttons = (
+    <View style={styles.buttons}>
+      <Button
+        label="Cancel"
+        variant="card"
+        onPress={onCancel}
+        style={styles.button}
+      />
+      <Button
+        label={submitLabel}
+        isDisabled={isDisabled || !isValidPasscode(passcode)}
+        onPress={submitPasscode}
+        style={styles.button}
+      />
+    </View>
+  );
+
+  if (isShort && width > height) {
+    return (
+      <View style={styles.columns}>
+        {keypad}
+        <View style={styles.sideColumn}>
+          {status}
+          {buttons}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.column}>
+      {status}
+      {keypad}
+      {buttons}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {gap: SPACING.sm},
+  columns: {flexDirection: 'row', gap: SPACING.xl},
+  sideColumn: {flex: 1, justifyContent: 'center'},
+  status: {gap: SPACING.sm, paddingTop: SPACING.sm},
+  errorMessage: {
+    minHeight: TYPOGRAPHY.captionStrong.lineHeight,
+    fontVariant: ['tabular-nums'],
+  },
+  buttons: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    gap: SPACING.sm,
+    width: '100%',
+    maxWidth: 300,
+    marginTop: SPACING.md,
+  },
+  button: {flex: 1},
+});

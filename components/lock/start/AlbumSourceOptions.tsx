@@ -1,0 +1,102 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {ListGroup} from '@/components/common/ListGroup';
+import {ListRow} from '@/components/common/ListRow';
+import {OptionRow} from '@/components/common/OptionRow';
+import {Skeleton} from '@/components/common/Skeleton';
+import {SourceCover} from '@/components/lock/start/SourceCover';
+import {RADIUS} from '@/constants/theme';
+import type {Album} from '@/domain/album';
+import {useAlbums} from '@/hooks/useAlbums';
+import {useAsset} from '@/hooks/useAsset';
+import {useLocale} from '@/hooks/useLocale';
+import {usePhotoAccess} from '@/hooks/usePhotoAccess';
+import {useStores} from '@/hooks/useStores';
+import {formatCount} from '@/utils/numberFormat';
+
+type AlbumOptionProps = {
+  album: Album;
+  isSelected: boolean;
+  onSelect: () => void;
+};
+
+function AlbumOption({album, ...optionProps}: AlbumOptionProps): ReactNode {
+  const locale = useLocale();
+  const coverAsset = useAsset(album.coverAssetId);
+
+  return (
+    <OptionRow
+      label={album.title}
+      description={formatCount(album.assetCount, 'item', locale)}
+      leading={<SourceCover asset={coverAsset} />}
+      {...optionProps}
+    />
+  );
+}
+
+/** Says why no album is listed, and offers the next step. */
+function NoAlbumsRow(): ReactNode {
+  const {albumStore} = useStores();
+  const {loadStatus, hasAccess} = useAlbums();
+  const {openSystemSettings} = usePhotoAccess();
+
+  if (!hasAccess) {
+    return (
+      <ListRow
+        label="Open Settings"
+        description="Albums need full access to your photos"
+        onPress={openSystemSettings}
+      />
+    );
+  }
+  if (loadStatus === 'error') {
+    return (
+      <ListRow
+        label="Retry"
+        description="Couldn't load your albums"
+        onPress={() => void albumStore.getState().refreshAlbums()}
+      />
+    );
+  }
+  return (
+    <ListRow
+      label="No albums yet"
+      description="Create one in Albums, or import a folder with Read In"
+    />
+  );
+}
+
+type AlbumSourceOptionsProps = {
+  selectedAlbumId: string | null;
+  onSelect: (albumId: string) => void;
+};
+
+export function AlbumSourceOptions({
+  selectedAlbumId,
+  onSelect,
+}: AlbumSourceOptionsProps): ReactNode {
+  const {albums, loadStatus} = useAlbums();
+
+  if (loadStatus === 'loading') {
+    return <Skeleton style={styles.skeleton} />;
+  }
+
+  return (
+    <ListGroup title="Albums">
+      {albums.length === 0 && <NoAlbumsRow />}
+      {albums.map(album => (
+        <AlbumOption
+          key={album.id}
+          album={album}
+          isSelected={album.id === selectedAlbumId}
+          onSelect={() => onSelect(album.id)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: {height: 192, borderRadius: RADIUS.card},
+});

@@ -1,0 +1,54 @@
+import {delay} from 'es-toolkit/promise';
+import Lock from 'lucide-react-native/icons/lock';
+import type {ReactNode} from 'react';
+
+import {Button} from '@/components/common/Button';
+import type {LockMode} from '@/domain/lock/lockSession';
+import {useLockScope} from '@/hooks/lock/useLockScope';
+import {useLockScopeStatus} from '@/hooks/lock/useLockScopeStatus';
+import {useAsyncAction} from '@/hooks/useAsyncAction';
+import {useStores} from '@/hooks/useStores';
+import {LOCK_MODE_LABELS} from '@/utils/lockLabels';
+
+type StartLockButtonProps = {
+  mode: LockMode;
+  selectedIds?: ReadonlySet<string>;
+};
+
+export function StartLockButton({
+  mode,
+  selectedIds,
+}: StartLockButtonProps): ReactNode {
+  const {libraryStore, lockSessionStore, toastStore} = useStores();
+  const scope = useLockScope(mode, selectedIds);
+  const status = useLockScopeStatus(scope);
+  const {runAction: startLock, isPending} = useAsyncAction(async () => {
+    // Lets the spinner render before a large set is sorted by file name.
+    await delay(0);
+    // A toast would otherwise be shown again after the unlock.
+    toastStore.getState().dismissToast();
+    lockSessionStore.getState().startLock(mode, scope);
+  }, `Couldn't start ${LOCK_MODE_LABELS[mode]}`);
+
+  if (status === 'error') {
+    // A new listing also refreshes the membership of an album.
+    return (
+      <Button
+        label="Retry"
+        size="large"
+        onPress={() => void libraryStore.getState().reloadAssets()}
+      />
+    );
+  }
+
+  return (
+    <Button
+      label="Start"
+      icon={Lock}
+      size="large"
+      isDisabled={status === 'empty'}
+      isPending={isPending || status === 'loading'}
+      onPress={startLock}
+    />
+  );
+}
