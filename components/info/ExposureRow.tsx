@@ -1,0 +1,36 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '@/components/common/AppText';
+import {SPACING} from '@/constants/theme';
+import type {DetailRow} from '@/utils/exifFormat';
+
+export function ExposureRow({settings}: {settings: DetailRow[]}): ReactNode {
+  return (
+    <View style={styles.row}>
+      {settings.map(({label, value}) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label}, ${value}`}
+          style={styles.setting}
+        >
+          <AppText variant="bodyStrong">{value}</AppText>
+          <AppText variant="label" color="textSecondary">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
+    padding: SPACING.md,
+  },
+  setting: {flexGrow: 1, alignItems: 'center'},
+});
