@@ -1,12 +1,15 @@
+import {useLocalSearchParams} from 'expo-router';
 import type {ReactNode} from 'react';
 
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {EditorScreen} from '@/components/editor/EditorScreen';
+import {useRegisteredScope} from '@/hooks/useRegisteredScope';
 
 export default function EditorRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Editor" />
-    </Screen>
-  );
+  const {scopeId, assetId} = useLocalSearchParams<{
+    scopeId?: string;
+    assetId?: string;
+  }>();
+  const scope = useRegisteredScope(scopeId);
+
+  return <EditorScreen assetId={assetId} scope={scope} />;
 }

@@ -1,1 +1,3 @@
-export type EditorServices = object;
+import type {ImageEditor} from '@/services/imageEditor';
+
+export type EditorServices = {imageEditor: ImageEditor};

@@ -1,3 +1,5 @@
-export function createTestEditorServices(_device) {
-  return {};
+import {createTestImageEditor} from '@/test/support/createTestImageEditor';
+
+export function createTestEditorServices(device) {
+  return {imageEditor: createTestImageEditor(device)};
 }

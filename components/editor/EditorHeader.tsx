@@ -1,0 +1,60 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText} from '@/components/common/AppText';
+import {Button} from '@/components/common/Button';
+import {SPACING} from '@/constants/theme';
+import {useGoBack} from '@/hooks/useGoBack';
+
+type EditorHeaderProps = {
+  isCancelDisabled?: boolean;
+  /** The button at the trailing edge. */
+  children?: ReactNode;
+};
+
+export function EditorHeader({
+  isCancelDisabled,
+  children,
+}: EditorHeaderProps): ReactNode {
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.header,
+        {
+          marginTop: insets.top,
+          marginLeft: insets.left,
+          marginRight: insets.right,
+        },
+      ]}
+    >
+      <View style={styles.leading}>
+        <Button
+          label="Cancel"
+          variant="overlay"
+          size="small"
+          isDisabled={isCancelDisabled}
+          onPress={goBack}
+        />
+      </View>
+      <AppText role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+        Edit
+      </AppText>
+      <View style={styles.trailing}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
+  leading: {flex: 1, alignItems: 'flex-start'},
+  trailing: {flex: 1, alignItems: 'flex-end'},
+});

@@ -1,0 +1,13 @@
+import {File} from 'expo-file-system';
+
+import {createTemporaryDirectory} from '@/services/device/temporaryDirectory';
+
+/** Resolves to the new URI, in a new directory so that no name collides. */
+export async function renameTemporaryFile(
+  fileUri: string,
+  filename: string,
+): Promise<string> {
+  const destination = new File(createTemporaryDirectory(), filename);
+  await new File(fileUri).move(destination);
+  return destination.uri;
+}
