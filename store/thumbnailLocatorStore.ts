@@ -13,8 +13,13 @@ export type ThumbnailLocatorStore = StoreApi<{
   /** The window frame of the thumbnail that Preview was opened from. */
   originFrame: Rect | null;
   locateThumbnail: ThumbnailLocator | null;
+  clearOrigin: () => void;
 }>;
 
 export function createThumbnailLocatorStore(): ThumbnailLocatorStore {
-  return createStore(() => ({originFrame: null, locateThumbnail: null}));
+  return createStore(set => ({
+    originFrame: null,
+    locateThumbnail: null,
+    clearOrigin: () => set({originFrame: null, locateThumbnail: null}),
+  }));
 }

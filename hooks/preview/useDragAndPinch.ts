@@ -18,6 +18,7 @@ import type {ZoomController} from '@/hooks/preview/useZoom';
 
 /** Worklets that follow a vertical drag on a page that is not zoomed. */
 export type VerticalDragHandlers = {
+  onStart: () => void;
   onMove: (translation: Point) => void;
   /** `swipeSign` is 1 for down, -1 for up and 0 for an abandoned drag. */
   onRelease: (swipeSign: number) => void;
@@ -86,6 +87,9 @@ export function useDragAndPinch(
           ? 'pinch'
           : getDragMode(movement, getZoom(), layout),
       );
+      if (dragMode.get() === 'vertical') {
+        verticalDrag?.onStart();
+      }
     },
     onUpdate: event => {
       'worklet';

@@ -1,0 +1,79 @@
+import {useIsFocused} from 'expo-router';
+import {type ReactNode, useEffect, useEffectEvent} from 'react';
+import {useStore} from 'zustand';
+
+import {PreviewPlaceholder} from '@/components/preview/PreviewPlaceholder';
+import {PreviewViewer} from '@/components/preview/PreviewViewer';
+import {findAssetIndex} from '@/domain/assetOrder';
+import type {AssetScope} from '@/domain/assetScope';
+import {includeAsset} from '@/domain/preview/previewAssets';
+import {usePreviewAsset} from '@/hooks/preview/usePreviewAsset';
+import {useGoBack} from '@/hooks/useGoBack';
+import {useScopeAssets} from '@/hooks/useScopeAssets';
+import {useStores} from '@/hooks/useStores';
+import {hasPhotoAccess} from '@/services/photoPermission';
+
+type PreviewScreenProps = {
+  scope: AssetScope;
+  assetId: string | undefined;
+  /** A new value shows `assetId` again after the user has paged away from it. */
+  requestKey: unknown;
+};
+
+export function PreviewScreen({
+  scope,
+  assetId,
+  requestKey,
+}: PreviewScreenProps): ReactNode {
+  const {permissionStore, thumbnailLocatorStore} = useStores();
+  const hasAccess = useStore(permissionStore, state =>
+    hasPhotoAccess(state.permissionStatus),
+  );
+  const scopeAssets = useScopeAssets(scope);
+  const {asset, selectAsset, hasShownAsset} = usePreviewAsset(
+    scopeAssets,
+    assetId,
+    requestKey,
+  );
+  const isFocused = useIsFocused();
+  const goBack = useGoBack();
+  const closePreview = useEffectEvent(goBack);
+  const isComplete = scopeAssets.loadStatus === 'complete';
+  const isLastAssetDeleted = !asset && hasShownAsset && isComplete && hasAccess;
+
+  useEffect(() => {
+    if (isLastAssetDeleted && isFocused) {
+      closePreview();
+    }
+  }, [isLastAssetDeleted, isFocused]);
+
+  // A later link must not open from this Preview's thumbnail.
+  useEffect(
+    () => thumbnailLocatorStore.getState().clearOrigin,
+    [thumbnailLocatorStore],
+  );
+
+  if (isLastAssetDeleted) {
+    return null;
+  }
+  if (!asset) {
+    return (
+      <PreviewPlaceholder
+        loadStatus={scopeAssets.loadStatus}
+        onClose={goBack}
+      />
+    );
+  }
+
+  const assets = includeAsset(scopeAssets.assets, asset);
+  return (
+    <PreviewViewer
+      scope={scope}
+      assets={assets}
+      assetIndex={findAssetIndex(assets, asset)}
+      isComplete={isComplete}
+      onIndexChange={assetIndex => selectAsset(assets[assetIndex] ?? asset)}
+      onClosed={goBack}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import {test} from '@/e2e/screenshots/screenshotTest';
+
+function setDeviceState(page, state) {
+  return page.evaluate(
+    nextState => window.fakeDevice.state.setState(nextState),
+    state,
+  );
+}
+
+test('photo', async ({page, viewport, openApp, touchscreen, captureScreen}) => {
+  const center = {x: viewport.width / 2, y: viewport.height / 2};
+  await openApp('/preview', {assetId: 'a20'});
+  await page.getByRole('button', {name: 'Info'}).waitFor();
+  await captureScreen('preview');
+
+  await page.getByRole('button', {name: 'Info'}).tap();
+  await captureScreen('preview-info');
+  await page.evaluate(() => window.fakeDevice.backListeners.at(-1)());
+  await page.getByText('Show this day').waitFor({state: 'detached'});
+
+  await touchscreen.pinchAt(center, 40, 280);
+  await captureScreen('preview-zoomed');
+});
+
+test('video', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {assetId: 'a3'});
+  await page.getByText(/0:0[2-7]/).waitFor();
+  await page.getByRole('button', {name: 'Pause'}).tap();
+  await captureScreen('preview-video');
+});
+
+test('Live Photo', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {assetId: 'a2'});
+  await page.getByRole('button', {name: 'Live', exact: true}).waitFor();
+  await captureScreen('preview-live');
+});
+
+test('cloud-only photo', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {
+    assetId: 'a9',
+    networkState: 'offline',
+    stalledCalls: 'getFileUri',
+  });
+  await page.getByText('Go online to download').waitFor();
+  await captureScreen('preview-offline');
+
+  await setDeviceState(page, {isOnline: true});
+  await page.getByText('Downloading…').waitFor();
+  await captureScreen('preview-downloading');
+
+  await setDeviceState(page, {stalledCalls: [], failingCalls: ['getFileUri']});
+  await page.getByText("Couldn't download").waitFor();
+  await captureScreen('preview-download-failed');
+});
+
+test('link without an asset', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {
+    assetId: 'unknown',
+    stalledCalls: 'listAssetPage',
+  });
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureScreen('preview-loading');
+
+  await setDeviceState(page, {stalledCalls: []});
+  await page.getByText("This item isn't available").waitFor();
+  await captureScreen('preview-missing');
+
+  await setDeviceState(page, {isForeground: false, permissionStatus: 'denied'});
+  await setDeviceState(page, {isForeground: true});
+  await page.getByRole('button', {name: 'Open Settings'}).waitFor();
+  await captureScreen('preview-denied');
+});
