@@ -1,1 +1,7 @@
-export type ImportServices = object;
+import type {AssetVerifier} from '@/services/assetVerifier';
+import type {ImportDirectory} from '@/services/importDirectory';
+
+export type ImportServices = {
+  assetVerifier: AssetVerifier;
+  importDirectory: ImportDirectory;
+};

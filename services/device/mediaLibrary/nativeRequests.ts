@@ -10,7 +10,10 @@ const MAX_CONCURRENT_READ_COUNT = 8;
 const NOT_FOUND_ERROR_CODES = [
   'ERR_ASSET_NOT_FOUND',
   'ERR_ALBUM_NOT_FOUND',
-  // Android, for a row that limited access excludes.
+  // iOS, for an asset whose file is unavailable.
+  'ERR_FAILED_TO_EXTRACT_URI',
+  // Android, for a deleted row and for one that limited access excludes.
+  'ERR_ASSET_PROPERTY_NOT_FOUND',
   'ERR_PERMISSION',
 ];
 

@@ -1,0 +1,96 @@
+import Laptop from 'lucide-react-native/icons/laptop';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '@/components/common/AppText';
+import {ListGroup} from '@/components/common/ListGroup';
+import {ListRow} from '@/components/common/ListRow';
+import {StatusCard} from '@/components/import/StatusCard';
+import {RADIUS} from '@/constants/theme';
+import {useServices} from '@/hooks/useServices';
+import {useTheme} from '@/hooks/useTheme';
+
+const STEPS_BY_PLATFORM = {
+  ios: [
+    {
+      label: 'Connect to your computer',
+      description:
+        'Select this device in Finder, or in Apple Devices on Windows.',
+    },
+    {
+      label: 'Drag files onto Vitrine',
+      description: "You'll find it under Files. Each folder becomes an album.",
+    },
+    {
+      label: 'Import them here',
+      description: 'Imported files leave the shared folder.',
+    },
+  ],
+  android: [
+    {
+      label: 'Connect to your computer',
+      description: 'Use a USB cable and choose File transfer on this device.',
+    },
+    {
+      label: 'Copy files into a new folder',
+      description:
+        'Documents/Vitrine, for example. Each folder inside it becomes an album.',
+    },
+    {
+      label: 'Choose that folder here',
+      description: 'Imported files are removed from it.',
+    },
+  ],
+};
+
+export function CopyInstructions(): ReactNode {
+  const {deviceInfo} = useServices();
+  const {colors} = useTheme();
+
+  return (
+    <>
+      <StatusCard
+        icon={Laptop}
+        title="Nothing to import yet"
+        message="Bring photos and videos over from a computer."
+      />
+      <ListGroup
+        title="How to add files"
+        footnote="Read In takes JPG, JPEG, PNG, HEIC, GIF, MOV, MP4 and M4V files."
+      >
+        {STEPS_BY_PLATFORM[deviceInfo.platform].map((step, stepIndex) => (
+          <ListRow
+            key={step.label}
+            {...step}
+            leading={
+              <View
+                style={[
+                  styles.number,
+                  {backgroundColor: colors.sheetBackground},
+                ]}
+              >
+                <AppText
+                  variant="control"
+                  color="accent"
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {stepIndex + 1}
+                </AppText>
+              </View>
+            }
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  number: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 28,
+    height: 28,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,38 @@
+import type {AssetVerifier} from '@/services/assetVerifier';
+
+import {beginLibraryCall, type FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {AssetRecord} from '@/dev/library/assetRecord';
+
+/** The URI without the fragment that holds the file name. */
+export function getRecordDigest({uri, videoUri = uri}: AssetRecord): string {
+  return videoUri.split('#')[0];
+}
+
+export function createFakeAssetVerifier(device: FakeDevice): AssetVerifier {
+  const {mediaStore} = device;
+
+  return {
+    hasAsset: async assetId => {
+      await beginLibraryCall(device, 'hasAsset');
+      return device.isAccessible(assetId);
+    },
+    findCopies: async (file, sinceTimeMs) => {
+      await beginLibraryCall(device, 'findCopies');
+      return mediaStore
+        .listRecords()
+        .filter(
+          record =>
+            (record.modificationTimeMs ?? 0) >= sinceTimeMs &&
+            getRecordDigest(record) === file.digest,
+        )
+        .map(record => record.id)
+        .filter(device.isAccessible);
+    },
+    isInAlbum: async (assetId, albumId) => {
+      await beginLibraryCall(device, 'isInAlbum');
+      return mediaStore.albums.some(
+        album => album.id === albumId && album.assetIds.includes(assetId),
+      );
+    },
+  };
+}
