@@ -1,12 +1,7 @@
 import type {ReactNode} from 'react';
 
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {CalendarScreen} from '@/components/calendar/CalendarScreen';
 
 export default function CalendarRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Calendar" />
-    </Screen>
-  );
+  return <CalendarScreen />;
 }

@@ -1,0 +1,102 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {PeriodCell} from '@/components/calendar/PeriodCell';
+import {AppText} from '@/components/common/AppText';
+import {Scrim} from '@/components/common/Scrim';
+import {RADIUS} from '@/constants/theme';
+import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
+import {type DayKey, getCalendarDate} from '@/domain/dayKey';
+import {useLocale} from '@/hooks/useLocale';
+import {useTheme} from '@/hooks/useTheme';
+import {formatDay} from '@/utils/dateFormat';
+import {formatNumber} from '@/utils/numberFormat';
+
+type DayCellProps = {
+  cell: CalendarCell;
+  isToday: boolean;
+  isLarge: boolean;
+  onOpen: (dayKey: DayKey) => void;
+};
+
+export function DayCell({
+  cell,
+  isToday,
+  isLarge,
+  onOpen,
+}: DayCellProps): ReactNode {
+  const {colors} = useTheme();
+  const locale = useLocale();
+  const {firstDayKey: dayKey, assetCount} = cell;
+
+  return (
+    <View testID={isToday ? 'today-cell' : undefined} style={styles.container}>
+      {isToday && <View style={[styles.ring, {borderColor: colors.accent}]} />}
+      <PeriodCell
+        cell={cell}
+        label={formatDay(dayKey, 'long', locale)}
+        peekTitle={formatDay(dayKey, 'weekdayMonthDay', locale)}
+        onOpen={() => onOpen(dayKey)}
+        style={styles.cell}
+      >
+        {hasCover(cell) && <Scrim edge="top" height={isLarge ? 64 : 44} />}
+        <AppText
+          variant={isLarge ? 'subheading' : 'control'}
+          color={hasCover(cell) ? 'textOnMedia' : 'textSecondary'}
+          maxFontSizeMultiplier={isLarge ? 2 : 1.25}
+          style={[styles.dayNumber, isLarge && styles.largeInset]}
+        >
+          {formatNumber(getCalendarDate(dayKey).day, locale)}
+        </AppText>
+        {assetCount !== null && assetCount > 0 && (
+          <View
+            style={[
+              styles.badge,
+              isLarge && styles.largeInset,
+              {backgroundColor: colors.mediaOverlay},
+            ]}
+          >
+            <AppText
+              variant={isLarge ? 'control' : 'labelStrong'}
+              color="textOnMedia"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={isLarge ? 2 : 1.25}
+              style={!isLarge && assetCount >= 1000 && styles.longCount}
+            >
+              {formatNumber(assetCount, locale)}
+            </AppText>
+          </View>
+        )}
+      </PeriodCell>
+    </View>
+  );
+}
+
+const RING_OFFSET = 3;
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  cell: {borderRadius: RADIUS.cell},
+  ring: {
+    position: 'absolute',
+    inset: -RING_OFFSET,
+    borderWidth: 2,
+    borderRadius: RADIUS.cell + RING_OFFSET,
+    borderCurve: 'continuous',
+  },
+  dayNumber: {position: 'absolute', top: 3, left: 6},
+  badge: {
+    position: 'absolute',
+    right: 3,
+    bottom: 3,
+    alignItems: 'center',
+    minWidth: 15,
+    maxWidth: '90%',
+    paddingHorizontal: 4,
+    paddingVertical: 0.5,
+    borderRadius: RADIUS.round,
+  },
+  longCount: {marginHorizontal: -2, fontSize: 10},
+  largeInset: {margin: 4},
+});

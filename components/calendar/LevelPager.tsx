@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+
+import {DayGrid} from '@/components/calendar/DayGrid';
+import {EmptyMonthNotice} from '@/components/calendar/EmptyMonthNotice';
+import {LevelPage} from '@/components/calendar/LevelPage';
+import {MonthGrid} from '@/components/calendar/MonthGrid';
+import {OnThisDayPanel} from '@/components/calendar/OnThisDayPanel';
+import {OnThisDaySheet} from '@/components/calendar/OnThisDaySheet';
+import {YearList} from '@/components/calendar/YearList';
+import {getDayPageLayout} from '@/domain/calendar/calendarLayout';
+import type {Size} from '@/domain/geometry';
+import type {Calendar} from '@/hooks/calendar/useCalendar';
+import {useLevelSwipe} from '@/hooks/calendar/useLevelSwipe';
+import {useOnThisDay} from '@/hooks/calendar/useOnThisDay';
+
+type LevelPagerProps = {calendar: Calendar; pageSize: Size};
+
+/** The Day, Month and Year pages, side by side. */
+export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
+  const {source, level, selectedDayKey, todayKey, selectLevel, openCell} =
+    calendar;
+  const {swipeGesture, pageOffset, visibleLevels} = useLevelSwipe(
+    level,
+    pageSize.width,
+    selectLevel,
+  );
+  const onThisDay = useOnThisDay(source, todayKey);
+  const {panelWidth, sheetHeight} = getDayPageLayout(pageSize);
+  const pageProps = {selectedLevel: level, visibleLevels, pageOffset};
+  const gridProps = {source, selectedDayKey, pageSize};
+
+  return (
+    <>
+      <GestureDetector gesture={swipeGesture}>
+        <View collapsable={false} style={styles.fill}>
+          <LevelPage level="day" {...pageProps}>
+            <View
+              style={[
+                styles.fill,
+                {marginRight: panelWidth, marginBottom: sheetHeight},
+              ]}
+            >
+              <DayGrid
+                source={source}
+                selectedDayKey={selectedDayKey}
+                todayKey={todayKey}
+              />
+              <EmptyMonthNotice calendar={calendar} />
+            </View>
+          </LevelPage>
+          <LevelPage level="month" {...pageProps}>
+            <MonthGrid {...gridProps} onOpen={cell => openCell(cell, 'day')} />
+          </LevelPage>
+          <LevelPage level="year" {...pageProps}>
+            <YearList {...gridProps} onOpen={cell => openCell(cell, 'month')} />
+          </LevelPage>
+        </View>
+      </GestureDetector>
+      {/* Outside the detector, so that scrolling its cards is not a swipe. */}
+      <LevelPage level="day" {...pageProps}>
+        {panelWidth > 0 ? (
+          <OnThisDayPanel content={onThisDay} width={panelWidth} />
+        ) : (
+          <OnThisDaySheet
+            content={onThisDay}
+            pageSize={pageSize}
+            collapsedHeight={sheetHeight}
+          />
+        )}
+      </LevelPage>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({fill: {flex: 1}});

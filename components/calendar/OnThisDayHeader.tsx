@@ -1,0 +1,54 @@
+import Play from 'lucide-react-native/icons/play';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '@/components/common/AppText';
+import {IconButton} from '@/components/common/IconButton';
+import {MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {
+  ON_THIS_DAY_TITLE,
+  type OnThisDayContent,
+} from '@/hooks/calendar/useOnThisDay';
+
+type OnThisDayHeaderProps = {content: OnThisDayContent};
+
+export function OnThisDayHeader({content}: OnThisDayHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+          {ON_THIS_DAY_TITLE}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}
+        >
+          {content.subtitle}
+        </AppText>
+      </View>
+      {content.cells.length > 0 && (
+        <IconButton
+          label="Play slideshow"
+          icon={Play}
+          variant="card"
+          iconColor="accent"
+          diameter={40}
+          isIconFilled
+          onPress={content.playSlideshow}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    marginHorizontal: SCREEN_MARGIN,
+    marginBottom: SPACING.md,
+  },
+  titles: {flex: 1},
+});

@@ -1,0 +1,58 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+
+import {OnThisDayCards} from '@/components/calendar/OnThisDayCards';
+import {OnThisDayEmptyState} from '@/components/calendar/OnThisDayEmptyState';
+import {OnThisDayHeader} from '@/components/calendar/OnThisDayHeader';
+import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
+import {useTheme} from '@/hooks/useTheme';
+
+const CARD_ASPECT_RATIO = 2;
+
+/** `width` includes the margin at the window's edge. */
+type OnThisDayPanelProps = {content: OnThisDayContent; width: number};
+
+/** On this day beside the grid, in a wide landscape window. */
+export function OnThisDayPanel({
+  content,
+  width,
+}: OnThisDayPanelProps): ReactNode {
+  const {colors} = useTheme();
+  const panelWidth = width - SCREEN_MARGIN;
+  const cardWidth = panelWidth - 2 * SCREEN_MARGIN;
+
+  return (
+    <View
+      style={[
+        styles.panel,
+        {width: panelWidth, backgroundColor: colors.sheetBackground},
+      ]}
+    >
+      <OnThisDayHeader content={content} />
+      {content.isEmpty ? (
+        <OnThisDayEmptyState direction="column" />
+      ) : (
+        <ScrollView contentContainerStyle={styles.cards}>
+          <OnThisDayCards
+            content={content}
+            cardSize={{width: cardWidth, height: cardWidth / CARD_ASPECT_RATIO}}
+          />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    position: 'absolute',
+    top: SPACING.sm,
+    right: SCREEN_MARGIN,
+    bottom: SPACING.md,
+    paddingTop: SPACING.md,
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  cards: {gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: 0},
+});

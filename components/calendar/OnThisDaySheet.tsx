@@ -1,0 +1,113 @@
+import {useIsFocused} from 'expo-router';
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+
+import {OnThisDayCards} from '@/components/calendar/OnThisDayCards';
+import {OnThisDayEmptyState} from '@/components/calendar/OnThisDayEmptyState';
+import {OnThisDayHeader} from '@/components/calendar/OnThisDayHeader';
+import {OnThisDayThumbnails} from '@/components/calendar/OnThisDayThumbnails';
+import {AppPressable} from '@/components/common/AppPressable';
+import {SheetHandle} from '@/components/common/SheetHandle';
+import {
+  MIN_TOUCH_TARGET,
+  RADIUS,
+  SCREEN_MARGIN,
+  SPACING,
+} from '@/constants/theme';
+import {MIN_SUMMARY_HEIGHT} from '@/domain/calendar/calendarLayout';
+import type {Size} from '@/domain/geometry';
+import {useExpandableSheet} from '@/hooks/calendar/useExpandableSheet';
+import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
+import {useSystemBack} from '@/hooks/useSystemBack';
+import {useTheme} from '@/hooks/useTheme';
+
+/** A card's width as a share of the height of the header and the cards. */
+const CARD_WIDTH_RATIO = 0.57;
+
+type OnThisDaySheetProps = {
+  content: OnThisDayContent;
+  pageSize: Size;
+  collapsedHeight: number;
+};
+
+/** On this day under the grid. Dragging it up covers the page. */
+export function OnThisDaySheet({
+  content,
+  pageSize,
+  collapsedHeight,
+}: OnThisDaySheetProps): ReactNode {
+  const {colors} = useTheme();
+  const isFocused = useIsFocused();
+  const travelDistance = pageSize.height - collapsedHeight;
+  const {dragGesture, expansion, sheetState, snapSheet} =
+    useExpandableSheet(travelDistance);
+  const isExpanded = sheetState === 'expanded';
+  const summaryHeight = Math.max(collapsedHeight, MIN_SUMMARY_HEIGHT);
+  const sheetStyle = useAnimatedStyle(() => ({
+    transform: [{translateY: (1 - expansion.get()) * travelDistance}],
+  }));
+
+  useSystemBack(isExpanded && isFocused, () => snapSheet(false));
+
+  return (
+    <Animated.View
+      style={[
+        styles.sheet,
+        {backgroundColor: colors.sheetBackground},
+        sheetStyle,
+      ]}
+    >
+      <GestureDetector gesture={dragGesture}>
+        <View
+          collapsable={false}
+          style={[styles.summary, {height: summaryHeight}]}
+        >
+          <OnThisDayHeader content={content} />
+          <AppPressable
+            aria-label={isExpanded ? 'Collapse sheet' : 'Expand sheet'}
+            onPress={() => snapSheet(!isExpanded)}
+            style={styles.handle}
+          >
+            <SheetHandle />
+          </AppPressable>
+          {content.isEmpty ? (
+            <OnThisDayEmptyState direction="row" />
+          ) : (
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              contentContainerStyle={styles.cards}
+            >
+              <OnThisDayCards
+                content={content}
+                cardSize={{width: Math.round(summaryHeight * CARD_WIDTH_RATIO)}}
+              />
+            </ScrollView>
+          )}
+        </View>
+      </GestureDetector>
+      {sheetState !== 'collapsed' && content.assets.length > 0 && (
+        <OnThisDayThumbnails content={content} width={pageSize.width} />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    flex: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  summary: {paddingTop: 20},
+  handle: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'center',
+    width: 2 * MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+  },
+  cards: {gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: 0},
+});

@@ -1,0 +1,96 @@
+import type {ReactNode} from 'react';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+
+import {AssetImage} from '@/components/common/AssetImage';
+import {Skeleton} from '@/components/common/Skeleton';
+import {PeekArea} from '@/components/peek/PeekArea';
+import {PeekPressable} from '@/components/peek/PeekPressable';
+import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
+import {useLocale} from '@/hooks/useLocale';
+import {useTheme} from '@/hooks/useTheme';
+import {formatCount} from '@/utils/numberFormat';
+
+type PeriodCellProps = {
+  cell: CalendarCell;
+  /** Names the period for screen readers and, by default, in the peek. */
+  label: string;
+  peekTitle?: string;
+  onOpen: () => void;
+  style: StyleProp<ViewStyle>;
+  /** Drawn over the cover. */
+  children: ReactNode;
+};
+
+/** An empty string while `assetCount` is unknown. */
+export function formatCellCount(
+  {assetCount}: CalendarCell,
+  locale: string,
+): string {
+  if (assetCount === null) {
+    return '';
+  }
+  return assetCount === 0
+    ? 'No items'
+    : formatCount(assetCount, 'item', locale);
+}
+
+/** A period's cover, or a grey or skeleton cell. It fills its parent. */
+export function PeriodCell({
+  cell,
+  label,
+  peekTitle = label,
+  onOpen,
+  style,
+  children,
+}: PeriodCellProps): ReactNode {
+  const {colors} = useTheme();
+  const countLabel = formatCellCount(cell, useLocale());
+  const isLoading = cell.assetCount === null;
+  const accessibilityLabel = `${label}, ${isLoading ? 'Loading' : countLabel}`;
+
+  if (!hasCover(cell)) {
+    return (
+      <View
+        accessible
+        aria-label={accessibilityLabel}
+        style={[
+          styles.surface,
+          !isLoading && {backgroundColor: colors.emptyCellBackground},
+          style,
+        ]}
+      >
+        {isLoading && <Skeleton style={StyleSheet.absoluteFill} />}
+        {children}
+      </View>
+    );
+  }
+
+  return (
+    <PeekArea
+      getTarget={() => ({
+        assets: cell.newestAssets,
+        title: peekTitle,
+        subtitle: countLabel,
+        onOpen,
+      })}
+      style={styles.area}
+    >
+      <PeekPressable
+        aria-label={accessibilityLabel}
+        onPress={() => onOpen()}
+        style={[styles.surface, {backgroundColor: colors.sheetHandle}, style]}
+      >
+        <AssetImage
+          asset={cell.newestAssets[0]}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+      </PeekPressable>
+    </PeekArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: {flex: 1},
+  surface: {flex: 1, overflow: 'hidden', borderCurve: 'continuous'},
+});

@@ -1,0 +1,1 @@
+export const MAX_PEEK_ASSET_COUNT = 4;

@@ -1,0 +1,64 @@
+import {test} from '@/e2e/screenshots/screenshotTest';
+import {createLibraryAsset} from '@/e2e/support/fixtures';
+
+test.beforeEach(async ({page}) => {
+  await page.clock.setSystemTime('2026-09-28T18:00:00+02:00');
+});
+
+test('calendar levels', async ({page, openApp, captureScreen}) => {
+  await openApp();
+  await page.getByRole('button', {name: 'Play slideshow'}).waitFor();
+  await captureScreen('calendar-day');
+
+  const expandButton = page.getByRole('button', {name: 'Expand sheet'});
+  if (await expandButton.isVisible()) {
+    await expandButton.tap();
+    await captureScreen('calendar-on-this-day');
+  }
+
+  await page.getByRole('radio', {name: 'Month'}).tap();
+  await captureScreen('calendar-month');
+
+  await page.getByRole('radio', {name: 'Year'}).tap();
+  await captureScreen('calendar-year');
+});
+
+test('calendar loading and error', async ({page, openApp, captureScreen}) => {
+  await openApp('/', {
+    assetCount: 14,
+    stalledCalls: 'listAssetPage',
+    failingCalls: 'listAssetPage',
+  });
+  await page.getByText('On this day').waitFor();
+  await captureScreen('calendar-loading');
+
+  await page.getByRole('radio', {name: 'Year'}).tap();
+  await captureScreen('calendar-year-loading');
+
+  await page.evaluate(() =>
+    window.fakeDevice.state.setState({stalledCalls: []}),
+  );
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen('calendar-error');
+});
+
+test('calendar with limited access', async ({page, openApp, captureScreen}) => {
+  const whiteAsset = createLibraryAsset('white', '2026-08-14T10:00:00Z', {
+    uri: '/screenshots/packing-list.png',
+  });
+  await openApp('/', {
+    permissionStatus: 'limited',
+    library: {assets: [whiteAsset]},
+  });
+  await page.getByText('No memories yet').waitFor();
+  await captureScreen('calendar-empty-month');
+
+  await page.getByRole('button', {name: 'Go to August 2026'}).tap();
+  await captureScreen('calendar-limited');
+});
+
+test('calendar without assets', async ({page, openApp, captureScreen}) => {
+  await openApp('/', {assetCount: 0});
+  await page.getByRole('heading', {name: 'Calendar'}).waitFor();
+  await captureScreen('calendar-empty');
+});
