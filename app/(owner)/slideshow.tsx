@@ -1,12 +1,13 @@
+import {useLocalSearchParams} from 'expo-router';
 import type {ReactNode} from 'react';
 
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {SlideshowScreen} from '@/components/slideshow/SlideshowScreen';
 
 export default function SlideshowRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Slideshow" />
-    </Screen>
-  );
+  const {scopeId, assetId} = useLocalSearchParams<{
+    scopeId?: string;
+    assetId?: string;
+  }>();
+
+  return <SlideshowScreen scopeId={scopeId} initialAssetId={assetId} />;
 }

@@ -1,6 +1,23 @@
-import type {ReactNode} from 'react';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {type ReactNode, useEffect, useEffectEvent} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
 
+import {EmptyState} from '@/components/common/EmptyState';
+import {SlideMedia} from '@/components/slideshow/SlideMedia';
+import {
+  SlideTransitionView,
+  TRANSITION_DURATION_MS,
+} from '@/components/slideshow/SlideTransitionView';
 import type {Asset} from '@/domain/asset';
+import type {Slide, SlideRole} from '@/domain/slideshow/slide';
+import {
+  FIRST_SLIDE_KEY,
+  getPlaybackStatus,
+} from '@/domain/slideshow/slideshowState';
+import {useSlideshowState} from '@/hooks/slideshow/useSlideshowState';
+import {useTimeout} from '@/hooks/useTimeout';
+import {useStores} from '@/hooks/useStores';
 
 type SlideshowProps = {
   /** Not empty, in playing order. It may change while the slideshow runs. */
@@ -22,6 +39,101 @@ type SlideshowProps = {
  * Plays with the stored interval, transition and shuffle settings and fills its
  * parent. The visible slide has `testID="slide-<assetId>"`.
  */
-export function Slideshow(_props: SlideshowProps): ReactNode {
-  return null;
+export function Slideshow({
+  assets,
+  initialAssetIndex,
+  isPaused = false,
+  isMuted,
+  isLooping,
+  onAssetChange,
+  onEnd,
+  renderBackground,
+  renderOverlay,
+}: SlideshowProps): ReactNode {
+  const {deviceStore, slideshowSettingsStore} = useStores();
+  const isForeground = useStore(deviceStore, device => device.isForeground);
+  const {intervalSec, transition, isShuffled} = useStore(
+    slideshowSettingsStore,
+  ).values;
+  const [state, dispatch] = useSlideshowState(
+    {assets, isLooping, isShuffled, isPaused: isPaused || !isForeground},
+    initialAssetIndex,
+  );
+  const {previousSlide, currentSlide, nextSlide} = state;
+  const playbackStatus = getPlaybackStatus(state);
+
+  useTimeout(
+    () => dispatch({type: 'transitionEnded'}),
+    previousSlide ? TRANSITION_DURATION_MS[transition] : null,
+    currentSlide.key,
+  );
+
+  const reportAssetChange = useEffectEvent(() =>
+    onAssetChange(currentSlide.asset, currentSlide.assetIndex),
+  );
+  useEffect(() => {
+    if (currentSlide.key !== FIRST_SLIDE_KEY) {
+      reportAssetChange();
+    }
+  }, [currentSlide.key]);
+
+  const reportEnd = useEffectEvent(() => onEnd?.());
+  useEffect(() => {
+    if (playbackStatus === 'ended') {
+      reportEnd();
+    }
+  }, [playbackStatus]);
+
+  function renderSlide(slide: Slide, slideRole: SlideRole): ReactNode {
+    const {key, asset, assetIndex} = slide;
+    return (
+      <SlideTransitionView
+        key={key}
+        slideRole={slideRole}
+        transition={transition}
+      >
+        {renderBackground?.(asset)}
+        <SlideMedia
+          slide={slide}
+          slideRole={slideRole}
+          intervalMs={intervalSec * 1000}
+          // An outgoing video keeps its last frame until the transition ends.
+          hasPlayer={slide === (previousSlide ?? currentSlide)}
+          isPaused={state.options.isPaused}
+          isMuted={isMuted}
+          onStatusChange={status =>
+            dispatch({type: 'statusChanged', key, status})
+          }
+        />
+        {renderOverlay?.(asset, assetIndex)}
+      </SlideTransitionView>
+    );
+  }
+
+  return (
+    <View testID="slideshow" style={styles.container}>
+      {playbackStatus === 'unavailable' ? (
+        <EmptyState
+          icon={CloudOff}
+          title="Can't play these items"
+          message="They may still need to download. The slideshow continues as soon as one is available."
+        />
+      ) : (
+        [
+          previousSlide && renderSlide(previousSlide, 'previous'),
+          renderSlide(currentSlide, 'current'),
+          nextSlide && renderSlide(nextSlide, 'next'),
+        ]
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    inset: 0,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {type PanGesture, usePanGesture} from 'react-native-gesture-handler';
 import {
   type SharedValue,

@@ -1,11 +1,20 @@
 import type {Services} from '@/services/services';
 import type {CoreStores} from '@/store/createStores';
+import {
+  createSlideshowSettingsStore,
+  type SlideshowSettingsStore,
+} from '@/store/slideshowSettingsStore';
 
-export type EditorStores = object;
+export type EditorStores = {slideshowSettingsStore: SlideshowSettingsStore};
 
 export function createEditorStores(
-  _services: Services,
-  _core: CoreStores,
+  services: Services,
+  core: CoreStores,
 ): EditorStores {
-  return {};
+  return {
+    slideshowSettingsStore: createSlideshowSettingsStore(
+      services,
+      core.toastStore,
+    ),
+  };
 }

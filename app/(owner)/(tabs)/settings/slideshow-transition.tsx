@@ -1,0 +1,7 @@
+import type {ReactNode} from 'react';
+
+import {TransitionSettingsScreen} from '@/components/slideshow/TransitionSettingsScreen';
+
+export default function SlideshowTransitionRoute(): ReactNode {
+  return <TransitionSettingsScreen />;
+}

@@ -1,0 +1,90 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText} from '@/components/common/AppText';
+import {Button} from '@/components/common/Button';
+import {Scrim} from '@/components/common/Scrim';
+import {DURATION_MS, SPACING} from '@/constants/theme';
+import type {Asset} from '@/domain/asset';
+import {getDayKey} from '@/domain/dayKey';
+import {useLocale} from '@/hooks/useLocale';
+import {formatDay} from '@/utils/dateFormat';
+import {formatNumber} from '@/utils/numberFormat';
+
+const SCRIM_HEIGHT = 160;
+
+type SlideshowControlsProps = {
+  assets: readonly Asset[];
+  assetIndex: number;
+  isPaused: boolean;
+  onTogglePause: () => void;
+  onClose: () => void;
+};
+
+export function SlideshowControls({
+  assets,
+  assetIndex,
+  isPaused,
+  onTogglePause,
+  onClose,
+}: SlideshowControlsProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const locale = useLocale();
+
+  return (
+    <Animated.View
+      entering={FadeIn.duration(DURATION_MS.short)}
+      style={styles.controls}
+    >
+      <Scrim edge="top" height={insets.top + SCRIM_HEIGHT} />
+      <Scrim edge="bottom" height={insets.bottom + SCRIM_HEIGHT} />
+      <View style={[styles.titles, {marginTop: insets.top}]}>
+        <AppText variant="bodyStrong" color="textOnMedia" isCentered>
+          {formatDay(getDayKey(assets[assetIndex].timeMs), 'long', locale)}
+        </AppText>
+        <AppText variant="caption" color="textOnMediaSecondary" isCentered>
+          {`${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`}
+        </AppText>
+      </View>
+      <View style={[styles.buttons, {marginBottom: insets.bottom}]}>
+        <Button
+          label="Close"
+          icon={X}
+          variant="overlay"
+          onPress={onClose}
+          style={styles.button}
+        />
+        <Button
+          label={isPaused ? 'Play' : 'Pause'}
+          icon={isPaused ? Play : Pause}
+          isIconFilled
+          onPress={onTogglePause}
+          style={styles.button}
+        />
+      </View>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  titles: {padding: SPACING.md, pointerEvents: 'none'},
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingBottom: SPACING.xl,
+    pointerEvents: 'box-none',
+  },
+  button: {minWidth: 120},
+});
