@@ -1,30 +1,30 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {CALENDAR_LEVELS, type CalendarLevel} from '@/domain/calendarLevel';
+import type {LevelSwipe} from '@/hooks/calendar/useLevelSwipe';
 
 type LevelPageProps = {
   level: CalendarLevel;
-  selectedLevel: CalendarLevel;
-  visibleLevels: readonly CalendarLevel[];
-  pageOffset: SharedValue<number>;
+  swipe: LevelSwipe;
   children: ReactNode;
+  /** Moves with the page but starts no swipe, so it can scroll sideways. */
+  overlay?: ReactNode;
 };
 
-/** Moves `children` with the swipe, and unmounts them while out of view. */
+/** Moves with the swipe, and unmounts its content while out of view. */
 export function LevelPage({
   level,
-  selectedLevel,
-  visibleLevels,
-  pageOffset,
+  swipe: {selectedLevel, visibleLevels, pageOffset, swipeConfig},
   children,
+  overlay,
 }: LevelPageProps): ReactNode {
   const levelIndex = CALENDAR_LEVELS.indexOf(level);
   const isSelected = level === selectedLevel;
+  const isVisible = visibleLevels.includes(level);
+  const gesture = usePanGesture({...swipeConfig, testID: `${level}-swipe`});
   const pageStyle = useAnimatedStyle(() => ({
     transform: [{translateX: `${(levelIndex - pageOffset.get()) * 100}%`}],
   }));
@@ -32,18 +32,19 @@ export function LevelPage({
   return (
     <Animated.View
       aria-hidden={!isSelected}
-      style={[
-        StyleSheet.absoluteFill,
-        isSelected ? styles.selected : styles.unselected,
-        pageStyle,
-      ]}
+      style={[StyleSheet.absoluteFill, styles.page, pageStyle]}
     >
-      {visibleLevels.includes(level) && children}
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.content}>
+          {isVisible && children}
+        </View>
+      </GestureDetector>
+      {isVisible && overlay}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  selected: {pointerEvents: 'box-none'},
-  unselected: {pointerEvents: 'none'},
+  page: {overflow: 'hidden'},
+  content: {flex: 1},
 });

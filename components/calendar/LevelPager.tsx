@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {GestureDetector} from 'react-native-gesture-handler';
 
 import {DayGrid} from '@/components/calendar/DayGrid';
 import {EmptyMonthNotice} from '@/components/calendar/EmptyMonthNotice';
@@ -21,54 +20,47 @@ type LevelPagerProps = {calendar: Calendar; pageSize: Size};
 export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
   const {source, level, selectedDayKey, todayKey, selectLevel, openCell} =
     calendar;
-  const {swipeGesture, pageOffset, visibleLevels} = useLevelSwipe(
-    level,
-    pageSize.width,
-    selectLevel,
-  );
+  const swipe = useLevelSwipe(level, pageSize.width, selectLevel);
   const onThisDay = useOnThisDay(source, todayKey);
   const {panelWidth, sheetHeight} = getDayPageLayout(pageSize);
-  const pageProps = {selectedLevel: level, visibleLevels, pageOffset};
   const gridProps = {source, selectedDayKey, pageSize};
 
   return (
     <>
-      <GestureDetector gesture={swipeGesture}>
-        <View collapsable={false} style={styles.fill}>
-          <LevelPage level="day" {...pageProps}>
-            <View
-              style={[
-                styles.fill,
-                {marginRight: panelWidth, marginBottom: sheetHeight},
-              ]}
-            >
-              <DayGrid
-                source={source}
-                selectedDayKey={selectedDayKey}
-                todayKey={todayKey}
-              />
-              <EmptyMonthNotice calendar={calendar} />
-            </View>
-          </LevelPage>
-          <LevelPage level="month" {...pageProps}>
-            <MonthGrid {...gridProps} onOpen={cell => openCell(cell, 'day')} />
-          </LevelPage>
-          <LevelPage level="year" {...pageProps}>
-            <YearList {...gridProps} onOpen={cell => openCell(cell, 'month')} />
-          </LevelPage>
-        </View>
-      </GestureDetector>
-      {/* Outside the detector, so that scrolling its cards is not a swipe. */}
-      <LevelPage level="day" {...pageProps}>
-        {panelWidth > 0 ? (
-          <OnThisDayPanel content={onThisDay} width={panelWidth} />
-        ) : (
-          <OnThisDaySheet
-            content={onThisDay}
-            pageSize={pageSize}
-            collapsedHeight={sheetHeight}
+      <LevelPage
+        level="day"
+        swipe={swipe}
+        overlay={
+          panelWidth > 0 ? (
+            <OnThisDayPanel content={onThisDay} width={panelWidth} />
+          ) : (
+            <OnThisDaySheet
+              content={onThisDay}
+              pageSize={pageSize}
+              collapsedHeight={sheetHeight}
+            />
+          )
+        }
+      >
+        <View
+          style={[
+            styles.fill,
+            {marginRight: panelWidth, marginBottom: sheetHeight},
+          ]}
+        >
+          <DayGrid
+            source={source}
+            selectedDayKey={selectedDayKey}
+            todayKey={todayKey}
           />
-        )}
+          <EmptyMonthNotice calendar={calendar} />
+        </View>
+      </LevelPage>
+      <LevelPage level="month" swipe={swipe}>
+        <MonthGrid {...gridProps} onOpen={cell => openCell(cell, 'day')} />
+      </LevelPage>
+      <LevelPage level="year" swipe={swipe}>
+        <YearList {...gridProps} onOpen={cell => openCell(cell, 'month')} />
       </LevelPage>
     </>
   );

@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useState} from 'react';
-import {type PanGesture, usePanGesture} from 'react-native-gesture-handler';
+import type {PanGestureConfig} from 'react-native-gesture-handler';
 import {
   type SharedValue,
   useSharedValue,
@@ -12,8 +12,9 @@ import {getSnapDirection} from '@/domain/calendar/calendarLayout';
 import {CALENDAR_LEVELS, type CalendarLevel} from '@/domain/calendarLevel';
 import {clampNumber} from '@/domain/geometry';
 
-type LevelSwipe = {
-  swipeGesture: PanGesture;
+export type LevelSwipe = {
+  selectedLevel: CalendarLevel;
+  swipeConfig: PanGestureConfig;
   /** The fractional index of the level in view. */
   pageOffset: SharedValue<number>;
   /** One level at rest; during a transition, each that can come into view. */
@@ -48,18 +49,20 @@ export function useLevelSwipe(
   const showLevel = useEffectEvent(animateToIndex);
   useEffect(() => showLevel(levelIndex), [levelIndex]);
 
-  const swipeGesture = usePanGesture({
-    testID: 'calendar-swipe',
+  const swipeConfig: PanGestureConfig = {
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],
     onActivate: () => {
+      'worklet';
       scheduleOnRN(setSettledIndex, null);
     },
     onUpdate: event => {
+      'worklet';
       const offset = pageOffset.get() - event.changeX / pageWidth;
       pageOffset.set(clampNumber(offset, 0, LAST_LEVEL_INDEX));
     },
     onDeactivate: event => {
+      'worklet';
       const direction = event.canceled
         ? 0
         : getSnapDirection(event.translationX, event.velocityX);
@@ -67,10 +70,11 @@ export function useLevelSwipe(
       animateToIndex(index);
       scheduleOnRN(onLevelChange, CALENDAR_LEVELS[index]);
     },
-  });
+  };
 
   return {
-    swipeGesture,
+    selectedLevel: level,
+    swipeConfig,
     pageOffset,
     visibleLevels:
       settledIndex === null
