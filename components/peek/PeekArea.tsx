@@ -1,17 +1,14 @@
 import type {ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
 
-import type {Asset} from '@/domain/asset';
+import type {PeekTarget} from '@/components/peek/PeekCard';
+import {TouchListenerContext} from '@/components/peek/PeekPressable';
+import {PeekSession} from '@/components/peek/PeekSession';
 import type {Point} from '@/domain/geometry';
+import {usePeekGesture} from '@/hooks/peek/usePeekGesture';
 
-export type PeekTarget = {
-  /** Newest first. The pop-up shows at most the first four. */
-  assets: readonly Asset[];
-  title: string;
-  subtitle: string;
-  /** Called when the user presses further. */
-  onOpen: () => void;
-};
+export type {PeekTarget};
 
 type PeekAreaProps = {
   /** `point` is relative to the area. Null means nothing to peek at there. */
@@ -22,6 +19,34 @@ type PeekAreaProps = {
   children: ReactNode;
 };
 
-export function PeekArea({style, children}: PeekAreaProps): ReactNode {
-  return <View style={style}>{children}</View>;
+/** Shows a pop-up for as long as a long-press on `children` lasts. */
+export function PeekArea({
+  getTarget,
+  isEnabled = true,
+  style,
+  children,
+}: PeekAreaProps): ReactNode {
+  const {gesture, pressPoint, isPressed, dragOffset, cancelOnMultiTouch} =
+    usePeekGesture(isEnabled);
+
+  return (
+    <TouchListenerContext value={cancelOnMultiTouch}>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          onTouchStart={cancelOnMultiTouch}
+          style={style}
+        >
+          {children}
+        </View>
+      </GestureDetector>
+      {pressPoint && (
+        <PeekSession
+          getTarget={() => getTarget(pressPoint)}
+          isPressed={isPressed}
+          dragOffset={dragOffset}
+        />
+      )}
+    </TouchListenerContext>
+  );
 }
