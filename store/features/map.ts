@@ -1,11 +1,17 @@
 import type {Services} from '@/services/services';
 import type {CoreStores} from '@/store/createStores';
+import {
+  createLocationIndexStore,
+  type LocationIndexStore,
+} from '@/store/locationIndexStore';
 
-export type MapStores = object;
+export type MapStores = {locationIndexStore: LocationIndexStore};
 
 export function createMapStores(
-  _services: Services,
-  _core: CoreStores,
+  services: Services,
+  core: CoreStores,
 ): MapStores {
-  return {};
+  return {
+    locationIndexStore: createLocationIndexStore(services, core.libraryStore),
+  };
 }

@@ -1,3 +1,10 @@
-export function createTestMapServices(_device) {
-  return {};
+import {createFakeLocationReader} from '@/dev/fakes/createFakeLocationReader';
+import {createFakeMap} from '@/test/FakeMap';
+
+export function createTestMapServices(device) {
+  return {
+    locationCacheStorage: device.storage,
+    locationReader: createFakeLocationReader(device),
+    MapView: createFakeMap(device),
+  };
 }

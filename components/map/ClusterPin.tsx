@@ -1,0 +1,81 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '@/components/common/AppText';
+import {PinThumbnail} from '@/components/map/PinThumbnail';
+import {PinTransition} from '@/components/map/PinTransition';
+import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
+import {PeekPressable} from '@/components/peek/PeekPressable';
+import {RADIUS, SPACING} from '@/constants/theme';
+import {getPinAssets, type Pin, type PinLayout} from '@/domain/map/pinLayout';
+import {useOpenAssets} from '@/hooks/map/useOpenAssets';
+import {useLocale} from '@/hooks/useLocale';
+import {useTheme} from '@/hooks/useTheme';
+import {formatCompactCount, formatDateRange} from '@/utils/mapLabels';
+import {formatCount} from '@/utils/numberFormat';
+
+type ClusterPinProps = {pin: Pin; layout: PinLayout};
+
+export function ClusterPin({pin, layout}: ClusterPinProps): ReactNode {
+  const {colors} = useTheme();
+  const locale = useLocale();
+  const openAssets = useOpenAssets();
+  const {assetCount} = pin.cluster;
+  const countLabel = formatCount(assetCount, 'item', locale);
+
+  function openPin(): void {
+    openAssets('This place', getPinAssets(layout, pin));
+  }
+
+  function getPeekTarget(): PeekTarget {
+    const assets = getPinAssets(layout, pin);
+    return {
+      assets,
+      title: formatDateRange(assets, locale),
+      subtitle: countLabel,
+      onOpen: openPin,
+    };
+  }
+
+  return (
+    <PinTransition isMerged={pin.isMerged} parentOffset={pin.parentOffset}>
+      <PeekArea isEnabled={!pin.isMerged} getTarget={getPeekTarget}>
+        <PeekPressable
+          testID={pin.isMerged ? undefined : 'cluster-pin'}
+          aria-label={countLabel}
+          onPress={pin.isMerged ? undefined : openPin}
+        >
+          <PinThumbnail asset={pin.newestAsset} />
+          {assetCount > 1 && (
+            <View
+              style={[styles.badge, {backgroundColor: colors.buttonBackground}]}
+            >
+              <AppText
+                variant="labelStrong"
+                color="buttonLabel"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.3}
+              >
+                {formatCompactCount(assetCount, locale)}
+              </AppText>
+            </View>
+          )}
+        </PeekPressable>
+      </PeekArea>
+    </PinTransition>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: -SPACING.sm,
+    right: -SPACING.sm,
+    minWidth: 21,
+    minHeight: 21,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.round,
+  },
+});

@@ -1,0 +1,57 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AppText} from '@/components/common/AppText';
+import {Button} from '@/components/common/Button';
+import {ProgressBar} from '@/components/common/ProgressBar';
+import {SPACING} from '@/constants/theme';
+import {useIndexProblem} from '@/hooks/map/useIndexProblem';
+import {useStores} from '@/hooks/useStores';
+
+const PROGRESS_LABEL = 'Finding where your photos were taken';
+
+/** Renders nothing unless Android's location index is incomplete. */
+export function IndexStatusRow(): ReactNode {
+  const {locationIndexStore} = useStores();
+  const indexProblem = useIndexProblem();
+  const percentage = useStore(locationIndexStore, state =>
+    state.indexStatus === 'indexing'
+      ? Math.floor(state.indexProgress * 100)
+      : null,
+  );
+
+  if (indexProblem) {
+    return (
+      <View style={styles.row}>
+        <AppText variant="captionStrong" style={styles.label}>
+          {indexProblem.title}
+        </AppText>
+        <Button {...indexProblem.action} variant="card" size="small" />
+      </View>
+    );
+  }
+  if (percentage === null) {
+    return null;
+  }
+
+  return (
+    <View style={styles.progress}>
+      <View style={styles.row}>
+        <AppText variant="caption" color="textSecondary" style={styles.label}>
+          {PROGRESS_LABEL}
+        </AppText>
+        <AppText variant="captionStrong" color="accent">
+          {`${percentage}%`}
+        </AppText>
+      </View>
+      <ProgressBar label={PROGRESS_LABEL} progress={percentage / 100} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: {gap: SPACING.xs},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  label: {flex: 1},
+});

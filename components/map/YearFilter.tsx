@@ -1,0 +1,73 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {type ReactNode, useState} from 'react';
+
+import {Chip} from '@/components/common/Chip';
+import {ListGroup} from '@/components/common/ListGroup';
+import {OptionRow} from '@/components/common/OptionRow';
+import {Sheet} from '@/components/common/Sheet';
+import type {MapSource} from '@/domain/map/mapSource';
+import {listLocatedYears} from '@/domain/map/yearFilter';
+import {useLocale} from '@/hooks/useLocale';
+import {formatCount} from '@/utils/numberFormat';
+
+type YearFilterProps = {
+  librarySource: MapSource;
+  /** Null means all years. */
+  selectedYear: number | null;
+  onSelect: (year: number | null) => void;
+};
+
+function formatYear(year: number | null): string {
+  return year === null ? 'All years' : String(year);
+}
+
+/** A component of its own, so that years are counted only in an open sheet. */
+function YearOptions({
+  librarySource,
+  selectedYear,
+  onSelect,
+}: YearFilterProps): ReactNode {
+  const locale = useLocale();
+  const options = [
+    {year: null, locatedCount: librarySource.locatedCount},
+    ...listLocatedYears(librarySource),
+  ];
+
+  return (
+    <ListGroup>
+      {options.map(({year, locatedCount}) => (
+        <OptionRow
+          key={formatYear(year)}
+          label={formatYear(year)}
+          value={formatCount(locatedCount, 'item', locale)}
+          isSelected={year === selectedYear}
+          onSelect={() => onSelect(year)}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function YearFilter(props: YearFilterProps): ReactNode {
+  const {selectedYear, onSelect} = props;
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectYear(year: number | null): void {
+    setIsOpen(false);
+    onSelect(year);
+  }
+
+  return (
+    <>
+      <Chip
+        label={formatYear(selectedYear)}
+        isSelected={selectedYear !== null}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Year">
+        <YearOptions {...props} onSelect={selectYear} />
+      </Sheet>
+    </>
+  );
+}
