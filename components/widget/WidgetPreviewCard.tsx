@@ -19,14 +19,11 @@ const SIZE_LABELS: Record<WidgetSize, string> = {
   large: 'Large',
 };
 
-function formatCaption(isLimited: boolean, isEmpty: boolean): string {
+function getHintText(isLimited: boolean, isEmpty: boolean): string {
   if (isLimited) {
-    return `Of the photos you chose for Vitrine, it shows those from the last ${MAX_WIDGET_AGE_DAYS} days.`;
+    return 'Only the photos you chose can appear.';
   }
-  if (isEmpty) {
-    return `Take a photo or a video, and it stays here for up to ${MAX_WIDGET_AGE_DAYS} days.`;
-  }
-  return `Your newest photos from the last ${MAX_WIDGET_AGE_DAYS} days.\nTap one to open it.`;
+  return isEmpty ? 'Take one to see it here.' : 'Tap one to open it.';
 }
 
 /** The widget as it looks now, in each of its sizes. */
@@ -65,7 +62,8 @@ export function WidgetPreviewCard(): ReactNode {
           <WidgetContent assets={widgetAssets} size={size} />
         </View>
         <AppText variant="caption" color="textSecondary" isCentered>
-          {formatCaption(
+          {`Your newest photos from the last ${MAX_WIDGET_AGE_DAYS} days.\n`}
+          {getHintText(
             permissionStatus === 'limited',
             widgetAssets?.length === 0,
           )}

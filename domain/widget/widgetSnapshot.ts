@@ -7,6 +7,11 @@ import {
 } from '@/domain/widget/widgetAssets';
 import {splitIntoStacks} from '@/domain/widget/widgetLayout';
 
+/** The snapshot's key in the app group's UserDefaults. */
+export const SNAPSHOT_KEY = 'widgetSnapshot';
+/** Relative to the app group container. Backups omit Library/Caches. */
+export const THUMBNAIL_DIRECTORY_PATH = 'Library/Caches/WidgetThumbnails';
+
 type SnapshotTile = {
   thumbnailFilename: string;
   previewUrl: string;

@@ -6,11 +6,11 @@ import {
   SaveFormat,
 } from 'expo-image-manipulator';
 
+import {
+  SNAPSHOT_KEY,
+  THUMBNAIL_DIRECTORY_PATH,
+} from '@/domain/widget/widgetSnapshot';
 import type {WidgetStorage} from '@/services/widgetStorage';
-
-// RecentPhotosWidget.swift has the same two values. Caches is not backed up.
-const SNAPSHOT_KEY = 'widgetSnapshot';
-const THUMBNAIL_DIRECTORY_PATH = 'Library/Caches/WidgetThumbnails';
 
 /**
  * For a `ph://` id the manipulator asks PhotoKit for an image of this size,
