@@ -6,6 +6,8 @@ export type Album = {
   coverAssetId: string | null;
 };
 
+export type AlbumAddition = {addedCount: number; skippedCount: number};
+
 export type AlbumTitleError = 'empty' | 'tooLong' | 'invalidCharacter';
 
 /** Android's limit for a directory name. */

@@ -1,6 +1,11 @@
+import {difference} from 'es-toolkit/array';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
-import type {Album} from '@/domain/album';
+import {
+  type Album,
+  type AlbumAddition,
+  normalizeAlbumTitle,
+} from '@/domain/album';
 import {hasAlbumAccess} from '@/services/albumLibrary';
 import type {Services} from '@/services/services';
 import type {LibraryStore, LoadStatus} from '@/store/libraryStore';
@@ -21,6 +26,12 @@ export type AlbumStore = StoreApi<{
   observeMembership: (albumId: string) => () => void;
   /** Reads everything that is observed again. */
   refreshAlbums: () => Promise<void>;
+  createAlbum: (title: string) => Promise<Album>;
+  /** Skips members. Resolves to null if the user refuses the system prompt. */
+  addAssets: (
+    albumId: string,
+    assetIds: readonly string[],
+  ) => Promise<AlbumAddition | null>;
   startSync: () => () => void;
 }>;
 
@@ -114,6 +125,31 @@ export function createAlbumStore(
       loadStatus: 'loading',
       membershipsByAlbumId: {},
       refreshAlbums,
+      createAlbum: async title => {
+        const album = await albumLibrary.createAlbum(
+          normalizeAlbumTitle(title),
+        );
+        await refreshAlbums();
+        return album;
+      },
+      addAssets: async (albumId, assetIds) => {
+        const newIds = difference(
+          assetIds,
+          await albumLibrary.listAlbumAssetIds(albumId),
+        );
+        const addition = {
+          addedCount: newIds.length,
+          skippedCount: assetIds.length - newIds.length,
+        };
+        if (newIds.length === 0) {
+          return addition;
+        }
+        // A failed or refused request may have moved some of its batches.
+        const result = await albumLibrary
+          .addAssetsToAlbum(albumId, newIds)
+          .finally(refreshAlbums);
+        return result === 'added' ? addition : null;
+      },
       observeAlbums: () => {
         if (++listObservation.observerCount === 1) {
           void loadAlbums();
