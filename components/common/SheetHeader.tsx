@@ -8,6 +8,7 @@ import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 type SheetHeaderProps = {
   title: string;
   subtitle?: string;
+  hasHandle?: boolean;
   /** The button at the trailing edge. Without one the text is centered. */
   children?: ReactNode;
 };
@@ -15,11 +16,15 @@ type SheetHeaderProps = {
 export function SheetHeader({
   title,
   subtitle,
+  hasHandle = true,
   children,
 }: SheetHeaderProps): ReactNode {
   return (
-    <View collapsable={false} style={styles.header}>
-      <SheetHandle />
+    <View
+      collapsable={false}
+      style={[styles.header, !hasHandle && styles.headerWithoutHandle]}
+    >
+      {hasHandle && <SheetHandle />}
       <View style={styles.row}>
         <View style={styles.titles}>
           <AppText
@@ -48,6 +53,7 @@ export function SheetHeader({
 
 const styles = StyleSheet.create({
   header: {paddingHorizontal: SCREEN_MARGIN, paddingBottom: SPACING.md},
+  headerWithoutHandle: {paddingTop: SPACING.lg},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   titles: {flex: 1, gap: 2},
 });

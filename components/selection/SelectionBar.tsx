@@ -1,6 +1,13 @@
-import type {ReactNode} from 'react';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Lock from 'lucide-react-native/icons/lock';
+import {type ReactNode, useState} from 'react';
 
+import {DeleteButton} from '@/components/actions/DeleteButton';
+import {ShareButton} from '@/components/actions/ShareButton';
+import {AddToAlbumSheet} from '@/components/albums/AddToAlbumSheet';
 import {Toolbar} from '@/components/common/Toolbar';
+import {ToolbarButton} from '@/components/common/ToolbarButton';
+import {StartLockSheet} from '@/components/lock/StartLockSheet';
 
 type SelectionBarProps = {
   selectedIds: ReadonlySet<string>;
@@ -8,6 +15,53 @@ type SelectionBarProps = {
   onComplete: () => void;
 };
 
-export function SelectionBar(_props: SelectionBarProps): ReactNode {
-  return <Toolbar>{null}</Toolbar>;
+export function SelectionBar({
+  selectedIds,
+  onComplete,
+}: SelectionBarProps): ReactNode {
+  const [openSheetName, setOpenSheetName] = useState<'album' | 'kiosk' | null>(
+    null,
+  );
+  const isEmpty = selectedIds.size === 0;
+
+  function closeSheet(): void {
+    setOpenSheetName(null);
+  }
+
+  return (
+    <>
+      <Toolbar>
+        <ShareButton assetIds={selectedIds} />
+        <ToolbarButton
+          label="Add to album"
+          icon={FolderPlus}
+          isDisabled={isEmpty}
+          onPress={() => setOpenSheetName('album')}
+        />
+        <ToolbarButton
+          label="Start Kiosk"
+          icon={Lock}
+          isDisabled={isEmpty}
+          onPress={() => setOpenSheetName('kiosk')}
+        />
+        <DeleteButton
+          assetIds={selectedIds}
+          color="destructive"
+          onDeleted={onComplete}
+        />
+      </Toolbar>
+      <AddToAlbumSheet
+        isOpen={openSheetName === 'album'}
+        assetIds={selectedIds}
+        onClose={closeSheet}
+        onAdded={onComplete}
+      />
+      <StartLockSheet
+        isOpen={openSheetName === 'kiosk'}
+        mode="kiosk"
+        selectedIds={selectedIds}
+        onClose={closeSheet}
+      />
+    </>
+  );
 }

@@ -1,9 +1,13 @@
+import {createFakeFileSharing} from '@/dev/fakes/createFakeFileSharing';
+import {createFakeMailComposer} from '@/dev/fakes/createFakeMailComposer';
+import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 import type {OrganizeServices} from '@/services/features/organize';
 
-import type {FakeDevice} from '@/dev/fakes/fakeDevice';
-
 export function createFakeOrganizeServices(
-  _device: FakeDevice,
+  device: FakeDevice,
 ): OrganizeServices {
-  return {};
+  return {
+    fileSharing: createFakeFileSharing(device),
+    mailComposer: createFakeMailComposer(device),
+  };
 }

@@ -16,9 +16,11 @@ import {createDeviceOrganizeServices} from '@/services/device/features/organize'
 import {createDevicePreviewServices} from '@/services/device/features/preview';
 import {createDeviceWidgetServices} from '@/services/device/features/widget';
 import {createMediaLibraryServices} from '@/services/device/mediaLibrary/createMediaLibraryServices';
+import {deleteTemporaryDirectories} from '@/services/device/temporaryDirectory';
 import type {CoreServices, Services} from '@/services/services';
 
 export function createDeviceServices(): Services {
+  deleteTemporaryDirectories();
   const mediaLibraryServices = createMediaLibraryServices(
     AsyncStorage,
     deviceLogger,

@@ -1,11 +1,17 @@
 import type {Services} from '@/services/services';
 import type {CoreStores} from '@/store/createStores';
+import {
+  createFeedbackDraftStore,
+  type FeedbackDraftStore,
+} from '@/store/feedbackDraftStore';
 
-export type OrganizeStores = object;
+export type OrganizeStores = {feedbackDraftStore: FeedbackDraftStore};
 
 export function createOrganizeStores(
-  _services: Services,
-  _core: CoreStores,
+  services: Services,
+  core: CoreStores,
 ): OrganizeStores {
-  return {};
+  return {
+    feedbackDraftStore: createFeedbackDraftStore(services, core.toastStore),
+  };
 }

@@ -1,12 +1,1 @@
-import type {ReactNode} from 'react';
-
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
-
-export default function AlbumsRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Albums" />
-    </Screen>
-  );
-}
+export {AlbumsScreen as default} from '@/components/albums/AlbumsScreen';

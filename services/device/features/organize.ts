@@ -1,8 +1,10 @@
+import {createFileSharing} from '@/services/device/createFileSharing';
+import {createMailComposer} from '@/services/device/createMailComposer';
 import type {OrganizeServices} from '@/services/features/organize';
 import type {CoreServices} from '@/services/services';
 
 export function createDeviceOrganizeServices(
   _core: CoreServices,
 ): OrganizeServices {
-  return {};
+  return {fileSharing: createFileSharing(), mailComposer: createMailComposer()};
 }

@@ -1,3 +1,1 @@
-export function createTestOrganizeServices(_device) {
-  return {};
-}
+export {createFakeOrganizeServices as createTestOrganizeServices} from '@/dev/features/organize';

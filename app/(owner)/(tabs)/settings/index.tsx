@@ -1,12 +1,1 @@
-import type {ReactNode} from 'react';
-
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
-
-export default function SettingsRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Settings" />
-    </Screen>
-  );
-}
+export {SettingsScreen as default} from '@/components/settings/SettingsScreen';

@@ -1,0 +1,60 @@
+import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AlbumCover} from '@/components/albums/AlbumCover';
+import {AppText} from '@/components/common/AppText';
+import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
+import {PeekPressable} from '@/components/peek/PeekPressable';
+import {SPACING} from '@/constants/theme';
+import type {Album} from '@/domain/album';
+import {useAsset} from '@/hooks/useAsset';
+import {useLocale} from '@/hooks/useLocale';
+import {formatCount} from '@/utils/numberFormat';
+
+type AlbumCardProps = {
+  album: Album;
+  width: number;
+  onOpen: (album: Album) => void;
+};
+
+export function AlbumCard({album, width, onOpen}: AlbumCardProps): ReactNode {
+  const coverAsset = useAsset(album.coverAssetId);
+  const countLabel = formatCount(album.assetCount, 'item', useLocale());
+
+  function getPeekTarget(): PeekTarget | null {
+    return coverAsset
+      ? {
+          assets: [coverAsset],
+          title: album.title,
+          subtitle: countLabel,
+          onOpen: () => onOpen(album),
+        }
+      : null;
+  }
+
+  return (
+    <PeekArea getTarget={getPeekTarget} style={{width}}>
+      <PeekPressable
+        aria-label={`${album.title}, ${countLabel}`}
+        onPress={() => onOpen(album)}
+      >
+        <AlbumCover assetId={album.coverAssetId} size={width} />
+        <AppText
+          variant="bodyStrong"
+          numberOfLines={1}
+          style={[styles.text, styles.title]}
+        >
+          {album.title}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
+          {countLabel}
+        </AppText>
+      </PeekPressable>
+    </PeekArea>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {paddingHorizontal: 2},
+  title: {marginTop: SPACING.xs + 2},
+});

@@ -1,0 +1,71 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useScrollToTop} from 'expo-router';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import {type ReactNode, useRef} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AlbumCard} from '@/components/albums/AlbumCard';
+import {AlbumRow} from '@/components/albums/AlbumRow';
+import {ListGroup} from '@/components/common/ListGroup';
+import {Notice} from '@/components/common/Notice';
+import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import type {Album} from '@/domain/album';
+import {ALBUM_GAP, useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
+import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+
+export function AlbumGrid({albums}: {albums: readonly Album[]}): ReactNode {
+  const {columnCount, cardWidth} = useAlbumGridLayout();
+  const {openGrid} = useAssetNavigation();
+  const listRef = useRef<FlashListRef<Album>>(null);
+  const smartAlbums = albums.filter(album => album.kind === 'smart');
+
+  useScrollToTop(listRef);
+
+  function openAlbum(album: Album): void {
+    openGrid({kind: 'album', albumId: album.id, mediaFilter: 'all'});
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={albums.filter(album => album.kind === 'user')}
+      keyExtractor={album => album.id}
+      numColumns={columnCount}
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={styles.content}
+      renderItem={({item: album}) => (
+        <View style={styles.cell}>
+          <AlbumCard album={album} width={cardWidth} onOpen={openAlbum} />
+        </View>
+      )}
+      ListEmptyComponent={
+        <View style={styles.cell}>
+          <Notice
+            icon={FolderPlus}
+            title="No albums of your own yet"
+            message="Use the plus button to create one."
+          />
+        </View>
+      }
+      ListFooterComponent={
+        <View style={styles.cell}>
+          {smartAlbums.length > 0 && (
+            <ListGroup title="Smart albums">
+              {smartAlbums.map(album => (
+                <AlbumRow key={album.id} album={album} onPress={openAlbum} />
+              ))}
+            </ListGroup>
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SCREEN_MARGIN - ALBUM_GAP / 2,
+  },
+  cell: {paddingHorizontal: ALBUM_GAP / 2, paddingBottom: SPACING.lg},
+});

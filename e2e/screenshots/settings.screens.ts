@@ -1,0 +1,27 @@
+import {test} from '@/e2e/screenshots/screenshotTest';
+
+test('settings and feedback', async ({page, openApp, captureScreen}) => {
+  await openApp('/settings');
+  await page.getByRole('button', {name: 'Feedback'}).waitFor();
+  await captureScreen('settings');
+
+  await page.getByText('Vitrine has no account').scrollIntoViewIfNeeded();
+  await captureScreen('settings-about');
+
+  await page.getByRole('button', {name: 'Feedback'}).tap();
+  await captureScreen('feedback');
+
+  await page.getByLabel('Reply address').fill('maria@');
+  await page.getByRole('button', {name: 'Send feedback'}).tap();
+  await captureScreen('feedback-invalid');
+});
+
+test('feedback without a mail account', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/settings/feedback', {mailAccount: 'none'});
+  await page.getByText('Set up mail to send feedback').waitFor();
+  await captureScreen('feedback-no-account');
+});
