@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {
   DEFAULT_COLUMN_COUNT,
+  DEFAULT_WIDE_COLUMN_COUNT,
   MAX_COLUMN_COUNT,
   MIN_COLUMN_COUNT,
 } from '@/constants/limits';
@@ -14,12 +15,11 @@ import {
 } from '@/store/persistedStore';
 import type {ToastStore} from '@/store/toastStore';
 
+const columnCountSchema = z.int().min(MIN_COLUMN_COUNT).max(MAX_COLUMN_COUNT);
+
 const schema = z.object({
-  gridColumns: z
-    .int()
-    .min(MIN_COLUMN_COUNT)
-    .max(MAX_COLUMN_COUNT)
-    .catch(DEFAULT_COLUMN_COUNT),
+  gridColumns: columnCountSchema.catch(DEFAULT_COLUMN_COUNT),
+  wideGridColumns: columnCountSchema.catch(DEFAULT_WIDE_COLUMN_COUNT),
   mediaFilter: z.enum(MEDIA_FILTERS).catch('all'),
   calendarLevel: z.enum(CALENDAR_LEVELS).catch('day'),
 });
