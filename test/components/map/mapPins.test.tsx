@@ -1,0 +1,105 @@
+import {act, fireEvent, screen} from 'expo-router/testing-library';
+
+import {createRawAsset} from '@/test/support/createAsset';
+import {createRawAssetsAt, MUNICH, ROME} from '@/test/support/mapFixtures';
+import {advanceTime, pressButton} from '@/test/support/renderApp';
+import {
+  emitCameraEvent,
+  getPinLabels,
+  renderMap,
+} from '@/test/support/renderMap';
+
+/** 44 px apart at zoom 10, where the map opens. */
+const NEIGHBORS = createRawAssetsAt([MUNICH, [48.137, 11.605]]);
+
+describe('map pins', () => {
+  it('opens on the located assets and counts the others', async () => {
+    await renderMap({
+      assets: createRawAssetsAt([
+        [0, 0],
+        [null, null],
+        [0, 32.5],
+        [51.48, 0],
+      ]),
+    });
+
+    expect(screen.getByText('2 items in this area')).toBeOnTheScreen();
+    expect(screen.getByText('2 items without location')).toBeOnTheScreen();
+  });
+
+  it('regroups when the map becomes idle', async () => {
+    await renderMap({assets: NEIGHBORS});
+
+    await emitCameraEvent('idle', MUNICH, 11);
+
+    expect(getPinLabels()).toEqual(['1 item', '1 item']);
+  });
+
+  it('does not regroup while the camera moves', async () => {
+    await renderMap({assets: NEIGHBORS});
+
+    await emitCameraEvent('cameraChange', MUNICH, 11);
+
+    expect(getPinLabels()).toEqual(['2 items']);
+  });
+
+  it('regroups after a movement that ends without an idle event', async () => {
+    await renderMap({assets: NEIGHBORS});
+
+    await emitCameraEvent('cameraChange', MUNICH, 11);
+    await advanceTime(200);
+
+    expect(getPinLabels()).toEqual(['1 item', '1 item']);
+  });
+
+  it('zooms in with a button', async () => {
+    await renderMap({assets: NEIGHBORS});
+
+    await pressButton('Zoom in');
+
+    expect(getPinLabels()).toEqual(['1 item', '1 item']);
+  });
+
+  it('disables Show all in an area without assets', async () => {
+    await renderMap({assets: NEIGHBORS});
+
+    await emitCameraEvent('idle', ROME, 10);
+
+    expect(screen.getByText('No items in this area')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Show all'})).toBeDisabled();
+  });
+
+  it('returns to the assets with a button', async () => {
+    await renderMap({assets: NEIGHBORS});
+    await emitCameraEvent('idle', ROME, 10);
+
+    await pressButton('Fit map to photos');
+
+    expect(getPinLabels()).toEqual(['2 items']);
+  });
+
+  it('shows only the selected year, wherever its assets are', async () => {
+    const [latitude, longitude] = [-33.86, -151.21];
+    const oldAsset = createRawAsset({date: '2019-05-01', latitude, longitude});
+    await renderMap({assets: [...NEIGHBORS, oldAsset]});
+
+    await pressButton('All years');
+    await fireEvent.press(
+      await screen.findByRole('radio', {name: '2019, 1 item'}),
+    );
+
+    expect(getPinLabels()).toEqual(['1 item']);
+  });
+
+  it('removes an asset that is revoked from limited access', async () => {
+    const {device} = await renderMap({
+      assets: NEIGHBORS,
+      permissionStatus: 'limited',
+    });
+
+    await act(() => device.mediaStore.changeLimitedSelection([], ['a0']));
+    await advanceTime(500);
+
+    expect(getPinLabels()).toEqual(['1 item']);
+  });
+});
