@@ -24,7 +24,7 @@ export function LevelPage({
   const levelIndex = CALENDAR_LEVELS.indexOf(level);
   const isSelected = level === selectedLevel;
   const isVisible = visibleLevels.includes(level);
-  const gesture = usePanGesture({...swipeConfig, testID: `${level}-swipe`});
+  const gesture = usePanGesture(swipeConfig);
   const pageStyle = useAnimatedStyle(() => ({
     transform: [{translateX: `${(levelIndex - pageOffset.get()) * 100}%`}],
   }));
