@@ -24,7 +24,8 @@ import {useSystemBack} from '@/hooks/useSystemBack';
 import {useTheme} from '@/hooks/useTheme';
 
 /** A card's width as a share of the height of the header and the cards. */
-const CARD_WIDTH_RATIO = 0.57;
+const CARD_WIDTH_RATIO = 0.55;
+const TOP_MARGIN = SPACING.sm;
 
 type OnThisDaySheetProps = {
   content: OnThisDayContent;
@@ -40,7 +41,7 @@ export function OnThisDaySheet({
 }: OnThisDaySheetProps): ReactNode {
   const {colors} = useTheme();
   const isFocused = useIsFocused();
-  const travelDistance = pageSize.height - collapsedHeight;
+  const travelDistance = pageSize.height - TOP_MARGIN - collapsedHeight;
   const {dragGesture, expansion, sheetState, snapSheet} =
     useExpandableSheet(travelDistance);
   const isExpanded = sheetState === 'expanded';
@@ -97,7 +98,11 @@ export function OnThisDaySheet({
 
 const styles = StyleSheet.create({
   sheet: {
-    flex: 1,
+    position: 'absolute',
+    top: TOP_MARGIN,
+    right: 0,
+    bottom: 0,
+    left: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
