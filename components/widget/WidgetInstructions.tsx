@@ -45,7 +45,7 @@ export function WidgetInstructions(): ReactNode {
         <ListRow
           icon={RefreshCw}
           label="Open Vitrine to update it"
-          description="Until then, photos you add or delete in other apps update only when iOS allows."
+          description="Photos you add or delete in other apps may not change here until you do."
         />
         <ListRow
           icon={Eye}

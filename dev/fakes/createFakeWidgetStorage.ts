@@ -7,7 +7,7 @@ import {
   getAccessibleRecord,
 } from '@/dev/fakes/fakeDevice';
 
-type FakeWidgetStorage = WidgetStorage & {
+export type FakeWidgetStorage = WidgetStorage & {
   getSnapshot: () => WidgetSnapshot | null;
   /** The request that wrote each existing file. */
   listThumbnails: () => ThumbnailRequest[];

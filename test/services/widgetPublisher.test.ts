@@ -1,6 +1,7 @@
 import {normalizeAsset} from '@/domain/asset';
 import {createRawAsset} from '@/test/support/createAsset';
-import {createTestWidget, flushPromises} from '@/test/support/createTestWidget';
+import {createTestWidget} from '@/test/support/createTestWidget';
+import {flushDeviceEvents} from '@/test/support/startStores';
 
 const RECORDS = [
   createRawAsset({id: 'a', date: '2026-06-28T09:00'}),
@@ -39,7 +40,7 @@ describe('widget publisher', () => {
     });
 
     void publishAssets([ASSET_A]);
-    await flushPromises();
+    await flushDeviceEvents();
 
     expect(storage.getSnapshot().assetIds).toEqual([]);
   });
@@ -63,7 +64,7 @@ describe('widget publisher', () => {
       device.state.setState({[stateKey]: ['writeThumbnail']});
 
       void publishAssets([ASSET_B]);
-      await flushPromises();
+      await flushDeviceEvents();
 
       expect(storage.getSnapshot().assetIds).toEqual([]);
       expect(listThumbnailIds(storage)).toEqual([]);
@@ -87,7 +88,7 @@ describe('widget publisher', () => {
       stalledCalls: ['writeThumbnail'],
     });
     const firstPublication = publishAssets([ASSET_A]);
-    await flushPromises();
+    await flushDeviceEvents();
     await publishAssets([]);
 
     device.state.setState({stalledCalls: []});

@@ -1,9 +1,9 @@
-import {createLibraryStore} from '@/store/libraryStore';
-import {createPermissionStore} from '@/store/permissionStore';
-import {restoreStores, startStoreSync} from '@/store/storeLifecycle';
-import {createWidgetStore} from '@/store/widgetStore';
 import {createRawAsset} from '@/test/support/createAsset';
-import {createTestWidget} from '@/test/support/createTestWidget';
+import {
+  flushDeviceEvents,
+  returnToForeground,
+  startStores,
+} from '@/test/support/startStores';
 
 const RECORDS = [
   createRawAsset({id: 'a', date: '2026-06-28T09:00'}),
@@ -11,74 +11,68 @@ const RECORDS = [
   createRawAsset({id: 'old', date: '2026-05-01T09:00'}),
 ];
 
-async function startStores(deviceOptions) {
-  const widget = createTestWidget({assets: RECORDS, ...deviceOptions});
-  const permissionStore = createPermissionStore(widget.services);
-  const libraryStore = createLibraryStore(widget.services, permissionStore);
-  const widgetStore = createWidgetStore(widget.services, libraryStore);
-  const stores = {permissionStore, libraryStore, widgetStore};
-  await restoreStores(stores);
-  startStoreSync(stores);
-  await jest.runAllTimersAsync();
-  return widget;
-}
-
-async function returnToForeground(device) {
-  device.state.setState({isForeground: false});
-  device.state.setState({isForeground: true});
-  await jest.runAllTimersAsync();
+async function startWidgetStore(deviceOptions) {
+  const {device, services} = await startStores({
+    assets: RECORDS,
+    ...deviceOptions,
+  });
+  return {device, storage: services.widgetPublisher.storage};
 }
 
 describe('widget store', () => {
   it('publishes the recent assets at launch', async () => {
-    const {storage} = await startStores();
+    const {storage} = await startWidgetStore();
 
     expect(storage.getSnapshot().assetIds).toEqual(['a', 'b']);
   });
 
   it('writes nothing while the library loads', async () => {
-    const {storage} = await startStores({stalledCalls: ['listNewestAssets']});
+    const {storage} = await startWidgetStore({
+      stalledCalls: ['listNewestAssets'],
+    });
 
     expect(storage.getSnapshot()).toBeNull();
   });
 
   it('clears the widget at a launch without access', async () => {
-    const {storage} = await startStores({permissionStatus: 'denied'});
+    const {storage} = await startWidgetStore({permissionStatus: 'denied'});
 
     expect(storage.getSnapshot().assetIds).toEqual([]);
   });
 
   it('adds a new photo', async () => {
-    const {storage, device} = await startStores();
+    const {storage, device} = await startWidgetStore();
 
     device.mediaStore.addRecord(
       createRawAsset({id: 'new', date: '2026-06-28T11:59'}),
     );
-    await jest.runAllTimersAsync();
+    await flushDeviceEvents();
 
     expect(storage.getSnapshot().assetIds).toEqual(['new', 'a', 'b']);
   });
 
   it('removes a deleted photo', async () => {
-    const {storage, device} = await startStores();
+    const {storage, device} = await startWidgetStore();
 
     device.mediaStore.removeRecords(['a']);
-    await jest.runAllTimersAsync();
+    await flushDeviceEvents();
 
     expect(storage.getSnapshot().assetIds).toEqual(['b']);
   });
 
   it('removes a photo that left the limited selection', async () => {
-    const {storage, device} = await startStores({permissionStatus: 'limited'});
+    const {storage, device} = await startWidgetStore({
+      permissionStatus: 'limited',
+    });
 
     device.mediaStore.changeLimitedSelection([], ['a']);
-    await jest.runAllTimersAsync();
+    await flushDeviceEvents();
 
     expect(storage.getSnapshot().assetIds).toEqual(['b']);
   });
 
   it('clears the widget when access is revoked', async () => {
-    const {storage, device} = await startStores();
+    const {storage, device} = await startWidgetStore();
 
     device.state.setState({permissionStatus: 'denied'});
     await returnToForeground(device);
@@ -87,17 +81,17 @@ describe('widget store', () => {
   });
 
   it('does not reload the widget when an old photo changes', async () => {
-    const {storage, device} = await startStores();
+    const {storage, device} = await startWidgetStore();
     jest.spyOn(storage, 'writeSnapshot');
 
     device.mediaStore.updateRecord('old', {isFavorite: true});
-    await jest.runAllTimersAsync();
+    await flushDeviceEvents();
 
     expect(storage.writeSnapshot).not.toHaveBeenCalled();
   });
 
   it('drops an expired asset on foreground', async () => {
-    const {storage, device} = await startStores();
+    const {storage, device} = await startWidgetStore();
 
     jest.setSystemTime(new Date('2026-06-30T12:00'));
     await returnToForeground(device);
@@ -106,7 +100,7 @@ describe('widget store', () => {
   });
 
   it('retries failed thumbnails on foreground', async () => {
-    const {storage, device} = await startStores({
+    const {storage, device} = await startWidgetStore({
       failingCalls: ['writeThumbnail'],
     });
 

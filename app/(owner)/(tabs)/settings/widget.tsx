@@ -2,6 +2,7 @@ import {Redirect} from 'expo-router';
 import type {ReactNode} from 'react';
 
 import {FormScreen} from '@/components/common/FormScreen';
+import {AccessGuard} from '@/components/permission/AccessGuard';
 import {WidgetInstructions} from '@/components/widget/WidgetInstructions';
 import {WidgetPreviewCard} from '@/components/widget/WidgetPreviewCard';
 import {useServices} from '@/hooks/useServices';
@@ -14,9 +15,11 @@ export default function WidgetHelpRoute(): ReactNode {
   }
 
   return (
-    <FormScreen title="Widget">
-      <WidgetPreviewCard />
-      <WidgetInstructions />
-    </FormScreen>
+    <AccessGuard title="Widget">
+      <FormScreen title="Widget">
+        <WidgetPreviewCard />
+        <WidgetInstructions />
+      </FormScreen>
+    </AccessGuard>
   );
 }
