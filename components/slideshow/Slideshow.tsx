@@ -30,6 +30,8 @@ type SlideshowProps = {
   onAssetChange: (asset: Asset, assetIndex: number) => void;
   /** Called after the last slide unless `isLooping`. */
   onEnd?: () => void;
+  /** Adds a Close button to the state shown when every asset has failed. */
+  onClose?: () => void;
   /** Drawn behind and in front of each slide, and transitioned with it. */
   renderBackground?: (asset: Asset) => ReactNode;
   renderOverlay?: (asset: Asset, assetIndex: number) => ReactNode;
@@ -47,6 +49,7 @@ export function Slideshow({
   isLooping,
   onAssetChange,
   onEnd,
+  onClose,
   renderBackground,
   renderOverlay,
 }: SlideshowProps): ReactNode {
@@ -110,30 +113,30 @@ export function Slideshow({
     );
   }
 
-  return (
-    <View testID="slideshow" style={styles.container}>
-      {playbackStatus === 'unavailable' ? (
+  if (playbackStatus === 'unavailable') {
+    return (
+      <View testID="slideshow" style={StyleSheet.absoluteFill}>
         <EmptyState
           icon={CloudOff}
           title="Can't play these items"
-          message="They may still need to download. The slideshow continues as soon as one is available."
+          message="They may still need to download. The slideshow will try again by itself."
+          action={onClose && {label: 'Close', onPress: onClose}}
         />
-      ) : (
-        [
-          previousSlide && renderSlide(previousSlide, 'previous'),
-          renderSlide(currentSlide, 'current'),
-          nextSlide && renderSlide(nextSlide, 'next'),
-        ]
-      )}
+      </View>
+    );
+  }
+
+  return (
+    <View testID="slideshow" style={[StyleSheet.absoluteFill, styles.slides]}>
+      {[
+        previousSlide && renderSlide(previousSlide, 'previous'),
+        renderSlide(currentSlide, 'current'),
+        nextSlide && renderSlide(nextSlide, 'next'),
+      ]}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    inset: 0,
-    overflow: 'hidden',
-    pointerEvents: 'none',
-  },
+  slides: {overflow: 'hidden', pointerEvents: 'none'},
 });

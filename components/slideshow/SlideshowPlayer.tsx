@@ -41,15 +41,6 @@ export function SlideshowPlayer({
 
   return (
     <>
-      <Slideshow
-        assets={assets}
-        initialAssetIndex={assetIndex}
-        isPaused={isPaused}
-        isMuted={false}
-        isLooping={isLooping}
-        onAssetChange={onAssetChange}
-        onEnd={onClose}
-      />
       <Pressable
         role="button"
         aria-label={hasControls ? 'Hide controls' : 'Show controls'}
@@ -58,6 +49,16 @@ export function SlideshowPlayer({
         accessibilityActions={hasControls ? [] : [{name: 'activate'}]}
         onAccessibilityAction={pauseWithControls}
         style={StyleSheet.absoluteFill}
+      />
+      <Slideshow
+        assets={assets}
+        initialAssetIndex={assetIndex}
+        isPaused={isPaused}
+        isMuted={false}
+        isLooping={isLooping}
+        onAssetChange={onAssetChange}
+        onEnd={onClose}
+        onClose={hasControls ? undefined : onClose}
       />
       {hasControls && (
         <SlideshowControls
