@@ -1,13 +1,10 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
+
+import {useTimeout} from '@/hooks/useTimeout';
 
 /** Follows `value` once it has been unchanged for `delayMs`. */
 export function useDelayedValue<Value>(value: Value, delayMs: number): Value {
   const [delayedValue, setDelayedValue] = useState(value);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setDelayedValue(value), delayMs);
-    return () => clearTimeout(timeoutId);
-  }, [value, delayMs]);
-
+  useTimeout(() => setDelayedValue(value), delayMs, value);
   return delayedValue;
 }

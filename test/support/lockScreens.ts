@@ -14,6 +14,8 @@ export function renderSettings(options = {}) {
 export async function confirmStart() {
   await pressButton('Start');
   await advanceTime(0);
+  // The pager mounts the neighboring pages after the first one is shown.
+  await advanceTime(200);
 }
 
 export async function renderLocked({

@@ -5,9 +5,11 @@ import {BrowsingHint} from '@/components/lock/display/BrowsingHint';
 import {DisplayCaption} from '@/components/lock/display/DisplayCaption';
 import {PagerBackground} from '@/components/lock/display/PagerBackground';
 import {AssetPager} from '@/components/pager/AssetPager';
+import {MIN_TOUCH_TARGET} from '@/constants/theme';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatNumber} from '@/utils/numberFormat';
 
 export function LockedPager(): ReactNode {
@@ -15,6 +17,7 @@ export function LockedPager(): ReactNode {
   const {assets, assetIndex, setAssetIndex} = useStore(lockedAssetsStore);
   const {settings} = useLockSettings();
   const locale = useLocale();
+  const {height} = useWindowLayout();
   const asset = assets[assetIndex];
   const hasSeveralAssets = assets.length > 1;
   const positionLabel = `${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`;
@@ -35,6 +38,13 @@ export function LockedPager(): ReactNode {
         assetIndex={assetIndex}
         onIndexChange={showAsset}
         isLocked
+        // Keeps a download status in the middle, clear of the caption and hint.
+        controlInsets={{
+          top: 0,
+          left: 0,
+          right: 0,
+          bottom: (height - MIN_TOUCH_TARGET) / 2,
+        }}
       />
       <DisplayCaption
         asset={asset}
