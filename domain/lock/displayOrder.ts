@@ -5,6 +5,9 @@ import {getFilenameStem} from '@/domain/lock/filenameStem';
 const NUMBER_PATTERN = /0*(\d+)/g;
 const NON_ASCII_PATTERN = /[^ -~]/;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
+/** Sorts before every character, so "Vase" precedes "Vase 2". */
+const INDEX_SEPARATOR = '\0';
+const INDEX_DIGIT_COUNT = 8;
 
 function removeAccents(text: string): string {
   return NON_ASCII_PATTERN.test(text)
@@ -23,19 +26,18 @@ function createSortKey(filename: string): string {
 }
 
 /**
- * Computes one key per asset: on Hermes, `Intl.Collator` calls into the platform
- * for each of the 1.7 million comparisons that 100,000 assets take.
+ * Sorts one string per asset, without a comparator: on Hermes, `Intl.Collator`
+ * calls into the platform for each of 100,000 assets' 1.7 million comparisons.
+ * Each string ends in the asset's index, which also breaks ties.
  */
 function sortByFilename(assets: readonly Asset[]): readonly Asset[] {
-  return assets
-    .map((asset, index) => ({index, key: createSortKey(asset.filename)}))
-    .sort((first, second) => {
-      if (first.key === second.key) {
-        return first.index - second.index;
-      }
-      return first.key < second.key ? -1 : 1;
-    })
-    .map(({index}) => assets[index]);
+  const sortKeys = assets.map((asset, index) => {
+    const paddedIndex = String(index).padStart(INDEX_DIGIT_COUNT, '0');
+    return createSortKey(asset.filename) + INDEX_SEPARATOR + paddedIndex;
+  });
+  return sortKeys
+    .sort()
+    .map(sortKey => assets[Number(sortKey.slice(-INDEX_DIGIT_COUNT))]);
 }
 
 /** `assets` are newest first. */
