@@ -1,39 +1,17 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {AlbumCover} from '@/components/albums/AlbumCover';
 import {ListGroup} from '@/components/common/ListGroup';
 import {ListRow} from '@/components/common/ListRow';
 import {OptionRow} from '@/components/common/OptionRow';
 import {Skeleton} from '@/components/common/Skeleton';
-import {SourceCover} from '@/components/lock/start/SourceCover';
 import {RADIUS} from '@/constants/theme';
-import type {Album} from '@/domain/album';
 import {useAlbums} from '@/hooks/useAlbums';
-import {useAsset} from '@/hooks/useAsset';
 import {useLocale} from '@/hooks/useLocale';
 import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 import {useStores} from '@/hooks/useStores';
 import {formatCount} from '@/utils/numberFormat';
-
-type AlbumOptionProps = {
-  album: Album;
-  isSelected: boolean;
-  onSelect: () => void;
-};
-
-function AlbumOption({album, ...optionProps}: AlbumOptionProps): ReactNode {
-  const locale = useLocale();
-  const coverAsset = useAsset(album.coverAssetId);
-
-  return (
-    <OptionRow
-      label={album.title}
-      description={formatCount(album.assetCount, 'item', locale)}
-      leading={<SourceCover asset={coverAsset} />}
-      {...optionProps}
-    />
-  );
-}
 
 /** Says why no album is listed, and offers the next step. */
 function NoAlbumsRow(): ReactNode {
@@ -77,6 +55,7 @@ export function AlbumSourceOptions({
   onSelect,
 }: AlbumSourceOptionsProps): ReactNode {
   const {albums, loadStatus} = useAlbums();
+  const locale = useLocale();
 
   if (loadStatus === 'loading') {
     return <Skeleton style={styles.skeleton} />;
@@ -86,9 +65,11 @@ export function AlbumSourceOptions({
     <ListGroup title="Albums">
       {albums.length === 0 && <NoAlbumsRow />}
       {albums.map(album => (
-        <AlbumOption
+        <OptionRow
           key={album.id}
-          album={album}
+          label={album.title}
+          description={formatCount(album.assetCount, 'item', locale)}
+          leading={<AlbumCover assetId={album.coverAssetId} />}
           isSelected={album.id === selectedAlbumId}
           onSelect={() => onSelect(album.id)}
         />

@@ -1,4 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
+import Images from 'lucide-react-native/icons/images';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
@@ -6,7 +7,6 @@ import {useStore} from 'zustand';
 import {ListGroup} from '@/components/common/ListGroup';
 import {OptionRow} from '@/components/common/OptionRow';
 import {AlbumSourceOptions} from '@/components/lock/start/AlbumSourceOptions';
-import {SourceCover} from '@/components/lock/start/SourceCover';
 import type {LockSource} from '@/domain/lock/lockSource';
 import {useLockScopeTitle} from '@/hooks/lock/useLockScopeTitle';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
@@ -35,21 +35,21 @@ export function SourceOptions({
         <OptionRow
           label="Automatic"
           description="Current set in Kiosk, whole library in Exhibition"
-          leading={<SourceCover icon={Sparkles} />}
+          icon={Sparkles}
           isSelected={source.kind === 'unset'}
           onSelect={() => selectSource({kind: 'unset'})}
         />
         <OptionRow
           label="Current set"
           description={`Last opened: ${currentScopeTitle}`}
-          leading={<SourceCover icon={Eye} />}
+          icon={Eye}
           isSelected={source.kind === 'currentScope'}
           onSelect={() => selectSource({kind: 'currentScope'})}
         />
         <OptionRow
           label="Whole library"
           description="Every photo and video"
-          leading={<SourceCover />}
+          icon={Images}
           isSelected={source.kind === 'library'}
           onSelect={() => selectSource({kind: 'library'})}
         />

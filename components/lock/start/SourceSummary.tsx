@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {AlbumCover} from '@/components/albums/AlbumCover';
 import {AppPressable} from '@/components/common/AppPressable';
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
-import {SourceCover} from '@/components/lock/start/SourceCover';
 import {SPACING} from '@/constants/theme';
 import type {AssetScope} from '@/domain/assetScope';
 import {isWholeLibrary} from '@/domain/lock/lockSource';
@@ -65,7 +65,7 @@ export function SourceSummary({
       onPress={() => onChange()}
       style={styles.row}
     >
-      <SourceCover size={56} asset={assets[0]} />
+      <AlbumCover size={56} assetId={assets[0]?.id ?? null} />
       <View style={styles.texts}>
         <AppText variant="overline" color="textSecondary">
           {overline}
