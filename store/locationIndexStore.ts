@@ -75,6 +75,14 @@ export function createLocationIndexStore(
   return createStore((set, get) => {
     let checkpointTimeMs = 0;
 
+    /** The cached locations and the first batch are published without delay. */
+    function isCheckpointDue(readBatchCount: number): boolean {
+      return (
+        readBatchCount <= 1 ||
+        Date.now() - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS
+      );
+    }
+
     async function saveCheckpoint(indexStatus: IndexStatus): Promise<void> {
       checkpointTimeMs = Date.now();
       set({indexStatus, locationIndex: createLocationIndex()});
@@ -101,22 +109,18 @@ export function createLocationIndexStore(
         return 'denied';
       }
 
-      set({indexProgress: indexedCount / assets.length});
-      await saveCheckpoint('indexing');
       const batches = chunk(unindexedAssets, BATCH_ASSET_COUNT);
-      for (const batch of batches) {
+      for (const [batchIndex, batch] of batches.entries()) {
+        set({indexProgress: indexedCount / assets.length});
+        // A single batch, such as one new photo, ends too soon to show progress.
+        if (batches.length > 1 && isCheckpointDue(batchIndex)) {
+          await saveCheckpoint('indexing');
+        }
         await readBatch(batch);
         if (!isCurrent(collection)) {
           return null;
         }
         indexedCount += batch.length;
-        set({indexProgress: indexedCount / assets.length});
-        if (
-          batch === batches[0] ||
-          Date.now() - checkpointTimeMs >= CHECKPOINT_INTERVAL_MS
-        ) {
-          await saveCheckpoint('indexing');
-        }
       }
       return 'complete';
     }

@@ -11,6 +11,8 @@ import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 const CARD_WIDTH = 360;
+/** Leaves room for the map's attribution on a phone in landscape. */
+const COMPACT_CARD_WIDTH = 320;
 
 type MapSheetProps = {
   /** Called after a drag upwards. Without it the sheet has no handle. */
@@ -21,7 +23,7 @@ type MapSheetProps = {
 /** A sheet below the map, or in a wide window a card that floats on it. */
 export function MapSheet({onExpand, children}: MapSheetProps): ReactNode {
   const {colors} = useTheme();
-  const {isWide} = useWindowLayout();
+  const {isWide, isShort} = useWindowLayout();
   const isDraggable = !isWide && onExpand !== undefined;
   const {dragGesture, dragOffset} = useSummaryDrag(
     isDraggable,
@@ -33,7 +35,10 @@ export function MapSheet({onExpand, children}: MapSheetProps): ReactNode {
   const backgroundStyle = {backgroundColor: colors.sheetBackground};
 
   if (isWide) {
-    return <View style={[styles.card, backgroundStyle]}>{children}</View>;
+    const width = isShort ? COMPACT_CARD_WIDTH : CARD_WIDTH;
+    return (
+      <View style={[styles.card, backgroundStyle, {width}]}>{children}</View>
+    );
   }
 
   return (
@@ -67,7 +72,6 @@ const styles = StyleSheet.create({
   },
   card: {
     alignSelf: 'center',
-    width: CARD_WIDTH,
     gap: SPACING.sm,
     marginBottom: SPACING.md,
     paddingVertical: SPACING.md,

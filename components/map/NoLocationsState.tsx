@@ -7,22 +7,19 @@ import {useStore} from 'zustand';
 import {EmptyState} from '@/components/common/EmptyState';
 import {LoadErrorState} from '@/components/common/LoadErrorState';
 import {MapSkeleton} from '@/components/map/MapSkeleton';
+import type {MapSource} from '@/domain/map/mapSource';
 import {useIndexProblem} from '@/hooks/map/useIndexProblem';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
 import {formatCount} from '@/utils/numberFormat';
 
 /** Explains why the map has no located asset to show, or none yet. */
-export function NoLocationsState({
-  unlocatedCount,
-}: {
-  unlocatedCount: number;
-}): ReactNode {
-  const {libraryStore, locationIndexStore} = useStores();
+export function NoLocationsState({source}: {source: MapSource}): ReactNode {
+  const {assets, unlocatedCount} = source;
+  const {libraryStore} = useStores();
   const locale = useLocale();
   const router = useRouter();
   const loadStatus = useStore(libraryStore, state => state.loadStatus);
-  const indexStatus = useStore(locationIndexStore, state => state.indexStatus);
   const indexProblem = useIndexProblem();
 
   if (loadStatus === 'error') {
@@ -31,7 +28,8 @@ export function NoLocationsState({
   if (indexProblem) {
     return <EmptyState icon={TriangleAlert} {...indexProblem} />;
   }
-  if (loadStatus === 'loading' || indexStatus !== 'complete') {
+  const hasUnindexedAssets = unlocatedCount < assets.length;
+  if (loadStatus === 'loading' || hasUnindexedAssets) {
     return <MapSkeleton />;
   }
 

@@ -1,5 +1,6 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
+import {getCenter} from '@/e2e/support/touchscreen';
 
 async function waitForMap(page) {
   await page.getByTestId('map-outlines').waitFor();
@@ -69,4 +70,25 @@ test('map while Android indexes', async ({page, openApp, captureScreen}) => {
   });
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen('map-index-interrupted');
+});
+
+test('map peek', async ({page, openApp, captureScreen, touchscreen}) => {
+  await openApp('/map');
+  await waitForMap(page);
+  await touchscreen.startTouch(
+    await getCenter(page.getByTestId('cluster-pin').first()),
+  );
+  await page.getByTestId('peek').waitFor();
+  await captureScreen('map-peek');
+});
+
+test('mini map', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {assetId: 'a20'});
+  await page.getByRole('button', {name: 'Info'}).tap();
+  await page.getByTestId('map-outlines').waitFor();
+  await page.getByText(/° N/).scrollIntoViewIfNeeded();
+  await captureScreen('map-mini');
+
+  await setDeviceState(page, {isOnline: false});
+  await captureScreen('map-mini-offline');
 });

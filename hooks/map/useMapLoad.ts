@@ -1,8 +1,9 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 import {useStore} from 'zustand';
 
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
+import {useTimeout} from '@/hooks/useTimeout';
 
 type LoadResult = 'loading' | 'ready' | 'timedOut';
 
@@ -32,15 +33,10 @@ export function useMapLoad(): MapLoad {
   const configuredStatus = isOnline ? loadResult : 'offline';
   const mapStatus = MapView ? configuredStatus : 'unconfigured';
 
-  useEffect(() => {
-    if (mapStatus === 'loading') {
-      const timeoutId = setTimeout(
-        () => setLoadResult('timedOut'),
-        LOAD_TIMEOUT_MS,
-      );
-      return () => clearTimeout(timeoutId);
-    }
-  }, [mapStatus]);
+  useTimeout(
+    () => setLoadResult('timedOut'),
+    mapStatus === 'loading' ? LOAD_TIMEOUT_MS : null,
+  );
 
   return {
     mapStatus,

@@ -2,8 +2,8 @@ import {createRawAsset} from '@/test/support/createAsset';
 import {
   createAndroidDevice,
   startLocationIndex,
-  waitForIndex,
 } from '@/test/support/startLocationIndex';
+import {flushDeviceEvents} from '@/test/support/startStores';
 
 jest.useFakeTimers();
 
@@ -54,7 +54,7 @@ describe('location cache', () => {
     const {getCachedIds} = await startLocationIndex(device);
 
     device.mediaStore.removeRecords(['a0']);
-    await waitForIndex();
+    await flushDeviceEvents();
 
     expect(getCachedIds()).toEqual(['a1']);
   });
@@ -64,7 +64,7 @@ describe('location cache', () => {
     const {getCachedIds} = await startLocationIndex(device);
 
     device.mediaStore.changeLimitedSelection(['a3', 'a4'], ['a0']);
-    await waitForIndex();
+    await flushDeviceEvents();
 
     expect(getCachedIds()).toEqual(['a1', 'a2', 'a3', 'a4']);
   });
@@ -107,7 +107,7 @@ describe('location cache', () => {
     readLocations.mockResolvedValue(new Map());
 
     device.mediaStore.addRecord(createRawAsset({id: 'unreadable'}));
-    await waitForIndex();
+    await flushDeviceEvents();
 
     expect(getCachedIds()).toEqual(['a0']);
   });

@@ -3,8 +3,8 @@ import {createTestDevice} from '@/test/support/createTestDevice';
 import {
   createAndroidDevice,
   startLocationIndex,
-  waitForIndex,
 } from '@/test/support/startLocationIndex';
+import {flushDeviceEvents} from '@/test/support/startStores';
 import {createRawAssetsAt, MUNICH} from '@/test/support/mapFixtures';
 
 jest.useFakeTimers();
@@ -44,7 +44,7 @@ describe('location index', () => {
     const {getReadIds} = await startLocationIndex(device);
 
     device.mediaStore.addRecord(createRawAsset({id: 'new'}));
-    await waitForIndex();
+    await flushDeviceEvents();
 
     expect(getReadIds()).toEqual(['a0', 'a1', 'new']);
   });
@@ -89,7 +89,7 @@ describe('location index', () => {
       await startLocationIndex(device);
 
     void indexStore.getState().indexAsset(getAsset('a799'));
-    await waitForIndex();
+    await flushDeviceEvents();
 
     expect(findLocation('a799')).toMatchObject({latitude: 48.137});
   });

@@ -5,15 +5,11 @@ import {restoreStores, startStoreSync} from '@/store/storeLifecycle';
 import {createTestDevice} from '@/test/support/createTestDevice';
 import {createTestServices} from '@/test/support/createTestServices';
 import {createRawAssetsAt, MUNICH} from '@/test/support/mapFixtures';
+import {flushDeviceEvents} from '@/test/support/startStores';
 
 export function createAndroidDevice(locatedCount, options = {}) {
   const assets = createRawAssetsAt(Array(locatedCount).fill(MUNICH));
   return createTestDevice({platform: 'android', assets, ...options});
-}
-
-/** Longer than the debounce of a library change. Requires fake timers. */
-export async function waitForIndex() {
-  await jest.advanceTimersByTimeAsync(500);
 }
 
 /** Launches the stores on `device`. Pass an earlier `cacheFiles` to relaunch. */
@@ -32,7 +28,7 @@ export async function startLocationIndex(device, cacheFiles = new Map()) {
   const indexStore = createLocationIndexStore(services, libraryStore);
   await restoreStores({permissionStore});
   startStoreSync({permissionStore, libraryStore, indexStore});
-  await waitForIndex();
+  await flushDeviceEvents();
 
   function getAsset(assetId) {
     return libraryStore.getState().collection.assetsById.get(assetId);

@@ -18,7 +18,7 @@ export default function MapRoute(): ReactNode {
     <Screen>
       <ScreenHeader title="Map" />
       <LimitedAccessBanner />
-      <NoLocationsState unlocatedCount={librarySource.unlocatedCount} />
+      <NoLocationsState source={librarySource} />
     </Screen>
   );
 }

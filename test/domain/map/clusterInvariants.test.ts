@@ -48,14 +48,12 @@ function createOffsetArbitrary(maxDistance) {
 /** Consecutive photos: at one spot, a few pixels apart or scattered. */
 const burstArbitrary = fc.record({
   origin: createOffsetArbitrary(400),
-  offsets: fc
-    .constantFrom(0, 12, 150)
-    .chain(spread =>
-      fc.array(fc.option(createOffsetArbitrary(spread)), {
-        maxLength: 24,
-        size: 'max',
-      }),
-    ),
+  offsets: fc.constantFrom(0, 12, 150).chain(spread =>
+    fc.array(fc.option(createOffsetArbitrary(spread)), {
+      maxLength: 24,
+      size: 'max',
+    }),
+  ),
 });
 
 const scenarioArbitrary = fc.record({
