@@ -3,6 +3,7 @@ import {App} from '@/components/root/App';
 import {registerRootComponent} from 'expo';
 
 import {createBrowserDevice} from '@/dev/browser/createBrowserDevice';
+import {emulateGestureCapture} from '@/dev/browser/emulateGestureCapture';
 import {isDesktopWindow, showPhoneFrame} from '@/dev/browser/phoneFrame';
 import {createFakeServices} from '@/dev/createFakeServices';
 
@@ -14,6 +15,7 @@ async function startApp(): Promise<void> {
 
   // Lets the console and browser tests act as the system or another app.
   Object.assign(window, {fakeDevice});
+  emulateGestureCapture();
   registerRootComponent(() => <App services={services} />);
 }
 

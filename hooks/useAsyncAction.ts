@@ -31,7 +31,8 @@ export function useAsyncAction<Arguments extends unknown[]>(
       return;
     }
     updatePending(true);
-    action(...actionArguments)
+    // The executor turns a synchronous throw into a rejection.
+    new Promise(resolve => resolve(action(...actionArguments)))
       .catch((error: unknown) => {
         logger.logError(`Action rejected, errorMessage=${errorMessage}`, error);
         toastStore.getState().showToast(errorMessage, 'error');

@@ -2,11 +2,12 @@ import {type PanGesture, usePanGesture} from 'react-native-gesture-handler';
 import {
   type SharedValue,
   useSharedValue,
+  withDelay,
   withSpring,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {SPRING_CONFIG} from '@/constants/theme';
+import {DURATION_MS, SPRING_CONFIG} from '@/constants/theme';
 
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY_PER_SECOND = 700;
@@ -24,11 +25,18 @@ export function useSheetDrag(onClose: () => void): {
       dragOffset.set(Math.max(0, event.translationY));
     },
     onDeactivate: event => {
-      dragOffset.set(withSpring(0, SPRING_CONFIG));
-      if (
-        event.translationY > DISMISS_DISTANCE ||
-        event.velocityY > DISMISS_VELOCITY_PER_SECOND
-      ) {
+      const shouldClose =
+        !event.canceled &&
+        (event.translationY > DISMISS_DISTANCE ||
+          event.velocityY > DISMISS_VELOCITY_PER_SECOND);
+      // A closing sheet leaves from where the finger released it.
+      dragOffset.set(
+        withDelay(
+          shouldClose ? DURATION_MS.long : 0,
+          withSpring(0, SPRING_CONFIG),
+        ),
+      );
+      if (shouldClose) {
         scheduleOnRN(onClose);
       }
     },

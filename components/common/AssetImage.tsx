@@ -7,6 +7,7 @@ type AssetImageProps = Pick<
   ImageProps,
   | 'style'
   | 'contentFit'
+  | 'contentPosition'
   | 'blurRadius'
   | 'priority'
   | 'onLoad'

@@ -1,6 +1,7 @@
 import {PortalProvider} from '@gorhom/portal';
 import {createContext, type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 type ModalRegistration = () => () => void;
 
@@ -11,7 +12,8 @@ export const ModalRegistrationContext = createContext<ModalRegistration | null>(
 
 /**
  * Draws the sheets and other `Portal`s of one full-window screen above it. Each
- * such screen has its own, because iOS presents a modal above the root view.
+ * such screen has its own, and its own insets, because iOS presents a modal
+ * outside the root view.
  */
 export function OverlayHost({children}: {children: ReactNode}): ReactNode {
   const [modalCount, setModalCount] = useState(0);
@@ -23,7 +25,7 @@ export function OverlayHost({children}: {children: ReactNode}): ReactNode {
 
   return (
     <ModalRegistrationContext value={registerModal}>
-      <View style={styles.container}>
+      <SafeAreaProvider style={styles.container}>
         <PortalProvider>
           <View
             aria-hidden={modalCount > 0}
@@ -33,7 +35,7 @@ export function OverlayHost({children}: {children: ReactNode}): ReactNode {
             {children}
           </View>
         </PortalProvider>
-      </View>
+      </SafeAreaProvider>
     </ModalRegistrationContext>
   );
 }

@@ -70,6 +70,7 @@ export function SheetPanel({
   return (
     <View
       aria-hidden={!isOpen}
+      accessibilityViewIsModal={isOpen}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
       <Animated.View

@@ -35,7 +35,7 @@ export function StepperRow({
     <ListRow
       {...rowProps}
       trailing={
-        <View style={styles.stepper}>
+        <View aria-live="polite" style={styles.stepper}>
           <IconButton
             label={`Decrease ${settingName}`}
             icon={Minus}
@@ -45,7 +45,7 @@ export function StepperRow({
           />
           <AppText
             variant="bodyStrong"
-            aria-live="polite"
+
             maxFontSizeMultiplier={1.4}
             isCentered
             style={styles.value}

@@ -77,6 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.sheet,
+    // Outlines the dark toast on the black screens.
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.25)',
     boxShadow: SHADOW.floating,
   },
   message: {flexShrink: 1},

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {Image} from 'expo-image';
 
 import {createAppLifecycle} from '@/services/device/createAppLifecycle';
 import {createDeviceInfo} from '@/services/device/createDeviceInfo';
@@ -37,6 +38,9 @@ export function createDeviceServices(): Services {
     systemBack: createSystemBack(),
     VideoView: createVideoView(mediaLibraryServices.assetReader),
   };
+
+  // Android's cache keys ignore the edits that another app makes meanwhile.
+  core.appLifecycle.subscribeToForeground(() => void Image.clearMemoryCache());
 
   return {
     ...core,
