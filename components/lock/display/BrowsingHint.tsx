@@ -41,7 +41,7 @@ export function BrowsingHint(): ReactNode {
 
   return (
     <View style={[styles.container, edgeOffset]}>
-      <View style={[styles.pill, {backgroundColor: colors.mediaControl}]}>
+      <View style={[styles.pill, {backgroundColor: colors.mediaOverlay}]}>
         <Icon
           icon={isPaused ? Pause : MoveHorizontal}
           size={14}

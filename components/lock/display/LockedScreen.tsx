@@ -35,13 +35,16 @@ export function LockedScreen(): ReactNode {
     >
       <StatusBar style="light" hidden />
       <ColorSchemeContext value="dark">
-        <OverlayHost>
-          <LockedErrorBoundary>
-            <LockedDisplay />
-          </LockedErrorBoundary>
-          <UnlockTriggers />
-          <UnlockSheet />
-        </OverlayHost>
+        <LockedErrorBoundary>
+          <OverlayHost>
+            {/* This inner boundary keeps the unlock controls mounted. */}
+            <LockedErrorBoundary>
+              <LockedDisplay />
+            </LockedErrorBoundary>
+            <UnlockTriggers />
+            <UnlockSheet />
+          </OverlayHost>
+        </LockedErrorBoundary>
       </ColorSchemeContext>
     </View>
   );

@@ -2,39 +2,50 @@ import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
 
+import {ListRow} from '@/components/common/ListRow';
 import {SwitchRow} from '@/components/common/SwitchRow';
 import {BIOMETRIC_APPEARANCE} from '@/components/lock/passcode/biometricAppearance';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
 import {useStores} from '@/hooks/useStores';
 
-const NO_SENSOR_APPEARANCE = {name: 'biometrics', icon: FingerprintPattern};
-
 export function BiometricsRow(): ReactNode {
   const {biometricsStore} = useStores();
   const {method, isEnrolled} = useStore(biometricsStore);
   const {settings, updateSettings} = useLockSettings();
-  const {name, icon} = method
-    ? BIOMETRIC_APPEARANCE[method]
-    : NO_SENSOR_APPEARANCE;
-  const isOn = isEnrolled && settings.isBiometricsEnabled;
 
-  function getDescription(): string {
-    if (!method) {
-      return 'This device has no face or fingerprint sensor';
-    }
-    if (!isEnrolled) {
-      return `Set up or allow ${name} in the Settings app first`;
-    }
-    return isOn ? 'Your passcode works too' : 'Only your passcode unlocks';
+  if (!method) {
+    return (
+      <ListRow
+        icon={FingerprintPattern}
+        label="Unlock with biometrics"
+        description="This device has no face or fingerprint sensor"
+      />
+    );
+  }
+
+  const {name, icon} = BIOMETRIC_APPEARANCE[method];
+  const label = `Unlock with ${name}`;
+
+  if (!isEnrolled) {
+    return (
+      <ListRow
+        icon={icon}
+        label={label}
+        description={`Set up or allow ${name} in the Settings app`}
+      />
+    );
   }
 
   return (
     <SwitchRow
       icon={icon}
-      label={`Unlock with ${name}`}
-      description={getDescription()}
-      isOn={isOn}
-      isDisabled={!method || !isEnrolled}
+      label={label}
+      description={
+        settings.isBiometricsEnabled
+          ? 'Your passcode works too'
+          : 'Only your passcode unlocks'
+      }
+      isOn={settings.isBiometricsEnabled}
       onChange={isBiometricsEnabled => updateSettings({isBiometricsEnabled})}
     />
   );

@@ -1,9 +1,11 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {ListGroup} from '@/components/common/ListGroup';
 import {ListRow} from '@/components/common/ListRow';
+import {Notice} from '@/components/common/Notice';
 import {SINGLE_APP_GUIDES} from '@/components/lock/start/singleAppGuides';
 import {RADIUS} from '@/constants/theme';
 import {useServices} from '@/hooks/useServices';
@@ -16,10 +18,11 @@ export function SingleAppHelp(): ReactNode {
 
   return (
     <>
-      <AppText color="textSecondary">
-        No app can block the Home gesture or notifications, and restarting
-        Vitrine ends its lock. {guide.title} keeps visitors inside Vitrine.
-      </AppText>
+      <Notice
+        icon={ShieldCheck}
+        title="Keep visitors inside Vitrine"
+        message={`No app can block the Home gesture or the app switcher. ${guide.title} can.`}
+      />
       <ListGroup footnote={guide.exitInstruction}>
         {guide.steps.map((step, index) => (
           <ListRow

@@ -34,7 +34,7 @@ export function SourceOptions({
       <ListGroup>
         <OptionRow
           label="Automatic"
-          description="Current set in Kiosk, whole library in Exhibition"
+          description="Kiosk shows the current set, Exhibition the whole library"
           icon={Sparkles}
           isSelected={source.kind === 'unset'}
           onSelect={() => selectSource({kind: 'unset'})}
