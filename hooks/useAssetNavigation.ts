@@ -19,6 +19,7 @@ type AssetNavigation = {
   ) => void;
   openSlideshow: (scope: AssetScope, assetId: string) => void;
   openGrid: (scope: AssetScope) => void;
+  openLibrary: () => void;
   /** Opens the Library tab filtered to `dayKey`. */
   openDay: (dayKey: DayKey) => void;
 };
@@ -29,6 +30,14 @@ export function useAssetNavigation(): AssetNavigation {
   const router = useRouter();
   const {scopeStore, thumbnailLocatorStore} = useStores();
   const {registerScope} = scopeStore.getState();
+
+  function showLibraryTab(params: {dayKey?: DayKey}): void {
+    // Navigating from a screen above the tabs would push a second set of tabs.
+    if (router.canDismiss()) {
+      router.dismissAll();
+    }
+    router.navigate({pathname: '/library', params});
+  }
 
   return {
     openPreview: (scope, assetId, origin = NO_ORIGIN) => {
@@ -48,11 +57,7 @@ export function useAssetNavigation(): AssetNavigation {
         pathname: '/grid',
         params: {scopeId: registerScope(scope)},
       }),
-    openDay: dayKey => {
-      if (router.canDismiss()) {
-        router.dismissAll();
-      }
-      router.navigate({pathname: '/library', params: {dayKey}});
-    },
+    openLibrary: () => showLibraryTab({}),
+    openDay: dayKey => showLibraryTab({dayKey}),
   };
 }

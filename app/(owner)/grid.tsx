@@ -1,12 +1,11 @@
+import {useLocalSearchParams} from 'expo-router';
 import type {ReactNode} from 'react';
 
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {GridScreen} from '@/components/library/GridScreen';
+import {useRegisteredScope} from '@/hooks/useRegisteredScope';
 
 export default function GridRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Grid" />
-    </Screen>
-  );
+  const {scopeId} = useLocalSearchParams<{scopeId?: string}>();
+  const scope = useRegisteredScope(scopeId);
+  return <GridScreen key={scopeId} baseScope={scope} />;
 }

@@ -6,6 +6,7 @@ import Images from 'lucide-react-native/icons/images';
 import MapIcon from 'lucide-react-native/icons/map';
 import Settings from 'lucide-react-native/icons/settings';
 import type {ReactNode} from 'react';
+import {Animated} from 'react-native';
 
 import {Toolbar} from '@/components/common/Toolbar';
 import {ToolbarButton} from '@/components/common/ToolbarButton';
@@ -32,22 +33,27 @@ export function TabBar({
     }
   }
 
+  // A screen hides the bar through this option, as with the default tab bar.
+  const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
+
   return (
-    <Toolbar role="tablist">
-      {state.routes.map((route, routeIndex) => {
-        const isSelected = routeIndex === state.index;
-        return (
-          <ToolbarButton
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            label={descriptors[route.key].options.title ?? route.name}
-            icon={ICONS_BY_ROUTE_NAME[route.name]}
-            color={isSelected ? 'accent' : 'textSecondary'}
-            onPress={() => selectTab(route.key, isSelected)}
-          />
-        );
-      })}
-    </Toolbar>
+    <Animated.View style={tabBarStyle}>
+      <Toolbar role="tablist">
+        {state.routes.map((route, routeIndex) => {
+          const isSelected = routeIndex === state.index;
+          return (
+            <ToolbarButton
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              label={descriptors[route.key].options.title ?? route.name}
+              icon={ICONS_BY_ROUTE_NAME[route.name]}
+              color={isSelected ? 'accent' : 'textSecondary'}
+              onPress={() => selectTab(route.key, isSelected)}
+            />
+          );
+        })}
+      </Toolbar>
+    </Animated.View>
   );
 }

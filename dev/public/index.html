@@ -55,6 +55,14 @@
       [class*='-lltvgl'] [class*='-1rnoaur'] * {
         touch-action: pan-x pan-y !important;
       }
+      /*
+       * A covered screen keeps its layout on a phone. With display: none,
+       * FlashList would measure every row as 0 and mount them all.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       body.desktop {
         display: grid;
         place-items: center;
@@ -71,5 +79,33 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // On a phone, a peek takes its touch from the list that it opened in.
+      document.addEventListener(
+        'touchmove',
+        event => {
+          if (
+            event.cancelable &&
+            document.querySelector('[data-testid=peek]')
+          ) {
+            event.preventDefault();
+          }
+        },
+        {passive: false},
+      );
+
+      // FlashList moves sticky headers with the native driver. A browser has
+      // none, so react-native-web falls back to JavaScript, with a warning.
+      const logWarning = console.warn;
+      console.warn = (message, ...details) => {
+        if (
+          !String(message).startsWith(
+            'Animated: `useNativeDriver` is not supported',
+          )
+        ) {
+          logWarning(message, ...details);
+        }
+      };
+    </script>
   </body>
 </html>

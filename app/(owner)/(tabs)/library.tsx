@@ -1,12 +1,10 @@
+import {useLocalSearchParams} from 'expo-router';
 import type {ReactNode} from 'react';
 
-import {Screen} from '@/components/common/Screen';
-import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {GridScreen} from '@/components/library/GridScreen';
+import {getLibraryTabScope} from '@/domain/grid/libraryTabScope';
 
 export default function LibraryRoute(): ReactNode {
-  return (
-    <Screen>
-      <ScreenHeader title="Library" />
-    </Screen>
-  );
+  const {dayKey} = useLocalSearchParams<{dayKey?: string}>();
+  return <GridScreen baseScope={getLibraryTabScope(dayKey)} isTab />;
 }

@@ -1,0 +1,157 @@
+import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useState} from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+} from 'react-native-gesture-handler';
+import {useSharedValue} from 'react-native-reanimated';
+
+import {DateIndex} from '@/components/library/DateIndex';
+import {DayHeader} from '@/components/library/DayHeader';
+import {SkeletonSection} from '@/components/library/GridSkeleton';
+import {
+  PinchableRow,
+  PinchTransformContext,
+} from '@/components/library/PinchableRow';
+import {ThumbnailRow} from '@/components/library/ThumbnailRow';
+import {SPACING} from '@/constants/theme';
+import type {Asset} from '@/domain/asset';
+import type {AssetScope} from '@/domain/assetScope';
+import {getDayKey} from '@/domain/dayKey';
+import {buildGridLayout} from '@/domain/grid/gridLayout';
+import {type GridRow, isHeaderRow} from '@/domain/grid/gridRows';
+import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
+import {useDragSelection} from '@/hooks/library/useDragSelection';
+import {useGridAnchor} from '@/hooks/library/useGridAnchor';
+import {useGridColumns} from '@/hooks/library/useGridColumns';
+import {useGridPinch} from '@/hooks/library/useGridPinch';
+import {useGridViewport} from '@/hooks/library/useGridViewport';
+import {useOpenAsset} from '@/hooks/library/useOpenAsset';
+import {createDateIndexStore} from '@/store/dateIndexStore';
+import type {SelectionStore} from '@/store/selectionStore';
+
+type AssetGridProps = {
+  scope: AssetScope;
+  /** The assets of `scope`; at least one. */
+  assets: readonly Asset[];
+  /** Older assets are still to come. */
+  isLoading: boolean;
+  selectionStore: SelectionStore;
+  bottomInset: number;
+};
+
+const DRAW_DISTANCE = 300;
+/** FlashList's own correction would compete with `useGridAnchor`. */
+const NO_POSITION_CORRECTION = {disabled: true};
+
+function getRowType(row: GridRow): string {
+  return isHeaderRow(row) ? 'header' : 'thumbnails';
+}
+
+export function AssetGrid({
+  scope,
+  assets,
+  isLoading,
+  selectionStore,
+  bottomInset,
+}: AssetGridProps): ReactNode {
+  const {columnCount, cellSize} = useGridColumns();
+  const layout = buildGridLayout(assets, columnCount, cellSize);
+  const [dateIndexStore] = useState(createDateIndexStore);
+  const scrollOffset = useSharedValue(0);
+  const {listRef, getViewport} = useGridViewport(layout);
+  const {anchorFirstRow, anchorPoint, jumpToSection} = useGridAnchor(
+    getViewport,
+    layout,
+    scope.kind === 'day' ? scope.dayKey : null,
+  );
+  const {containerRef, measureContainer, openAsset} = useOpenAsset(
+    getViewport,
+    scope,
+  );
+  const {pinchGesture, pinchTransform} = useGridPinch(
+    scrollOffset,
+    anchorPoint,
+  );
+  const dragGesture = useDragSelection(getViewport, layout, selectionStore);
+  const gesture = useCompetingGestures(pinchGesture, dragGesture);
+
+  function trackScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    scrollOffset.set(event.nativeEvent.contentOffset.y);
+    const anchor = anchorFirstRow();
+    dateIndexStore
+      .getState()
+      .reportScroll(anchor && getDayKey(anchor.asset.timeMs));
+  }
+
+  function getRowKey(row: GridRow): string {
+    return isHeaderRow(row) ? `day-${row.dayKey}` : assets[row].id;
+  }
+
+  function renderRow({item: row}: ListRenderItemInfo<GridRow>): ReactElement {
+    return isHeaderRow(row) ? (
+      <DayHeader
+        section={row}
+        assets={assets}
+        selectionStore={selectionStore}
+        isPartial={isLoading && row.endIndex === assets.length}
+      />
+    ) : (
+      <ThumbnailRow
+        layout={layout}
+        startIndex={row}
+        selectionStore={selectionStore}
+        onOpen={openAsset}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      <View
+        ref={containerRef}
+        onLayout={measureContainer}
+        onTouchStart={() => dateIndexStore.getState().collapseIndex()}
+        style={styles.list}
+      >
+        <PinchTransformContext value={pinchTransform}>
+          <GestureDetector gesture={gesture}>
+            <FlashList
+              ref={listRef}
+              testID="asset-grid"
+              data={layout.rows}
+              renderItem={renderRow}
+              keyExtractor={getRowKey}
+              getItemType={getRowType}
+              stickyHeaderIndices={layout.headerRowIndices}
+              CellRendererComponent={PinchableRow}
+              ListFooterComponent={isLoading ? SkeletonSection : null}
+              drawDistance={DRAW_DISTANCE}
+              maintainVisibleContentPosition={NO_POSITION_CORRECTION}
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={{paddingBottom: bottomInset + SPACING.sm}}
+              onScroll={trackScroll}
+            />
+          </GestureDetector>
+        </PinchTransformContext>
+      </View>
+      <DateIndex
+        sections={layout.sections}
+        dateIndexStore={dateIndexStore}
+        bottomInset={bottomInset}
+        onJump={jumpToSection}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  list: {flex: 1, marginLeft: INDEX_COLUMN_WIDTH},
+});

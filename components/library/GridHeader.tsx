@@ -1,0 +1,93 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AppText} from '@/components/common/AppText';
+import {Button} from '@/components/common/Button';
+import {CHEVRON_LAYOUT_WIDTH} from '@/components/common/ChevronButton';
+import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {ColumnCountButton} from '@/components/library/ColumnCountButton';
+import {MIN_TOUCH_TARGET, SPACING} from '@/constants/theme';
+import {useGoBack} from '@/hooks/useGoBack';
+import {useLocale} from '@/hooks/useLocale';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+import type {SelectionStore} from '@/store/selectionStore';
+import {formatNumber} from '@/utils/numberFormat';
+
+type GridHeaderProps = {
+  title: string;
+  subtitle: string | null;
+  hasBackButton: boolean;
+  hasAssets: boolean;
+  selectionStore: SelectionStore;
+  /** Below the title, or beside it in a wide window. */
+  filterChips: ReactNode;
+};
+
+export function GridHeader({
+  title,
+  subtitle,
+  hasBackButton,
+  hasAssets,
+  selectionStore,
+  filterChips,
+}: GridHeaderProps): ReactNode {
+  const locale = useLocale();
+  const goBack = useGoBack();
+  const {isWide} = useWindowLayout();
+  const {isSelecting, selectedIds, startSelection, endSelection} =
+    useStore(selectionStore);
+  const selectionTitle = `${formatNumber(selectedIds.size, locale)} selected`;
+
+  return (
+    <>
+      <ScreenHeader
+        title={isSelecting ? selectionTitle : title}
+        leftChevron={
+          hasBackButton ? {label: 'Back', onPress: goBack} : undefined
+        }
+      >
+        {isWide && <View style={styles.inlineChips}>{filterChips}</View>}
+        {isSelecting && (
+          <Button
+            label="Cancel"
+            variant="tinted"
+            size="small"
+            onPress={endSelection}
+          />
+        )}
+        {!isSelecting && hasAssets && (
+          <>
+            <ColumnCountButton />
+            <Button
+              label="Select"
+              variant="tinted"
+              size="small"
+              onPress={startSelection}
+            />
+          </>
+        )}
+      </ScreenHeader>
+      {subtitle !== null && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.subtitle}
+        >
+          {subtitle}
+        </AppText>
+      )}
+      {!isWide && filterChips}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inlineChips: {maxWidth: '56%'},
+  subtitle: {
+    marginTop: -SPACING.sm,
+    marginBottom: 2,
+    marginLeft: (MIN_TOUCH_TARGET + CHEVRON_LAYOUT_WIDTH) / 2,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,81 @@
+export const DAY_HEADER_HEIGHT = 44;
+
+export function getGrid(page) {
+  return page.getByTestId('asset-grid').filter({visible: true});
+}
+
+/** The mounted thumbnails. Recycling changes their order once the list scrolls. */
+export function getThumbnails(page) {
+  return getGrid(page).getByTestId(/^thumbnail-/);
+}
+
+export function getDateIndex(page) {
+  return page.getByRole('slider', {name: 'Date index'});
+}
+
+export async function tapButton(page, name) {
+  await page.getByRole('button', {name, exact: true}).tap();
+}
+
+/** Sets the view preferences that the next launch restores. */
+export async function storeViewPrefs(page, state) {
+  await page.addInitScript(
+    json => localStorage.setItem('vitrine.viewPrefs', json),
+    JSON.stringify({state, version: 1}),
+  );
+}
+
+/** The thumbnails in view below the sticky header, in reading order. */
+export function listVisibleThumbnails(page) {
+  return getGrid(page).evaluate((grid, headerHeight) => {
+    const bounds = grid.getBoundingClientRect();
+    return Array.from(grid.querySelectorAll('[data-testid^="thumbnail-"]'))
+      .map(element => ({
+        ...element.getBoundingClientRect().toJSON(),
+        assetId: element.dataset.testid.replace('thumbnail-', ''),
+        label: element.ariaLabel,
+      }))
+      .filter(
+        ({top, bottom}) =>
+          bottom > bounds.top + headerHeight && top < bounds.bottom,
+      )
+      .sort((first, second) => first.y - second.y || first.x - second.x);
+  }, DAY_HEADER_HEIGHT);
+}
+
+export async function listFirstRowIds(page) {
+  const thumbnails = await listVisibleThumbnails(page);
+  return thumbnails
+    .filter(thumbnail => thumbnail.y === thumbnails[0].y)
+    .map(thumbnail => thumbnail.assetId);
+}
+
+/** Reads the layout width, which the transform of a pinch does not change. */
+export function getColumnCount(page) {
+  return getGrid(page).evaluate(grid => {
+    const thumbnail = grid.querySelector('[data-testid^="thumbnail-"]');
+    return Math.round(grid.offsetWidth / (thumbnail.offsetWidth + 2));
+  });
+}
+
+/** Resolves to whether the list moved, once it has rendered the new rows. */
+export function scrollGridBy(page, distance) {
+  return getGrid(page).evaluate(async (grid, scrollDistance) => {
+    const previousOffset = grid.scrollTop;
+    grid.scrollTop += scrollDistance;
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve => requestIdleCallback(resolve));
+    return grid.scrollTop !== previousOffset;
+  }, distance);
+}
+
+/** Scrolls to the end and returns every thumbnail on the way, in order. */
+export async function collectAllThumbnails(page) {
+  const thumbnailsById = new Map();
+  do {
+    for (const thumbnail of await listVisibleThumbnails(page)) {
+      thumbnailsById.set(thumbnail.assetId, thumbnail);
+    }
+  } while (await scrollGridBy(page, 300));
+  return Array.from(thumbnailsById.values());
+}

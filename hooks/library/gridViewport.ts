@@ -1,0 +1,97 @@
+import type {FlashListRef} from '@shopify/flash-list';
+
+import type {Asset} from '@/domain/asset';
+import {clampNumber, type Point, type Rect} from '@/domain/geometry';
+import {
+  DAY_HEADER_HEIGHT,
+  findAssetIndexInRow,
+  findNearestCell,
+  type GridLayout,
+} from '@/domain/grid/gridLayout';
+import type {GridRow} from '@/domain/grid/gridRows';
+
+export type GridList = FlashListRef<GridRow>;
+
+/** A mounted list and the layout that it shows. Points are relative to it. */
+export type GridViewport = {list: GridList; layout: GridLayout};
+
+/** A scroll position that stays meaningful when the layout changes. */
+export type GridAnchor = {
+  asset: Asset;
+  /** The part of the asset's cell that is above `viewportY`, from 0 to 1. */
+  cellFraction: number;
+  viewportY: number;
+};
+
+function getRowTop(list: GridList, rowIndex: number): number {
+  const rowOffset = list.getLayout(rowIndex)?.y ?? 0;
+  return rowOffset - list.getAbsoluteLastScrollOffset();
+}
+
+export function clampScrollOffset(list: GridList, offset: number): number {
+  const maxOffset =
+    list.getChildContainerDimensions().height - list.getWindowSize().height;
+  return clampNumber(offset, 0, Math.max(0, maxOffset));
+}
+
+export function getCellFrame({list, layout}: GridViewport, asset: Asset): Rect {
+  const {rowIndex, x} = findNearestCell(layout, asset);
+  return {x, y: getRowTop(list, rowIndex), ...layout.cellSize};
+}
+
+/** The index of the visible asset that is nearest to `point`. */
+export function findAssetIndexAt(
+  {list, layout}: GridViewport,
+  point: Point,
+): number {
+  const {startIndex, endIndex} = list.computeVisibleIndices();
+  let rowIndex = clampNumber(startIndex, 0, layout.rows.length - 1);
+  while (rowIndex < endIndex && getRowTop(list, rowIndex + 1) <= point.y) {
+    rowIndex++;
+  }
+  return findAssetIndexInRow(layout, layout.rows[rowIndex], point.x);
+}
+
+export function getAnchorAt(viewport: GridViewport, point: Point): GridAnchor {
+  const asset = viewport.layout.assets[findAssetIndexAt(viewport, point)];
+  const {y, height} = getCellFrame(viewport, asset);
+  const viewportY = clampNumber(point.y, y, y + height);
+  return {asset, cellFraction: (viewportY - y) / height, viewportY};
+}
+
+/** The position at which a section's header is at the top. */
+export function getSectionAnchor(
+  {assets, sections}: GridLayout,
+  sectionIndex: number,
+): GridAnchor {
+  return {
+    asset: assets[sections[sectionIndex].startIndex],
+    cellFraction: 0,
+    viewportY: DAY_HEADER_HEIGHT,
+  };
+}
+
+/** The signed distance that the list can scroll towards `anchor`. */
+export function getAnchorDistance(
+  viewport: GridViewport,
+  {asset, cellFraction, viewportY}: GridAnchor,
+): number {
+  const {y, height} = getCellFrame(viewport, asset);
+  const offset = viewport.list.getAbsoluteLastScrollOffset();
+  const anchorOffset = offset + y + cellFraction * height - viewportY;
+  return clampScrollOffset(viewport.list, anchorOffset) - offset;
+}
+
+/** Scrolls by row index, because `scrollToOffset` leaves blank frames. */
+export function scrollToAnchor(
+  viewport: GridViewport,
+  anchor: GridAnchor,
+): Promise<void> {
+  const {list, layout} = viewport;
+  const {rowIndex} = findNearestCell(layout, anchor.asset);
+  return list.scrollToIndex({
+    index: rowIndex,
+    viewOffset: getAnchorDistance(viewport, anchor) - getRowTop(list, rowIndex),
+    animated: false,
+  });
+}
