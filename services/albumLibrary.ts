@@ -15,12 +15,14 @@ export type AlbumLibrary = {
   listAlbumAssetIds: (albumId: string) => Promise<string[]>;
   /**
    * Creates an empty album. On Android it is pending until its first asset;
-   * its id is the same before and after.
+   * its id is the same before and after. Android resolves to an existing album
+   * whose title differs only in case.
    */
   createAlbum: (title: string) => Promise<Album>;
   /**
    * `assetIds` is non-empty and holds no member of the album. Resolves to
-   * `cancelled` if the user refuses the system prompt.
+   * `cancelled` if the user refuses the system prompt. Android prompts once per
+   * 2,000 assets, and the batches before a refusal stay moved.
    */
   addAssetsToAlbum: (
     albumId: string,

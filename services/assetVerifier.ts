@@ -8,9 +8,9 @@ export type AssetVerifier = {
   /** Whether the asset that was created from `file` is still in the library. */
   hasAsset: (assetId: string, file: StagedFile) => Promise<boolean>;
   /**
-   * The ids of the assets that have the content of `file` and were written at
-   * or after `sinceTimeMs`. Android also lists a source file as an asset, which
-   * is never included.
+   * The ids of assets with the content of `file`. It searches at least those
+   * written since `sinceTimeMs`. Android also lists a source file as an asset,
+   * which is never included.
    */
   findCopies: (file: StagedFile, sinceTimeMs: number) => Promise<string[]>;
   isInAlbum: (assetId: string, albumId: string) => Promise<boolean>;

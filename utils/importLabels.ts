@@ -1,6 +1,8 @@
 import type {FailureReason, ImportResult} from '@/domain/import/importJob';
 import {formatCount, formatNumber} from '@/utils/numberFormat';
 
+export const ROOT_GROUP_LABEL = 'Not in an album';
+
 export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   empty: 'The file is empty. Left in the folder.',
   undecodable: "The file is damaged and can't be opened. Left in the folder.",
@@ -38,6 +40,6 @@ export function formatImportSummary(
 
 export function getSkipMessage(filename: string): string {
   return OTHER_MEDIA_NAME_PATTERN.test(filename)
-    ? "Read In doesn't take this format. Left in the folder."
+    ? 'Unsupported format. Left in the folder.'
     : 'Not a photo or video. Left in the folder.';
 }

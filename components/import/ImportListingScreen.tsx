@@ -36,7 +36,7 @@ export function ImportListingScreen({
   const {permissionStatus, openSystemSettings} = usePhotoAccess();
   const {directoryUri, pickedPath, refusal, pickDirectory} =
     useImportDirectory();
-  const {listing, rescan} = useImportListing(directoryUri);
+  const {listing, reloadListing} = useImportListing(directoryUri);
   const hasAccess = hasAlbumAccess(albumLibrary, permissionStatus);
   const hasMediaFiles =
     listing.status === 'complete' && listing.plan.mediaFileCount > 0;
@@ -64,8 +64,8 @@ export function ImportListingScreen({
         label="Check again"
         variant={hasAccess && !hasMediaFiles ? 'primary' : 'tinted'}
         size="large"
-        isDisabled={rescan.isPending || listing.status === 'loading'}
-        onPress={rescan.runAction}
+        isDisabled={listing.status === 'loading'}
+        onPress={() => void reloadListing(directoryUri)}
       />
       {!hasAccess && (
         <Button

@@ -30,8 +30,8 @@ export function ImportPlanView({plan}: {plan: ImportPlan}): ReactNode {
     <>
       <StatusCard
         icon={FolderInput}
-        title="Ready to import"
-        message={`${formatCount(fileCount, 'file', locale)} in ${directoryLabel}`}
+        title={`${formatCount(fileCount, 'file', locale)} found`}
+        message={`Once imported, a file leaves ${directoryLabel}`}
       >
         <CountTiles
           tiles={[

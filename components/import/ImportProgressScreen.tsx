@@ -7,6 +7,7 @@ import {FormScreen} from '@/components/common/FormScreen';
 import {ListGroup} from '@/components/common/ListGroup';
 import {ListRow} from '@/components/common/ListRow';
 import {ProgressBar} from '@/components/common/ProgressBar';
+import {GroupProgressList} from '@/components/import/GroupProgressList';
 import {JobCountTiles} from '@/components/import/JobCountTiles';
 import {StatusCard} from '@/components/import/StatusCard';
 import type {ImportProgress} from '@/domain/import/importJob';
@@ -23,7 +24,7 @@ type ImportProgressScreenProps = {
 };
 
 export function ImportProgressScreen({
-  plan: {mediaFileCount, skippedFiles},
+  plan: {groups, mediaFileCount, skippedFiles},
   progress: {importedCount, failedCount, currentPath},
   isStopRequested,
   onStop,
@@ -65,6 +66,7 @@ export function ImportProgressScreen({
           leading={<ActivityIndicator aria-hidden color={colors.accent} />}
         />
       </ListGroup>
+      <GroupProgressList groups={groups} processedCount={processedCount} />
     </FormScreen>
   );
 }

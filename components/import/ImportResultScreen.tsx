@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pause from 'lucide-react-native/icons/pause';
@@ -26,11 +27,11 @@ import {formatCount} from '@/utils/numberFormat';
 type ImportResultScreenProps = {result: ImportResult; onDismiss: () => void};
 
 function describeResult(
-  {outcome, importedCount, failures, remainingCount}: ImportResult,
+  {outcome, importedCount, failures, remainingFiles}: ImportResult,
   directoryLabel: string,
   locale: string,
 ): StatusCardProps {
-  const remainder = `${formatCount(remainingCount + failures.length, 'file', locale)} stayed in ${directoryLabel}.`;
+  const remainder = `${formatCount(remainingFiles.length + failures.length, 'file', locale)} stayed in ${directoryLabel}.`;
   const error = {icon: TriangleAlert, isError: true, title: 'Import failed'};
 
   if (outcome === 'accessChanged') {
@@ -65,8 +66,14 @@ export function ImportResultScreen({
   const locale = useLocale();
   const directoryLabel = useDirectoryLabel();
   const goBack = useGoBack('/settings');
-  const {importedCount, importedGroups, failures, skippedFiles} = result;
-  const isIncomplete = failures.length + result.remainingCount > 0;
+  const {
+    importedCount,
+    importedGroups,
+    failures,
+    remainingFiles,
+    skippedFiles,
+  } = result;
+  const isIncomplete = failures.length + remainingFiles.length > 0;
 
   function closeScreen(): void {
     goBack();
@@ -117,6 +124,19 @@ export function ImportResultScreen({
         rows={importedGroups}
         renderRow={group => (
           <ImportedGroupRow key={group.album?.id ?? ''} group={group} />
+        )}
+      />
+      <PagedListGroup
+        title="Remaining"
+        footnote="Trying again continues where this import ended."
+        rows={remainingFiles}
+        renderRow={file => (
+          <ListRow
+            key={file.path}
+            icon={FileClock}
+            label={file.path}
+            description="Not imported yet. Left in the folder."
+          />
         )}
       />
       <SkippedFileList title="Skipped" files={skippedFiles} />

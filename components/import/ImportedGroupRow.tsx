@@ -12,6 +12,7 @@ import type {ImportedGroup} from '@/domain/import/importJob';
 import {useAsset} from '@/hooks/useAsset';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
+import {ROOT_GROUP_LABEL} from '@/utils/importLabels';
 import {formatCount} from '@/utils/numberFormat';
 
 /** Empty until the library has listed the new asset. */
@@ -32,7 +33,7 @@ export function ImportedGroupRow({group}: {group: ImportedGroup}): ReactNode {
     <View>
       <ListRow
         icon={album ? Folder : Images}
-        label={album?.title ?? 'Not in an album'}
+        label={album?.title ?? ROOT_GROUP_LABEL}
         value={formatCount(assetIds.length, 'item', locale)}
         onPress={() => openGrid(scope)}
       />

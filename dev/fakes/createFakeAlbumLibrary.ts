@@ -128,6 +128,13 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
       if (validateAlbumTitle(title, {isDirectoryBased: !isIos})) {
         throw new Error(`Invalid album title=${title}`);
       }
+      // Android's shared storage ignores case, and iOS permits duplicates.
+      const existingAlbum = mediaStore.albums.find(
+        other => other.title.toLowerCase() === title.toLowerCase(),
+      );
+      if (existingAlbum && !isIos) {
+        return describeAlbum(existingAlbum);
+      }
       const album: AlbumRecord = {
         id: `album-${mediaStore.albums.length + 1}-${title}`,
         title,

@@ -1,4 +1,5 @@
-import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {FakeDevice, MediaMetadata} from '@/dev/fakes/fakeDevice';
+import type {AssetRecord} from '@/dev/library/assetRecord';
 
 const VIDEO_FILENAME_PATTERN = /\.(mov|mp4|m4v)$/i;
 
@@ -13,6 +14,22 @@ function getFilename(fileUri: string): string {
   );
 }
 
+/** PhotoKit rejects an undecodable file, but MediaStore stores any bytes. */
+async function readMetadata(
+  device: FakeDevice,
+  fileUri: string,
+  mediaType: AssetRecord['mediaType'],
+): Promise<MediaMetadata> {
+  try {
+    return await device.decodeMedia(fileUri, mediaType);
+  } catch (error) {
+    if (device.info.platform === 'ios') {
+      throw error;
+    }
+    return {uri: fileUri, width: null, height: null, durationMs: null};
+  }
+}
+
 /** Adds the file to the device's library and resolves to its asset id. */
 export async function createRecordFromFile(
   device: FakeDevice,
@@ -20,7 +37,7 @@ export async function createRecordFromFile(
 ): Promise<string> {
   const filename = getFilename(fileUri);
   const mediaType = VIDEO_FILENAME_PATTERN.test(filename) ? 'video' : 'photo';
-  const metadata = await device.decodeMedia(fileUri, mediaType);
+  const metadata = await readMetadata(device, fileUri, mediaType);
   const id = `created-${++createdRecordCount}`;
 
   device.mediaStore.addRecord({

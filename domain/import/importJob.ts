@@ -35,6 +35,6 @@ export type ImportResult = {
   importedGroups: ImportedGroup[];
   failures: ImportFailure[];
   skippedFiles: readonly ImportFile[];
-  /** The number of photos and videos that the job did not get to. */
-  remainingCount: number;
+  /** The photos and videos that were still pending when the job ended. */
+  remainingFiles: ImportFile[];
 };

@@ -53,7 +53,7 @@ test('Read In from listing to result', async ({
   await captureScreen('import-loading');
 
   await setDeviceState(page, {stalledCalls: []});
-  await page.getByText('Ready to import').waitFor();
+  await page.getByText('files found').waitFor();
   await captureScreen('import-listing');
 
   await page.evaluate(() => {
@@ -103,7 +103,7 @@ test('Read In refusals and errors', async ({page, openApp, captureScreen}) => {
   await captureScreen('import-failed');
 
   await tapButton(page, 'Try again');
-  await page.getByText('Ready to import').waitFor();
+  await page.getByText('files found').waitFor();
   await captureScreen('import-limited');
 });
 

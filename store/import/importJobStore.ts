@@ -60,7 +60,7 @@ export function createImportJobStore(
       function publishProgress(progress: ImportProgress): void {
         set({job: {status: 'running', plan, progress}});
         const processedCount = progress.importedCount + progress.failedCount;
-        if (processedCount % batchFileCount === 0) {
+        if (processedCount > 0 && processedCount % batchFileCount === 0) {
           applyChanges();
           applyChanges = deferChanges();
         }

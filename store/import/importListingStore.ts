@@ -1,5 +1,7 @@
+import {delay} from 'es-toolkit/promise';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
+import {DURATION_MS} from '@/constants/theme';
 import {scanDirectory, type ScanLimit} from '@/domain/import/directoryScan';
 import {buildImportPlan, type ImportPlan} from '@/domain/import/importPlan';
 import type {Services} from '@/services/services';
@@ -10,13 +12,17 @@ export type ImportListing =
   | {status: 'refused'; exceededLimit: ScanLimit}
   | {status: 'error'};
 
-export type ImportListingStore = StoreApi<{
+export type ImportListingState = {
   listing: ImportListing;
   /** Keeps the current listing until the new one is complete. */
   loadListing: (directoryUri: string) => Promise<void>;
-  /** Also discards the result of a running `loadListing`. */
+  /** Shows `loading` long enough that an unchanged listing reads as a response. */
+  reloadListing: (directoryUri: string) => Promise<void>;
+  /** Also discards the result of a running scan. */
   clearListing: () => void;
-}>;
+};
+
+export type ImportListingStore = StoreApi<ImportListingState>;
 
 export function createImportListingStore({
   importDirectory,
@@ -40,14 +46,24 @@ export function createImportListingStore({
   return createStore(set => {
     let latestRequestId = 0;
 
+    async function publishListing(
+      request: Promise<ImportListing>,
+    ): Promise<void> {
+      const requestId = ++latestRequestId;
+      const listing = await request;
+      if (requestId === latestRequestId) {
+        set({listing});
+      }
+    }
+
     return {
       listing: {status: 'loading'},
-      loadListing: async directoryUri => {
-        const requestId = ++latestRequestId;
-        const listing = await readListing(directoryUri);
-        if (requestId === latestRequestId) {
-          set({listing});
-        }
+      loadListing: directoryUri => publishListing(readListing(directoryUri)),
+      reloadListing: directoryUri => {
+        set({listing: {status: 'loading'}});
+        return publishListing(
+          delay(DURATION_MS.long).then(() => readListing(directoryUri)),
+        );
       },
       clearListing: () => {
         latestRequestId++;

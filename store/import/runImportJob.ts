@@ -9,7 +9,7 @@ import type {
 import type {ImportPlan} from '@/domain/import/importPlan';
 import type {PermissionStatus} from '@/services/photoPermission';
 import {createAlbumResolver} from '@/store/import/createAlbumResolver';
-import {importFile} from '@/store/import/importFile';
+import {moveFileToLibrary} from '@/store/import/moveFileToLibrary';
 import type {ImportJobServices} from '@/store/import/importJobServices';
 
 type ImportJobOptions = {
@@ -51,7 +51,9 @@ export async function runImportJob(
       importedGroups: Array.from(groupsByAlbumId.values()),
       failures,
       skippedFiles: plan.skippedFiles,
-      remainingCount: plan.mediaFileCount - importedCount - failures.length,
+      remainingFiles: plan.groups
+        .flatMap(group => group.files)
+        .slice(importedCount + failures.length),
     };
   }
 
@@ -74,7 +76,7 @@ export async function runImportJob(
         currentPath: file.path,
       });
 
-      const result = await importFile(services, file, () =>
+      const result = await moveFileToLibrary(services, file, () =>
         resolveAlbum(albumTitle),
       );
       if (result.status === 'imported') {

@@ -1,5 +1,6 @@
 import {File} from 'expo-file-system';
 import {Asset, AssetField, AssetUriVersion} from 'expo-media-library';
+import {getAssetsAsync} from 'expo-media-library/legacy';
 import {Platform} from 'react-native';
 
 import type {AssetVerifier} from '@/services/assetVerifier';
@@ -19,6 +20,8 @@ import {
   readIfExists,
 } from '@/services/device/mediaLibrary/nativeRequests';
 import type {StagedFile} from '@/services/importDirectory';
+
+const LAST_ADDED_ASSET_COUNT = 50;
 
 async function hasSameContent(
   assetFileUri: string,
@@ -54,16 +57,36 @@ async function isAndroidCopy(
   );
 }
 
-async function findRecentAssetIds(
-  sinceTimeMs: number,
-  isMatch: (assetId: string) => Promise<boolean>,
-): Promise<string[]> {
+function listModifiedAssetIds(sinceTimeMs: number): Promise<string[]> {
   const timeField = AssetField.MODIFICATION_TIME;
-  const assetIds = await listAssetIds(
-    createMediaQuery(timeField).gte(timeField, sinceTimeMs),
+  return listAssetIds(createMediaQuery(timeField).gte(timeField, sinceTimeMs));
+}
+
+async function findIosCopies(
+  file: StagedFile,
+  sinceTimeMs: number,
+): Promise<string[]> {
+  // PhotoKit may date a new asset by its file. An unsorted legacy listing
+  // starts with the assets that were added last.
+  const {assets: lastAddedAssets} = await getAssetsAsync({
+    first: LAST_ADDED_ASSET_COUNT,
+    mediaType: ['photo', 'video'],
+  });
+  const candidateIds = union(
+    await listModifiedAssetIds(sinceTimeMs),
+    lastAddedAssets.map(asset => asset.uri),
   );
-  return readEach(assetIds, async assetId =>
-    (await isMatch(assetId)) ? assetId : null,
+  return readEach(candidateIds, async assetId =>
+    (await isIosCopy(assetId, file)) ? assetId : null,
+  );
+}
+
+async function findAndroidCopies(
+  file: StagedFile,
+  sinceTimeMs: number,
+): Promise<string[]> {
+  return readEach(await listModifiedAssetIds(sinceTimeMs), async assetId =>
+    (await isAndroidCopy(assetId, file)) ? assetId : null,
   );
 }
 
@@ -72,10 +95,7 @@ export function createAssetVerifier(): AssetVerifier {
     return {
       // MediaStore reassigns its row ids when it rebuilds its database.
       hasAsset: isAndroidCopy,
-      findCopies: (file, sinceTimeMs) =>
-        findRecentAssetIds(sinceTimeMs, assetId =>
-          isAndroidCopy(assetId, file),
-        ),
+      findCopies: findAndroidCopies,
       isInAlbum: async (assetId, albumId) => {
         const title = await getDirectoryTitle(assetId);
         return title !== null && createAlbumId(title) === albumId;
@@ -85,8 +105,7 @@ export function createAssetVerifier(): AssetVerifier {
   return {
     hasAsset: async assetId =>
       (await readIfExists(new Asset(assetId).getMediaType())) !== null,
-    findCopies: (file, sinceTimeMs) =>
-      findRecentAssetIds(sinceTimeMs, assetId => isIosCopy(assetId, file)),
+    findCopies: findIosCopies,
     isInAlbum: isInIosAlbum,
   };
 }

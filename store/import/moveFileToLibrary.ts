@@ -29,7 +29,7 @@ async function ensureAlbumMembership(
  * Moves one file into the library. The source is deleted last, once its asset
  * exists and is in its album. Never rejects.
  */
-export async function importFile(
+export async function moveFileToLibrary(
   services: ImportJobServices,
   file: ImportFile,
   getAlbum: () => Promise<Album | null>,
