@@ -9,8 +9,8 @@ import type {
 import type {ImportPlan} from '@/domain/import/importPlan';
 import type {PermissionStatus} from '@/services/photoPermission';
 import {createAlbumResolver} from '@/store/import/createAlbumResolver';
-import {moveFileToLibrary} from '@/store/import/moveFileToLibrary';
 import type {ImportJobServices} from '@/store/import/importJobServices';
+import {moveFileToLibrary} from '@/store/import/moveFileToLibrary';
 
 type ImportJobOptions = {
   /** The job ends when the status differs from this one. */

@@ -1,3 +1,4 @@
+import {union} from 'es-toolkit/array';
 import {File} from 'expo-file-system';
 import {Asset, AssetField, AssetUriVersion} from 'expo-media-library';
 import {getAssetsAsync} from 'expo-media-library/legacy';
