@@ -1,15 +1,17 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import FolderX from 'lucide-react-native/icons/folder-x';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import type {ReactNode} from 'react';
 
 import {Button} from '@/components/common/Button';
 import {FormScreen} from '@/components/common/FormScreen';
 import {ListGroup} from '@/components/common/ListGroup';
 import {ListRow} from '@/components/common/ListRow';
+import {Notice} from '@/components/common/Notice';
 import {ButtonRow} from '@/components/import/ButtonRow';
 import {CopyInstructions} from '@/components/import/CopyInstructions';
 import {ImportButton} from '@/components/import/ImportButton';
 import {ImportListingView} from '@/components/import/ImportListingView';
-import {Notice} from '@/components/import/Notice';
 import type {ImportPlan} from '@/domain/import/importPlan';
 import type {DirectoryRefusal} from '@/domain/import/pickedDirectory';
 import {useImportDirectory} from '@/hooks/import/useImportDirectory';
@@ -41,7 +43,11 @@ export function ImportListingScreen({
   const hasMediaFiles =
     listing.status === 'complete' && listing.plan.mediaFileCount > 0;
   const refusalNotice = refusal && (
-    <Notice title="Can't use that folder" message={REFUSAL_MESSAGES[refusal]} />
+    <Notice
+      icon={FolderX}
+      title="Can't use that folder"
+      message={REFUSAL_MESSAGES[refusal]}
+    />
   );
 
   if (directoryUri === null) {
@@ -58,23 +64,16 @@ export function ImportListingScreen({
     );
   }
 
-  const footer = (
+  const footer = hasAccess ? (
     <ButtonRow>
       <Button
         label="Check again"
-        variant={hasAccess && !hasMediaFiles ? 'primary' : 'tinted'}
+        variant={hasMediaFiles ? 'tinted' : 'primary'}
         size="large"
         isDisabled={listing.status === 'loading'}
         onPress={() => void reloadListing(directoryUri)}
       />
-      {!hasAccess && (
-        <Button
-          label="Open Settings"
-          size="large"
-          onPress={openSystemSettings}
-        />
-      )}
-      {hasAccess && hasMediaFiles && (
+      {hasMediaFiles && (
         <ImportButton
           fileCount={listing.plan.mediaFileCount}
           pickedPath={pickedPath}
@@ -82,6 +81,8 @@ export function ImportListingScreen({
         />
       )}
     </ButtonRow>
+  ) : (
+    <Button label="Open Settings" size="large" onPress={openSystemSettings} />
   );
 
   return (
@@ -89,6 +90,7 @@ export function ImportListingScreen({
       {refusalNotice}
       {!hasAccess && (
         <Notice
+          icon={LockKeyhole}
           title="Read In needs full photo access"
           message="With limited access, Vitrine can't create albums or check what it has already imported."
         />

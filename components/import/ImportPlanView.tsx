@@ -31,7 +31,7 @@ export function ImportPlanView({plan}: {plan: ImportPlan}): ReactNode {
       <StatusCard
         icon={FolderInput}
         title={`${formatCount(fileCount, 'file', locale)} found`}
-        message={`Once imported, a file leaves ${directoryLabel}`}
+        message={`Imported files leave ${directoryLabel}`}
       >
         <CountTiles
           tiles={[

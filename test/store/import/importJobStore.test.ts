@@ -1,35 +1,17 @@
-import {createAlbumStore} from '@/store/albumStore';
-import {createImportJobStore} from '@/store/import/importJobStore';
-import {createLibraryStore} from '@/store/libraryStore';
-import {createPermissionStore} from '@/store/permissionStore';
-import {createToastStore} from '@/store/toastStore';
 import {
-  createImportFixture,
+  createImportFiles,
   listLibraryContents,
   listSourcePaths,
   loadPlan,
 } from '@/test/support/import/importFixture';
+import {flushDeviceEvents, startStores} from '@/test/support/startStores';
 
 async function createStoreFixture(paths) {
-  const {device, services} = createImportFixture(paths);
-  const toastStore = createToastStore();
-  const permissionStore = createPermissionStore(services);
-  const libraryStore = createLibraryStore(services, permissionStore);
-  const albumStore = createAlbumStore(services, permissionStore, libraryStore);
-  const jobStore = createImportJobStore(services, {
-    albumStore,
-    libraryStore,
-    permissionStore,
-    toastStore,
-  });
-  await permissionStore.getState().refreshStatus();
-  const plan = await loadPlan(services);
+  const stores = await startStores({importFiles: createImportFiles(paths)});
+  const plan = await loadPlan(stores.services);
   return {
-    device,
-    jobStore,
-    libraryStore,
-    toastStore,
-    startJob: () => jobStore.getState().startJob(plan),
+    ...stores,
+    startJob: () => stores.importJobStore.getState().startJob(plan),
   };
 }
 
@@ -54,16 +36,16 @@ describe('importJobStore', () => {
   });
 
   it('stops after the current file', async () => {
-    const {device, jobStore, startJob} = await createStoreFixture([
+    const {device, importJobStore, startJob} = await createStoreFixture([
       'a.jpg',
       'b.jpg',
     ]);
 
     const completion = startJob();
-    jobStore.getState().stopJob();
+    importJobStore.getState().stopJob();
     await completion;
 
-    expect(jobStore.getState().job.result.outcome).toBe('stopped');
+    expect(importJobStore.getState().job.result.outcome).toBe('stopped');
     expect(listSourcePaths(device)).toEqual(['b.jpg']);
   });
 
@@ -91,27 +73,37 @@ describe('importJobStore', () => {
     },
   );
 
-  it('fails with a message when access is revoked', async () => {
-    const {device, jobStore, toastStore, startJob} = await createStoreFixture([
-      'a.jpg',
+  it('publishes the imported assets to the library store', async () => {
+    const {libraryStore, startJob} = await createStoreFixture(['a.jpg']);
+
+    await startJob();
+    await flushDeviceEvents();
+
+    expect(libraryStore.getState().collection.assets).toMatchObject([
+      {filename: 'a.jpg'},
     ]);
-    jobStore.getState().observeJob();
+  });
+
+  it('fails with a message when access is revoked', async () => {
+    const {device, importJobStore, toastStore, startJob} =
+      await createStoreFixture(['a.jpg']);
+    importJobStore.getState().observeJob();
 
     const completion = startJob();
     device.state.setState({permissionStatus: 'denied'});
     await completion;
 
-    expect(jobStore.getState().job.status).toBe('failed');
+    expect(importJobStore.getState().job.status).toBe('failed');
     expect(toastStore.getState().toast.message).toBe(
       'Import stopped because photo access changed',
     );
   });
 
   it('shows no toast for a result that is on screen', async () => {
-    const {jobStore, toastStore, startJob} = await createStoreFixture([
+    const {importJobStore, toastStore, startJob} = await createStoreFixture([
       'a.jpg',
     ]);
-    jobStore.getState().observeJob();
+    importJobStore.getState().observeJob();
 
     await startJob();
 
