@@ -1,26 +1,25 @@
 import {type ReactNode, useRef, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {ClusterPin} from '@/components/map/ClusterPin';
-import {MapControls} from '@/components/map/MapControls';
+import {MapFrame} from '@/components/map/MapFrame';
+import {MapHeader} from '@/components/map/MapHeader';
 import {MapOverlay} from '@/components/map/MapOverlay';
 import {MapPlaceholder} from '@/components/map/MapPlaceholder';
 import {MapSummary} from '@/components/map/MapSummary';
 import {MapSurface} from '@/components/map/MapSurface';
 import {YearFilter} from '@/components/map/YearFilter';
-import {LimitedAccessBanner} from '@/components/permission/LimitedAccessBanner';
+import {ZoomButtons} from '@/components/map/ZoomButtons';
 import {RADIUS, SPACING} from '@/constants/theme';
 import type {MapSource} from '@/domain/map/mapSource';
 import type {PinLayout} from '@/domain/map/pinLayout';
 import {filterByYear} from '@/domain/map/yearFilter';
+import {useHasSidePanel} from '@/hooks/map/useHasSidePanel';
 import {useMapCamera} from '@/hooks/map/useMapCamera';
 import {useMapLoad} from '@/hooks/map/useMapLoad';
 import {usePinLayout} from '@/hooks/map/usePinLayout';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
-import {useTheme} from '@/hooks/useTheme';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {MapMarker, MapViewHandle} from '@/services/mapView';
 
 /** North to south, so that no pin covers the count badge of the one below it. */
@@ -42,9 +41,8 @@ export function AssetMap({
 }: {
   librarySource: MapSource;
 }): ReactNode {
-  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {isWide} = useWindowLayout();
+  const hasSidePanel = useHasSidePanel();
   const {size, onLayout} = useLayoutSize();
   const [year, setYear] = useState<number | null>(null);
   const source = filterByYear(librarySource, year);
@@ -54,10 +52,9 @@ export function AssetMap({
     useMapCamera(mapRef, source, size);
   const layout = usePinLayout(source, camera, size);
   const isReady = mapLoad.mapStatus === 'ready';
-  const isSummaryFloating =
-    isWide && (isReady || mapLoad.mapStatus === 'loading');
+  const isAvailable = isReady || mapLoad.mapStatus === 'loading';
   // The map continues under the sheet's rounded corners.
-  const sheetOverlap = isWide ? 0 : RADIUS.sheet;
+  const sheetOverlap = hasSidePanel ? 0 : RADIUS.sheet;
 
   function selectYear(nextYear: number | null): void {
     setYear(nextYear);
@@ -65,15 +62,11 @@ export function AssetMap({
   }
 
   return (
-    <View style={[styles.screen, {backgroundColor: colors.screenBackground}]}>
+    <MapFrame>
       <View
         testID="map-area"
         onLayout={onLayout}
-        style={
-          isSummaryFloating
-            ? StyleSheet.absoluteFill
-            : {flex: 1, marginBottom: -sheetOverlap}
-        }
+        style={{flex: 1, marginBottom: -sheetOverlap}}
       >
         {layout && (
           <MapSurface
@@ -91,29 +84,23 @@ export function AssetMap({
           />
         )}
         <MapOverlay isOpaque={!isReady} bottomInset={sheetOverlap}>
-          <ScreenHeader title="Map">
-            <YearFilter
-              librarySource={librarySource}
-              selectedYear={year}
-              onSelect={selectYear}
-            />
-          </ScreenHeader>
-          <LimitedAccessBanner />
+          <MapHeader
+            onFit={isReady ? () => fitSource(source) : undefined}
+            yearFilter={
+              <YearFilter
+                librarySource={librarySource}
+                selectedYear={year}
+                onSelect={selectYear}
+              />
+            }
+          />
           <MapPlaceholder mapLoad={mapLoad} />
           {isReady && layout && (
-            <MapControls
-              viewport={layout.viewport}
-              onChangeZoom={changeZoom}
-              onFit={() => fitSource(source)}
-            />
+            <ZoomButtons viewport={layout.viewport} onChangeZoom={changeZoom} />
           )}
         </MapOverlay>
       </View>
-      <MapSummary source={source} layout={isReady ? layout : null} />
-    </View>
+      <MapSummary source={source} layout={isAvailable ? layout : null} />
+    </MapFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: {flex: 1, justifyContent: 'flex-end', overflow: 'hidden'},
-});

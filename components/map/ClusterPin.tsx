@@ -7,8 +7,9 @@ import {PinTransition} from '@/components/map/PinTransition';
 import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
 import {PeekPressable} from '@/components/peek/PeekPressable';
 import {RADIUS, SPACING} from '@/constants/theme';
-import {getPinAssets, type Pin, type PinLayout} from '@/domain/map/pinLayout';
-import {useOpenAssets} from '@/hooks/map/useOpenAssets';
+import {getMapScope, getPinAssets} from '@/domain/map/mapScope';
+import type {Pin, PinLayout} from '@/domain/map/pinLayout';
+import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatCompactCount, formatDateRange} from '@/utils/mapLabels';
@@ -19,12 +20,12 @@ type ClusterPinProps = {pin: Pin; layout: PinLayout};
 export function ClusterPin({pin, layout}: ClusterPinProps): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
-  const openAssets = useOpenAssets();
+  const {openGrid} = useAssetNavigation();
   const {assetCount} = pin.cluster;
   const countLabel = formatCount(assetCount, 'item', locale);
 
   function openPin(): void {
-    openAssets('This place', getPinAssets(layout, pin));
+    openGrid(getMapScope('This place', getPinAssets(layout, pin)));
   }
 
   function getPeekTarget(): PeekTarget {

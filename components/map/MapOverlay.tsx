@@ -19,7 +19,8 @@ export function MapOverlay({
   children,
 }: MapOverlayProps): ReactNode {
   const {colors} = useTheme();
-  const {top, left, right} = useSafeAreaInsets();
+  // The right inset exists only in landscape, where the side panel takes it.
+  const {top, left} = useSafeAreaInsets();
 
   return (
     <>
@@ -33,7 +34,7 @@ export function MapOverlay({
       ) : (
         <HeaderGradient />
       )}
-      <View style={[styles.content, {top, left, right, bottom: bottomInset}]}>
+      <View style={[styles.content, {top, left, bottom: bottomInset}]}>
         {children}
       </View>
     </>
@@ -41,5 +42,5 @@ export function MapOverlay({
 }
 
 const styles = StyleSheet.create({
-  content: {position: 'absolute', pointerEvents: 'box-none'},
+  content: {position: 'absolute', right: 0, pointerEvents: 'box-none'},
 });

@@ -3,16 +3,15 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {SheetHandle} from '@/components/common/SheetHandle';
-import {RADIUS, SCREEN_MARGIN, SHADOW, SPACING} from '@/constants/theme';
+import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {useHasSidePanel} from '@/hooks/map/useHasSidePanel';
 import {MAX_DRAG_DISTANCE, useSummaryDrag} from '@/hooks/map/useSummaryDrag';
 import {useTheme} from '@/hooks/useTheme';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-const CARD_WIDTH = 360;
-/** Leaves room for the map's attribution on a phone in landscape. */
-const COMPACT_CARD_WIDTH = 320;
+const PANEL_WIDTH = 340;
 
 type MapSheetProps = {
   /** Called after a drag upwards. Without it the sheet has no handle. */
@@ -20,11 +19,12 @@ type MapSheetProps = {
   children: ReactNode;
 };
 
-/** A sheet below the map, or in a wide window a card that floats on it. */
+/** A sheet below the map, or in landscape a panel beside it. */
 export function MapSheet({onExpand, children}: MapSheetProps): ReactNode {
   const {colors} = useTheme();
-  const {isWide, isShort} = useWindowLayout();
-  const isDraggable = !isWide && onExpand !== undefined;
+  const insets = useSafeAreaInsets();
+  const hasSidePanel = useHasSidePanel();
+  const isDraggable = !hasSidePanel && onExpand !== undefined;
   const {dragGesture, dragOffset} = useSummaryDrag(
     isDraggable,
     onExpand ?? noop,
@@ -34,16 +34,24 @@ export function MapSheet({onExpand, children}: MapSheetProps): ReactNode {
   }));
   const backgroundStyle = {backgroundColor: colors.sheetBackground};
 
-  if (isWide) {
-    const width = isShort ? COMPACT_CARD_WIDTH : CARD_WIDTH;
+  if (hasSidePanel) {
+    const insetStyle = {
+      width: PANEL_WIDTH + insets.right,
+      paddingTop: insets.top + SPACING.sm,
+      paddingRight: insets.right + SCREEN_MARGIN,
+    };
     return (
-      <View style={[styles.card, backgroundStyle, {width}]}>{children}</View>
+      <View style={[styles.panel, backgroundStyle, insetStyle]}>
+        {children}
+      </View>
     );
   }
 
   return (
     <GestureDetector gesture={dragGesture}>
-      <Animated.View style={[styles.sheet, backgroundStyle, dragStyle]}>
+      <Animated.View
+        style={[styles.panel, styles.sheet, backgroundStyle, dragStyle]}
+      >
         <View style={styles.handle}>{isDraggable && <SheetHandle />}</View>
         {children}
         <View style={[styles.dragExtension, backgroundStyle]} />
@@ -53,11 +61,13 @@ export function MapSheet({onExpand, children}: MapSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  sheet: {
+  panel: {
     gap: SPACING.sm,
-    paddingTop: RADIUS.sheet,
     paddingBottom: SPACING.lg,
     paddingHorizontal: SCREEN_MARGIN,
+  },
+  sheet: {
+    paddingTop: RADIUS.sheet,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
@@ -69,14 +79,5 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: -MAX_DRAG_DISTANCE,
     height: MAX_DRAG_DISTANCE + 1,
-  },
-  card: {
-    alignSelf: 'center',
-    gap: SPACING.sm,
-    marginBottom: SPACING.md,
-    paddingVertical: SPACING.md,
-    paddingHorizontal: SCREEN_MARGIN,
-    borderRadius: RADIUS.sheet,
-    boxShadow: SHADOW.floating,
   },
 });

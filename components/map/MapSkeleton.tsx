@@ -1,8 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {Screen} from '@/components/common/Screen';
 import {Skeleton} from '@/components/common/Skeleton';
 import {IndexStatusRow} from '@/components/map/IndexStatusRow';
+import {MapFrame} from '@/components/map/MapFrame';
+import {MapHeader} from '@/components/map/MapHeader';
 import {MapSheet} from '@/components/map/MapSheet';
 import {PinSkeletons} from '@/components/map/PinSkeletons';
 import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
@@ -10,8 +13,11 @@ import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
 /** Stands in for the map and its sheet until a first location is known. */
 export function MapSkeleton(): ReactNode {
   return (
-    <View style={styles.container}>
-      <PinSkeletons />
+    <MapFrame>
+      <Screen>
+        <MapHeader />
+        <PinSkeletons />
+      </Screen>
       <MapSheet>
         <View style={styles.lines}>
           <Skeleton style={styles.titleLine} />
@@ -19,12 +25,11 @@ export function MapSkeleton(): ReactNode {
         </View>
         <IndexStatusRow />
       </MapSheet>
-    </View>
+    </MapFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {flex: 1},
   lines: {height: MIN_TOUCH_TARGET, justifyContent: 'center', gap: SPACING.sm},
   titleLine: {width: 176, height: 16, borderRadius: RADIUS.round, opacity: 1},
   captionLine: {width: 132, height: 12, borderRadius: RADIUS.round, opacity: 1},

@@ -3,46 +3,67 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
+import {AreaThumbnails} from '@/components/map/AreaThumbnails';
 import {IndexStatusRow} from '@/components/map/IndexStatusRow';
 import {MapSheet} from '@/components/map/MapSheet';
 import {SPACING} from '@/constants/theme';
-import {getLocatedAssets, type MapSource} from '@/domain/map/mapSource';
-import {getPinAssets, type PinLayout} from '@/domain/map/pinLayout';
-import {useOpenAssets} from '@/hooks/map/useOpenAssets';
+import type {Asset} from '@/domain/asset';
+import type {AssetScope} from '@/domain/assetScope';
+import {
+  getAreaAssets,
+  getLocatedAssets,
+  getMapScope,
+} from '@/domain/map/mapScope';
+import type {MapSource} from '@/domain/map/mapSource';
+import type {PinLayout} from '@/domain/map/pinLayout';
+import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatCount} from '@/utils/numberFormat';
 
 type MapSummaryProps = {
   source: MapSource;
-  /** Null while no map is shown: the summary then covers every location. */
+  /** Null while the map is unavailable: the summary then covers every location. */
   layout: PinLayout | null;
 };
 
 export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
   const locale = useLocale();
-  const openAssets = useOpenAssets();
+  const {isWide} = useWindowLayout();
+  const {openGrid, openPreview} = useAssetNavigation();
   const assetCount = layout ? layout.assetCount : source.locatedCount;
   const hasAssets = assetCount > 0;
   const countLabel = hasAssets
     ? formatCount(assetCount, 'item', locale)
     : 'No items';
 
+  function listAssets(maxCount: number): readonly Asset[] {
+    return layout
+      ? getAreaAssets(layout, maxCount)
+      : getLocatedAssets(source, maxCount);
+  }
+
+  function createScope(): AssetScope {
+    return getMapScope(
+      layout ? 'This area' : 'With location',
+      listAssets(assetCount),
+    );
+  }
+
   function openAllAssets(): void {
-    if (layout) {
-      openAssets('This area', getPinAssets(layout, null));
-    } else {
-      openAssets('With location', getLocatedAssets(source));
-    }
+    openGrid(createScope());
   }
 
   return (
     <MapSheet onExpand={hasAssets ? openAllAssets : undefined}>
       <View style={styles.row}>
         <View style={styles.texts}>
+          {/* A second line would resize the map, which can change the count again. */}
           <AppText
             variant="subheading"
             aria-live="polite"
-            maxFontSizeMultiplier={1.5}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
             {`${countLabel} ${layout ? 'in this area' : 'with location'}`}
           </AppText>
@@ -60,6 +81,12 @@ export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
         />
       </View>
       <IndexStatusRow />
+      {isWide && (
+        <AreaThumbnails
+          listNewestAssets={listAssets}
+          onOpen={asset => openPreview(createScope(), asset.id)}
+        />
+      )}
     </MapSheet>
   );
 }

@@ -5,6 +5,7 @@ import {Chip} from '@/components/common/Chip';
 import {ListGroup} from '@/components/common/ListGroup';
 import {OptionRow} from '@/components/common/OptionRow';
 import {Sheet} from '@/components/common/Sheet';
+import {FloatingControl} from '@/components/map/FloatingControl';
 import type {MapSource} from '@/domain/map/mapSource';
 import {listLocatedYears} from '@/domain/map/yearFilter';
 import {useLocale} from '@/hooks/useLocale';
@@ -59,12 +60,14 @@ export function YearFilter(props: YearFilterProps): ReactNode {
 
   return (
     <>
-      <Chip
-        label={formatYear(selectedYear)}
-        isSelected={selectedYear !== null}
-        trailingIcon={ChevronDown}
-        onPress={() => setIsOpen(true)}
-      />
+      <FloatingControl>
+        <Chip
+          label={formatYear(selectedYear)}
+          isSelected={false}
+          trailingIcon={ChevronDown}
+          onPress={() => setIsOpen(true)}
+        />
+      </FloatingControl>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Year">
         <YearOptions {...props} onSelect={selectYear} />
       </Sheet>

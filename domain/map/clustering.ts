@@ -1,4 +1,3 @@
-import type {Asset} from '@/domain/asset';
 import type {MapSource} from '@/domain/map/mapSource';
 import {
   getWorldSize,
@@ -79,15 +78,4 @@ export function findAssetCluster(
   return clusterNumber > 0 && source.locations[assetIndex].latitude !== null
     ? clusters[clusterNumber - 1]
     : undefined;
-}
-
-/** The members of `clusters`, newest first. */
-export function listClusterAssets(
-  clustering: Clustering,
-  clusters: readonly Cluster[],
-): Asset[] {
-  const clusterSet = new Set<Cluster | undefined>(clusters);
-  return clustering.source.assets.filter((_asset, assetIndex) =>
-    clusterSet.has(findAssetCluster(clustering, assetIndex)),
-  );
 }

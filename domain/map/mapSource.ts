@@ -1,5 +1,3 @@
-import {weakMapMemoize} from 'reselect';
-
 import type {Asset} from '@/domain/asset';
 import {
   type AssetLocation,
@@ -48,8 +46,3 @@ export function createMapSource(
     unlocatedCount: assets.length - locatedCount - unindexedCount,
   };
 }
-
-export const getLocatedAssets: (source: MapSource) => readonly Asset[] =
-  weakMapMemoize(({assets, locations}: MapSource) =>
-    assets.filter((_asset, index) => locations[index].latitude !== null),
-  );

@@ -1,5 +1,3 @@
-import {weakMapMemoize} from 'reselect';
-
 import type {Asset} from '@/domain/asset';
 import type {Coordinate} from '@/domain/coordinate';
 import type {Point} from '@/domain/geometry';
@@ -8,7 +6,6 @@ import {
   type Cluster,
   type Clustering,
   findAssetCluster,
-  listClusterAssets,
 } from '@/domain/map/clustering';
 import type {MapSource} from '@/domain/map/mapSource';
 import {getScreenOffset, unprojectPoint} from '@/domain/map/projection';
@@ -108,14 +105,3 @@ export function buildPinLayout(
     assetCount: pins.reduce((sum, pin) => sum + pin.cluster.assetCount, 0),
   };
 }
-
-/** The members of `pin`, or of every pin if it is null, newest first. */
-export const getPinAssets: (
-  layout: PinLayout,
-  pin: Pin | null,
-) => readonly Asset[] = weakMapMemoize((layout: PinLayout, pin: Pin | null) =>
-  listClusterAssets(
-    layout.clustering,
-    (pin ? [pin] : layout.pins).map(({cluster}) => cluster),
-  ),
-);

@@ -11,8 +11,8 @@ export const MAP_COLORS = {
     grid: '#8892961F',
   },
   dark: {
-    water: '#0D1A1F',
-    land: '#222C2F',
+    water: '#0A1418',
+    land: '#1E282B',
     border: '#3E4C50',
     grid: '#8892961F',
   },

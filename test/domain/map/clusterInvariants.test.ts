@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import {findAssetCluster} from '@/domain/map/clustering';
-import {buildPinLayout, getPinAssets} from '@/domain/map/pinLayout';
+import {getPinAssets} from '@/domain/map/mapScope';
+import {buildPinLayout} from '@/domain/map/pinLayout';
 import {createSourceAt, createViewport} from '@/test/support/mapFixtures';
 
 const PROPERTY_OPTIONS = {seed: 20260628, numRuns: 150};

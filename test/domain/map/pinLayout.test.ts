@@ -1,4 +1,5 @@
-import {buildPinLayout, getPinAssets} from '@/domain/map/pinLayout';
+import {getAreaAssets, getPinAssets} from '@/domain/map/mapScope';
+import {buildPinLayout} from '@/domain/map/pinLayout';
 import {MAX_ZOOM} from '@/domain/map/viewport';
 import {
   createSourceAt,
@@ -81,12 +82,12 @@ describe('buildPinLayout', () => {
     expect(layout.assetCount).toBe(2);
   });
 
-  it('lists the assets of all pins newest first', () => {
-    const source = createSourceAt([MUNICH, ROME, [null, null], MUNICH]);
+  it('lists the newest assets of all pins up to a maximum count', () => {
+    const source = createSourceAt([MUNICH, ROME, [null, null], MUNICH, ROME]);
 
     const layout = buildPinLayout(source, createViewport(MUNICH, 4), null);
 
-    expect(getPinAssets(layout, null).map(asset => asset.id)).toEqual([
+    expect(getAreaAssets(layout, 3).map(asset => asset.id)).toEqual([
       'a0',
       'a1',
       'a3',

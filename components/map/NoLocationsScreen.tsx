@@ -1,0 +1,70 @@
+import {useRouter} from 'expo-router';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactNode} from 'react';
+import {useStore} from 'zustand';
+
+import {EmptyState} from '@/components/common/EmptyState';
+import {LoadErrorState} from '@/components/common/LoadErrorState';
+import {Screen} from '@/components/common/Screen';
+import {MapHeader} from '@/components/map/MapHeader';
+import {MapSkeleton} from '@/components/map/MapSkeleton';
+import type {MapSource} from '@/domain/map/mapSource';
+import {useIndexProblem} from '@/hooks/map/useIndexProblem';
+import {useLocale} from '@/hooks/useLocale';
+import {useStores} from '@/hooks/useStores';
+import {formatCount} from '@/utils/numberFormat';
+
+const EMPTY_MESSAGE =
+  'Photos appear here when your camera is allowed to save where they were taken.';
+
+/** Explains why the map has no located asset to show, or none yet. */
+export function NoLocationsScreen({source}: {source: MapSource}): ReactNode {
+  const {assets, unlocatedCount} = source;
+  const {libraryStore} = useStores();
+  const locale = useLocale();
+  const router = useRouter();
+  const loadStatus = useStore(libraryStore, state => state.loadStatus);
+  const indexProblem = useIndexProblem();
+  const isIndexing = unlocatedCount < assets.length && !indexProblem;
+
+  function renderState(): ReactNode {
+    if (loadStatus === 'error') {
+      return <LoadErrorState />;
+    }
+    if (indexProblem) {
+      return <EmptyState icon={TriangleAlert} {...indexProblem} />;
+    }
+    if (unlocatedCount === 0) {
+      return (
+        <EmptyState
+          icon={MapPinOff}
+          title="No places yet"
+          message={EMPTY_MESSAGE}
+        />
+      );
+    }
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        title="No places yet"
+        message={`You have ${formatCount(unlocatedCount, 'item', locale)} without location. ${EMPTY_MESSAGE}`}
+        action={{
+          label: 'Open Library',
+          onPress: () => router.navigate('/library'),
+        }}
+      />
+    );
+  }
+
+  if (loadStatus === 'loading' || isIndexing) {
+    return <MapSkeleton />;
+  }
+
+  return (
+    <Screen>
+      <MapHeader />
+      {renderState()}
+    </Screen>
+  );
+}
