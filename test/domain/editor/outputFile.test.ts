@@ -1,0 +1,30 @@
+import {getOutputFile} from '@/domain/editor/outputFile';
+
+describe('getOutputFile', () => {
+  it.each(['IMG_1.HEIC', 'a.jpeg', 'raw.DNG'])('saves %s as JPEG', filename => {
+    expect(getOutputFile(filename).format).toBe('jpeg');
+  });
+
+  it.each(['logo.PNG', 'a.gif', 'sticker.webp', 'no extension', ''])(
+    'saves "%s" as PNG, because it may be transparent',
+    filename => {
+      expect(getOutputFile(filename).format).toBe('png');
+    },
+  );
+
+  it.each([
+    ['IMG_4821.HEIC', 'IMG_4821-edited.jpg'],
+    ['IMG_4821-edited.jpg', 'IMG_4821-edited.jpg'],
+    ['50% off #2 [new].png', '50_ off _2 _new_-edited.png'],
+    ['花瓶.v2.jpg', '花瓶.v2-edited.jpg'],
+    ['', 'Photo-edited.png'],
+  ])('names the copy of "%s" "%s"', (filename, expectedFilename) => {
+    expect(getOutputFile(filename).filename).toBe(expectedFilename);
+  });
+
+  it('keeps the name within the file system limit of 255 bytes', () => {
+    const {filename} = getOutputFile(`${'😀'.repeat(62)}.jpg`);
+
+    expect(Buffer.byteLength(filename)).toBe(251);
+  });
+});
