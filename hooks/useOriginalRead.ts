@@ -1,9 +1,10 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {useStore} from 'zustand';
 
 import type {Asset} from '@/domain/asset';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
+import {useTimeout} from '@/hooks/useTimeout';
 
 export type OriginalFailure = 'offline' | 'downloadFailed' | 'readFailed';
 
@@ -83,14 +84,11 @@ export function useOriginalRead<Value>(
     publishRead({status: 'complete', value: await readValue()});
   }
 
-  const startRead = useEffectEvent(() => {
+  function startRead(): void {
     runRead().catch((error: unknown) => reportFailure('readFailed', error));
-  });
+  }
 
-  useEffect(() => {
-    const timeoutId = setTimeout(() => startRead(), startDelayMs);
-    return () => clearTimeout(timeoutId);
-  }, [attempt, startDelayMs]);
+  useTimeout(startRead, startDelayMs, attempt);
 
   return {read, retryRead};
 }

@@ -1,5 +1,6 @@
 import Move from 'lucide-react-native/icons/move';
-import Ratio from 'lucide-react-native/icons/ratio';
+import RectangleHorizontal from 'lucide-react-native/icons/rectangle-horizontal';
+import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -10,19 +11,20 @@ import {CropStepButtons} from '@/components/editor/CropStepButtons';
 import type {EditControlProps} from '@/components/editor/editControlProps';
 import {SPACING} from '@/constants/theme';
 import {isCropChangedBy, isPortraitCrop} from '@/domain/editor/imageEdit';
-import {getOutputSize} from '@/domain/editor/outputSize';
+import {getOutputSize, isKnownSize} from '@/domain/editor/outputSize';
 import {formatDimensions} from '@/utils/photoFormat';
 
 export function CropControls(props: EditControlProps): ReactNode {
   const {edit, isDisabled, onAction} = props;
   const [hasStepButtons, setHasStepButtons] = useState(false);
+  const isPortrait = isPortraitCrop(edit);
 
   return (
     <View>
       <View style={styles.row}>
         <IconButton
-          label={isPortraitCrop(edit) ? 'Landscape crop' : 'Portrait crop'}
-          icon={Ratio}
+          label={isPortrait ? 'Landscape crop' : 'Portrait crop'}
+          icon={isPortrait ? RectangleHorizontal : RectangleVertical}
           variant="overlay"
           diameter={32}
           isDisabled={
@@ -37,7 +39,8 @@ export function CropControls(props: EditControlProps): ReactNode {
           isCentered
           style={styles.dimensions}
         >
-          {edit.sourceSize.width > 0 && formatDimensions(getOutputSize(edit))}
+          {isKnownSize(edit.sourceSize) &&
+            formatDimensions(getOutputSize(edit))}
         </AppText>
         <IconButton
           label={hasStepButtons ? 'Hide crop buttons' : 'Adjust crop'}

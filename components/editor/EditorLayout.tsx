@@ -5,6 +5,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '@/components/common/Button';
 import {CropControls} from '@/components/editor/CropControls';
 import {EditorHeader} from '@/components/editor/EditorHeader';
+import {
+  type EditorActivity,
+  EditorProgress,
+} from '@/components/editor/EditorProgress';
 import {EditorToolbar} from '@/components/editor/EditorToolbar';
 import {SPACING} from '@/constants/theme';
 import {
@@ -16,7 +20,8 @@ import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type EditorLayoutProps = {
   edit: ImageEdit;
-  status: 'loading' | 'editing' | 'saving';
+  /** Disables the controls and shows a spinner over the canvas. */
+  activity: EditorActivity | null;
   notice?: ReactNode;
   onAction: (action: EditAction) => void;
   onSave: () => void;
@@ -29,7 +34,7 @@ const SIDE_COLUMN_WIDTH = 328;
 
 export function EditorLayout({
   edit,
-  status,
+  activity,
   notice,
   onAction,
   onSave,
@@ -38,11 +43,11 @@ export function EditorLayout({
   const insets = useSafeAreaInsets();
   const {isShort, isWide} = useWindowLayout();
   const hasSideColumn = isShort && isWide;
-  const controlProps = {edit, isDisabled: status !== 'editing', onAction};
+  const controlProps = {edit, isDisabled: activity !== null, onAction};
 
   return (
     <>
-      <EditorHeader isCancelDisabled={status === 'saving'}>
+      <EditorHeader isCancelDisabled={activity === 'saving'}>
         <Button
           label="Save copy"
           size="small"
@@ -57,7 +62,10 @@ export function EditorLayout({
           hasSideColumn && styles.row,
         ]}
       >
-        <View style={styles.flexible}>{children}</View>
+        <View style={styles.flexible}>
+          {children}
+          {activity && <EditorProgress activity={activity} />}
+        </View>
         <ScrollView
           alwaysBounceVertical={false}
           style={hasSideColumn ? styles.sideColumn : styles.bottomRow}

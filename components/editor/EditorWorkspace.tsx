@@ -5,7 +5,6 @@ import {CopyNotice} from '@/components/editor/CopyNotice';
 import {CropCanvas} from '@/components/editor/CropCanvas';
 import {DiscardSheet} from '@/components/editor/DiscardSheet';
 import {EditorLayout} from '@/components/editor/EditorLayout';
-import {EditorProgress} from '@/components/editor/EditorProgress';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
 import {
@@ -18,12 +17,19 @@ import {useSaveEdit} from '@/hooks/editor/useSaveEdit';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useSystemBack} from '@/hooks/useSystemBack';
 
-type EditorWorkspaceProps = {asset: Asset; scope: AssetScope; sourceSize: Size};
+type EditorWorkspaceProps = {
+  asset: Asset;
+  scope: AssetScope;
+  sourceSize: Size;
+  /** While it is set, the source is not ready and the controls are disabled. */
+  loadingStatus: 'loading' | 'downloading' | null;
+};
 
 export function EditorWorkspace({
   asset,
   scope,
   sourceSize,
+  loadingStatus,
 }: EditorWorkspaceProps): ReactNode {
   const [edit, dispatch] = useReducer(
     reduceImageEdit,
@@ -33,16 +39,16 @@ export function EditorWorkspace({
   const {runAction: saveEdit, isPending: isSaving} = useSaveEdit(asset, scope);
   const {size: canvasSize, onLayout} = useLayoutSize();
   const [isDiscardSheetOpen, setIsDiscardSheetOpen] = useState(false);
-  const isChanged = hasChanges(edit);
+  const activity = isSaving ? 'saving' : loadingStatus;
 
   // Unlike Cancel, the back gesture can be triggered while reaching for a handle.
-  useSystemBack(isChanged, () => setIsDiscardSheetOpen(!isSaving));
+  useSystemBack(hasChanges(edit), () => setIsDiscardSheetOpen(!isSaving));
 
   return (
     <>
       <EditorLayout
         edit={edit}
-        status={isSaving ? 'saving' : 'editing'}
+        activity={activity}
         notice={<CopyNotice asset={asset} sourceSize={sourceSize} />}
         onAction={dispatch}
         onSave={() => saveEdit(edit)}
@@ -53,12 +59,11 @@ export function EditorWorkspace({
               asset={asset}
               edit={edit}
               size={canvasSize}
-              isDisabled={isSaving}
+              isDisabled={activity !== null}
               onCropChange={cropRect => dispatch({type: 'setCrop', cropRect})}
             />
           )}
         </View>
-        {isSaving && <EditorProgress label="Saving…" />}
       </EditorLayout>
       <DiscardSheet
         isOpen={isDiscardSheetOpen}

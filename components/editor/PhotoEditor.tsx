@@ -8,6 +8,7 @@ import {EditorPlaceholder} from '@/components/editor/EditorPlaceholder';
 import {EditorWorkspace} from '@/components/editor/EditorWorkspace';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
+import {isKnownSize} from '@/domain/editor/outputSize';
 import {useOriginalRead} from '@/hooks/useOriginalRead';
 import {useServices} from '@/hooks/useServices';
 
@@ -33,18 +34,13 @@ const FAILURE_MESSAGES = {
 
 type PhotoEditorProps = {asset: Asset; scope: AssetScope};
 
-/** Loads and measures the source, then edits it. */
+/** Shows the source at its listed size, and edits it once it is measured. */
 export function PhotoEditor({asset, scope}: PhotoEditorProps): ReactNode {
   const {imageEditor} = useServices();
   const {read, retryRead} = useOriginalRead(asset, () =>
     imageEditor.measureImage(asset),
   );
 
-  if (read.status === 'complete') {
-    return (
-      <EditorWorkspace asset={asset} scope={scope} sourceSize={read.value} />
-    );
-  }
   if (read.status === 'failed') {
     return (
       <EditorMessage
@@ -57,10 +53,19 @@ export function PhotoEditor({asset, scope}: PhotoEditorProps): ReactNode {
       />
     );
   }
+
+  const loadingStatus = read.status === 'complete' ? null : read.status;
+  const sourceSize = read.status === 'complete' ? read.value : asset;
+  if (!isKnownSize(sourceSize)) {
+    return <EditorPlaceholder />;
+  }
   return (
-    <EditorPlaceholder
+    <EditorWorkspace
+      key={`${sourceSize.width}x${sourceSize.height}`}
       asset={asset}
-      isDownloading={read.status === 'downloading'}
+      scope={scope}
+      sourceSize={sourceSize}
+      loadingStatus={loadingStatus}
     />
   );
 }

@@ -5,8 +5,8 @@ export type OutputFile = {filename: string; format: 'jpeg' | 'png'};
 /** JPEG would flatten the transparent pixels of these formats. */
 const ALPHA_FORMAT_PATTERN = /\.(png|gif|webp|avif|tiff?|bmp)$/i;
 const EXTENSION_PATTERN = /\.[^.]+$/;
-/** Invalid in an Android file name, or URI syntax to expo-file-system. */
-const UNSAFE_CHARACTER_PATTERN = /["#%*/:<>?[\\\]^|]/g;
+/** Invalid in a file name in Android's shared storage. */
+const UNSAFE_CHARACTER_PATTERN = /["*/:<>?\\|]/g;
 const NAME_SUFFIX = '-edited';
 /** At 4 bytes a character, the name stays under the limit of 255 bytes. */
 const MAX_STEM_LENGTH = 60;

@@ -13,7 +13,11 @@ import {
   type ImageOperation,
 } from '@/domain/editor/imageOperations';
 import {getOutputFile} from '@/domain/editor/outputFile';
-import {MAX_PIXEL_COUNT, scaleToPixelCount} from '@/domain/editor/outputSize';
+import {
+  isKnownSize,
+  MAX_PIXEL_COUNT,
+  scaleToPixelCount,
+} from '@/domain/editor/outputSize';
 import {fitSize, type Size} from '@/domain/geometry';
 import type {ImageEditor} from '@/services/imageEditor';
 
@@ -62,7 +66,7 @@ function decodeSize(uri: string, bounds: Size): Promise<Size> {
 function matchesProbe(listedSize: Size, probeSize: Size): boolean {
   const expectedSize = fitSize(listedSize, PROBE_BOUNDS);
   return (
-    listedSize.width * listedSize.height > 0 &&
+    isKnownSize(listedSize) &&
     Math.abs(expectedSize.width - probeSize.width) <= PROBE_TOLERANCE_PIXELS &&
     Math.abs(expectedSize.height - probeSize.height) <= PROBE_TOLERANCE_PIXELS
   );

@@ -113,7 +113,7 @@ describe('a source that is not ready', () => {
   ])('shows "%s" for %j with %j', async (text, assetFields, deviceOptions) => {
     await renderEditor(assetFields, deviceOptions);
 
-    expect(screen.getByText(text)).toBeOnTheScreen();
+    expect(await screen.findByText(text)).toBeOnTheScreen();
   });
 
   it('opens after a successful Retry', async () => {

@@ -15,7 +15,7 @@ describe('getOutputFile', () => {
   it.each([
     ['IMG_4821.HEIC', 'IMG_4821-edited.jpg'],
     ['IMG_4821-edited.jpg', 'IMG_4821-edited.jpg'],
-    ['50% off #2 [new].png', '50_ off _2 _new_-edited.png'],
+    ['Sale: 1/2 off?.png', 'Sale_ 1_2 off_-edited.png'],
     ['花瓶.v2.jpg', '花瓶.v2-edited.jpg'],
     ['', 'Photo-edited.png'],
   ])('names the copy of "%s" "%s"', (filename, expectedFilename) => {
