@@ -32,16 +32,17 @@ export function CropControls(props: EditControlProps): ReactNode {
           }
           onPress={() => onAction({type: 'transposeCrop'})}
         />
-        <AppText
-          aria-live="polite"
-          variant="captionStrong"
-          color="textSecondary"
-          isCentered
-          style={styles.dimensions}
-        >
-          {isKnownSize(edit.sourceSize) &&
-            formatDimensions(getOutputSize(edit))}
-        </AppText>
+        <View accessible aria-live="polite">
+          <AppText
+            variant="captionStrong"
+            color="textSecondary"
+            isCentered
+            style={styles.dimensions}
+          >
+            {isKnownSize(edit.sourceSize) &&
+              formatDimensions(getOutputSize(edit))}
+          </AppText>
+        </View>
         <IconButton
           label={hasStepButtons ? 'Hide crop buttons' : 'Adjust crop'}
           icon={Move}

@@ -47,6 +47,7 @@ export function InfoPanel({
     <SheetHeader
       title={formatDay(getDayKey(asset.timeMs), dateStyle, locale)}
       subtitle={compact([time, asset.filename]).join(' · ')}
+      hasHandle={isSheet}
     >
       <IconButton
         label="Close info"

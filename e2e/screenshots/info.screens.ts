@@ -5,7 +5,7 @@ const CASTLE = createLibraryAsset('castle', '2025-08-15T14:18:00Z', {
   uri: '/photos/neuschwanstein-castle.jpg',
   filename: 'IMG_4821.HEIC',
   width: 4032,
-  height: 3024,
+  height: 2688,
   fileSize: 2_400_000,
   latitude: 47.5576,
   longitude: 10.7498,
