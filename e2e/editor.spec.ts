@@ -4,6 +4,7 @@ import {
   openEditor,
   saveCopy,
   tapButtons,
+  waitForCropFrame,
 } from '@/e2e/support/editorPage';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {createCellImage, readCellImage} from '@/e2e/support/imageFixtures';
@@ -33,9 +34,6 @@ test('check 9: saving an edit adds one asset and leaves the original unchanged',
 });
 
 test.describe('saved pixels', () => {
-  // The crop frame is then never measured in the middle of a rotation.
-  test.use({reducedMotion: 'reduce'});
-
   test('equal the shown ones after a crop between flips and rotations', async ({
     page,
     openApp,
@@ -51,7 +49,8 @@ test.describe('saved pixels', () => {
       'Flip vertical',
       'Rotate',
     );
-    const screenshot = await page.getByTestId('crop-frame').screenshot();
+    const frame = await waitForCropFrame(page);
+    const screenshot = await frame.screenshot();
     const screenshotUri = `data:image/png;base64,${screenshot.toString('base64')}`;
 
     const copy = await saveCopy(page);

@@ -1,4 +1,7 @@
-import {createLibraryAsset} from '@/e2e/support/fixtures';
+import {createLibraryAsset, expect} from '@/e2e/support/fixtures';
+
+/** An animation starts a few frames after the tap that causes it. */
+const STABLE_FRAME_COUNT = 10;
 
 /** Opens the Editor on `original`, the only asset of the library. */
 export async function openEditor(openApp, assetFields) {
@@ -16,21 +19,35 @@ export async function tapButtons(page, ...names) {
   }
 }
 
-/** Resolves once the frame has stopped animating. */
-export async function getCropFrame(page) {
-  const frame = await page.getByTestId('crop-frame').elementHandle();
-  await frame.waitForElementState('stable');
-  return frame.boundingBox();
+/** Resolves to the crop frame's locator once the frame has stopped animating. */
+export async function waitForCropFrame(page) {
+  const frame = page.getByTestId('crop-frame');
+  await expect(page.getByRole('button', {name: 'Rotate'})).toBeEnabled();
+  await frame.evaluate(async (element, requiredCount) => {
+    let previousBounds;
+    for (let count = 0; count < requiredCount; count++) {
+      await new Promise(requestAnimationFrame);
+      const bounds = JSON.stringify(element.getBoundingClientRect());
+      count = bounds === previousBounds ? count : 0;
+      previousBounds = bounds;
+    }
+  }, STABLE_FRAME_COUNT);
+  return frame;
 }
 
 /** `start` and `end` are [x, y] fractions of the crop frame. */
 export async function dragCrop(page, touchscreen, start, end) {
-  const {x, y, width, height} = await getCropFrame(page);
+  const frame = await waitForCropFrame(page);
+  const {x, y, width, height} = await frame.boundingBox();
   const [startPoint, endPoint] = [start, end].map(([xFraction, yFraction]) => ({
     x: x + xFraction * width,
     y: y + yFraction * height,
   }));
-  await touchscreen.swipeBetween(startPoint, endPoint);
+  await touchscreen.startTouch(startPoint);
+  await touchscreen.moveTouch(endPoint);
+  // Chromium drops the tap that follows a fling, so the finger rests first.
+  await touchscreen.moveTouch(endPoint);
+  await touchscreen.endTouch();
 }
 
 /** The records of the device's library, newest first. */
