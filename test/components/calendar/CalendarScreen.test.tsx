@@ -1,0 +1,141 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {renderCalendar} from '@/test/support/calendar';
+import {advanceTime, pressButton} from '@/test/support/renderApp';
+
+function getHeading(name) {
+  return screen.getByRole('heading', {name});
+}
+
+async function selectLevel(name) {
+  await fireEvent.press(screen.getByRole('radio', {name}));
+}
+
+describe('navigation', () => {
+  it('opens on this month although an asset is dated 2076', async () => {
+    await renderCalendar(['2076-03-01', '2026-06-28']);
+
+    expect(getHeading('June 2026')).toBeOnTheScreen();
+  });
+
+  it('reaches 2076 with one press of Next month', async () => {
+    await renderCalendar(['2076-03-01', '2026-06-28']);
+
+    await pressButton('Next month');
+
+    expect(getHeading('March 2076')).toBeOnTheScreen();
+  });
+
+  it('skips empty years at the Month level', async () => {
+    await renderCalendar(['2026-06-28', '2019-08-15']);
+    await selectLevel('Month');
+
+    await pressButton('Previous year');
+
+    expect(getHeading('2019')).toBeOnTheScreen();
+  });
+
+  it('drills down from a year to a month to its days', async () => {
+    await renderCalendar(['2026-06-28', '2019-08-15', '2019-02-03']);
+    await selectLevel('Year');
+
+    await pressButton('2019, 2 items');
+    await pressButton('February 2019, 1 item');
+
+    expect(
+      screen.getByRole('button', {name: 'February 3, 2019, 1 item'}),
+    ).toBeOnTheScreen();
+  });
+
+  it('returns to this month when its tab is pressed again', async () => {
+    await renderCalendar(['2026-06-28', '2019-08-15']);
+    await pressButton('Previous month');
+
+    await fireEvent.press(screen.getByRole('tab', {name: 'Calendar'}));
+    await advanceTime(100);
+
+    expect(getHeading('June 2026')).toBeOnTheScreen();
+  });
+
+  it('keeps the level after a relaunch', async () => {
+    const {device} = await renderCalendar(['2026-06-28']);
+    await selectLevel('Year');
+    await screen.unmount();
+
+    await renderCalendar([], {device});
+
+    expect(getHeading('All years')).toBeOnTheScreen();
+  });
+
+  it('moves the highlight to the next month at midnight', async () => {
+    await renderCalendar(['2026-06-30'], {now: '2026-06-30T23:59:30'});
+
+    await advanceTime(60_000);
+
+    expect(screen.getByTestId('today-cell')).toContainElement(
+      screen.getByLabelText('July 1, 2026, No items'),
+    );
+  });
+});
+
+describe('states', () => {
+  const LOADING = {stalledCalls: ['listAssetPage']};
+
+  it('makes only the days with assets buttons', async () => {
+    await renderCalendar(['2026-06-26']);
+
+    expect(
+      screen.getAllByRole('button', {name: /^June \d+, 2026/}),
+    ).toHaveLength(1);
+  });
+
+  it('leads from an empty month to the newest one with assets', async () => {
+    await renderCalendar(['2023-11-23']);
+
+    await pressButton('Go to November 2023');
+
+    expect(getHeading('November 2023')).toBeOnTheScreen();
+  });
+
+  it('shows a cover without its count while loading', async () => {
+    await renderCalendar(['2026-06-26'], LOADING);
+
+    expect(
+      screen.getByRole('button', {name: 'June 26, 2026, Loading'}),
+    ).toHaveTextContent('26');
+  });
+
+  it('calls nothing empty while loading', async () => {
+    await renderCalendar([], LOADING);
+
+    expect(screen.queryAllByLabelText(/No items/)).toEqual([]);
+    expect(screen.queryAllByText(/^No |^Nothing/)).toEqual([]);
+  });
+
+  it('explains an empty library', async () => {
+    await renderCalendar([]);
+
+    expect(getHeading('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('loads on Retry after a failed listing', async () => {
+    const {device} = await renderCalendar(['2026-06-26'], {
+      failingCalls: ['listAssetPage'],
+    });
+    await act(() => device.state.setState({failingCalls: []}));
+
+    await pressButton('Retry');
+
+    expect(
+      await screen.findByLabelText('June 26, 2026, 1 item'),
+    ).toBeOnTheScreen();
+  });
+
+  it('offers Manage selection under limited access', async () => {
+    await renderCalendar(['2026-06-26'], {permissionStatus: 'limited'});
+
+    expect(
+      screen.getByRole('button', {name: 'Manage selection'}),
+    ).toBeOnTheScreen();
+  });
+});
