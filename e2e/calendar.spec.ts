@@ -64,7 +64,9 @@ test('a mouse drag that starts on a cell swipes and does not open it', async ({
   await page.mouse.move(x - 240, y, {steps: 3});
   await page.mouse.up();
 
-  await expect(page.getByRole('radio', {name: 'Month'})).toBeChecked();
+  await expect(page.getByRole('button', {name: /^June 2026/})).toBeInViewport({
+    ratio: 1,
+  });
   await expect(page.getByRole('tab', {selected: true})).toHaveText('Calendar');
 });
 

@@ -39,7 +39,7 @@ export function DayCell({
         onOpen={() => onOpen(dayKey)}
         style={styles.cell}
       >
-        {hasCover(cell) && <Scrim edge="top" height={isLarge ? 64 : 44} />}
+        {hasCover(cell) && <Scrim edge="top" height={isLarge ? 80 : 56} />}
         <AppText
           variant={isLarge ? 'subheading' : 'control'}
           color={hasCover(cell) ? 'textOnMedia' : 'textSecondary'}

@@ -21,7 +21,7 @@ export function OnThisDayEmptyState({
       style={[styles.card, {backgroundColor: colors.cardBackground}]}
       contentContainerStyle={[styles.content, {flexDirection: direction}]}
     >
-      <IconBadge icon={CalendarHeart} diameter={56} />
+      <IconBadge icon={CalendarHeart} diameter={isCentered ? 64 : 48} />
       <View style={styles.texts}>
         <AppText variant="bodyStrong" isCentered={isCentered}>
           No memories yet
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.md,
-    padding: SPACING.lg,
+    padding: SPACING.md,
   },
   texts: {flexShrink: 1, maxWidth: 220},
 });

@@ -7,6 +7,7 @@ import {OnThisDayHeader} from '@/components/calendar/OnThisDayHeader';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
 import {useTheme} from '@/hooks/useTheme';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 const CARD_ASPECT_RATIO = 2;
 
@@ -19,6 +20,7 @@ export function OnThisDayPanel({
   width,
 }: OnThisDayPanelProps): ReactNode {
   const {colors} = useTheme();
+  const {isShort} = useWindowLayout();
   const panelWidth = width - SCREEN_MARGIN;
   const cardWidth = panelWidth - 2 * SCREEN_MARGIN;
 
@@ -31,7 +33,7 @@ export function OnThisDayPanel({
     >
       <OnThisDayHeader content={content} />
       {content.isEmpty ? (
-        <OnThisDayEmptyState direction="column" />
+        <OnThisDayEmptyState direction={isShort ? 'row' : 'column'} />
       ) : (
         <ScrollView contentContainerStyle={styles.cards}>
           <OnThisDayCards

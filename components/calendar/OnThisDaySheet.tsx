@@ -41,13 +41,18 @@ export function OnThisDaySheet({
 }: OnThisDaySheetProps): ReactNode {
   const {colors} = useTheme();
   const isFocused = useIsFocused();
-  const travelDistance = pageSize.height - TOP_MARGIN - collapsedHeight;
+  const summaryHeight = Math.max(collapsedHeight, MIN_SUMMARY_HEIGHT);
+  const collapsedOffset = pageSize.height - TOP_MARGIN - collapsedHeight;
+  const travelDistance = content.isEmpty
+    ? summaryHeight - collapsedHeight
+    : collapsedOffset;
   const {dragGesture, expansion, sheetState, snapSheet} =
     useExpandableSheet(travelDistance);
   const isExpanded = sheetState === 'expanded';
-  const summaryHeight = Math.max(collapsedHeight, MIN_SUMMARY_HEIGHT);
   const sheetStyle = useAnimatedStyle(() => ({
-    transform: [{translateY: (1 - expansion.get()) * travelDistance}],
+    transform: [
+      {translateY: collapsedOffset - expansion.get() * travelDistance},
+    ],
   }));
 
   useSystemBack(isExpanded && isFocused, () => snapSheet(false));
@@ -66,13 +71,15 @@ export function OnThisDaySheet({
           style={[styles.summary, {height: summaryHeight}]}
         >
           <OnThisDayHeader content={content} />
-          <AppPressable
-            aria-label={isExpanded ? 'Collapse sheet' : 'Expand sheet'}
-            onPress={() => snapSheet(!isExpanded)}
-            style={styles.handle}
-          >
-            <SheetHandle />
-          </AppPressable>
+          {travelDistance > 0 && (
+            <AppPressable
+              aria-label={isExpanded ? 'Collapse sheet' : 'Expand sheet'}
+              onPress={() => snapSheet(!isExpanded)}
+              style={styles.handle}
+            >
+              <SheetHandle />
+            </AppPressable>
+          )}
           {content.isEmpty ? (
             <OnThisDayEmptyState direction="row" />
           ) : (

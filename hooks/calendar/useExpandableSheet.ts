@@ -42,7 +42,7 @@ export function useExpandableSheet(travelDistance: number): ExpandableSheet {
   }
 
   const dragGesture = usePanGesture({
-    testID: 'on-this-day-drag',
+    enabled: travelDistance > 0,
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {

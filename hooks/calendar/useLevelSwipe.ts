@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import type {PanGestureConfig} from 'react-native-gesture-handler';
 import {
+  cancelAnimation,
   type SharedValue,
   useSharedValue,
   withSpring,
@@ -54,6 +55,7 @@ export function useLevelSwipe(
     failOffsetY: [-MAX_VERTICAL_DISTANCE, MAX_VERTICAL_DISTANCE],
     onActivate: () => {
       'worklet';
+      cancelAnimation(pageOffset);
       scheduleOnRN(setSettledIndex, null);
     },
     onUpdate: event => {
