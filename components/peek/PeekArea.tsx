@@ -26,8 +26,14 @@ export function PeekArea({
   style,
   children,
 }: PeekAreaProps): ReactNode {
-  const {gesture, pressPoint, isPressed, dragOffset, cancelOnMultiTouch} =
-    usePeekGesture(isEnabled);
+  const {
+    gesture,
+    pressPoint,
+    isPressed,
+    dragOffset,
+    dismissPeek,
+    cancelOnMultiTouch,
+  } = usePeekGesture(isEnabled);
 
   return (
     <TouchListenerContext value={cancelOnMultiTouch}>
@@ -45,6 +51,7 @@ export function PeekArea({
           getTarget={() => getTarget(pressPoint)}
           isPressed={isPressed}
           dragOffset={dragOffset}
+          onDismiss={dismissPeek}
         />
       )}
     </TouchListenerContext>

@@ -17,6 +17,7 @@ import {useTheme} from '@/hooks/useTheme';
 const AnimatedBlurView = Animated.createAnimatedComponent(BlurView);
 
 const BLUR_INTENSITY = 70;
+const BACKDROP_OPACITY = 0.65;
 const INITIAL_SCALE = 0.88;
 /** The share of the finger's movement that the card follows. */
 const DRAG_RATIO = 0.4;
@@ -48,7 +49,9 @@ export function PeekOverlay({
   const blurProps = useAnimatedProps(() => ({
     intensity: visibility.get() * BLUR_INTENSITY,
   }));
-  const backdropStyle = useAnimatedStyle(() => ({opacity: visibility.get()}));
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: visibility.get() * BACKDROP_OPACITY,
+  }));
   const cardStyle = useAnimatedStyle(() => ({
     opacity: visibility.get(),
     transform: [

@@ -15,6 +15,7 @@ type PeekSessionProps = {
   getTarget: () => PeekTarget | null;
   isPressed: boolean;
   dragOffset: SharedValue<number>;
+  onDismiss: () => void;
 };
 
 /** One peek, from the long-press until it is released or opens its target. */
@@ -22,35 +23,37 @@ export function PeekSession({
   getTarget,
   isPressed,
   dragOffset,
+  onDismiss,
 }: PeekSessionProps): ReactNode {
   const {haptics} = useServices();
   const [target] = useState(() => {
     const pressedTarget = getTarget();
     return pressedTarget?.assets.length ? pressedTarget : null;
   });
-  const [hasOpened, setHasOpened] = useState(false);
 
-  useTimeout(() => setHasOpened(true), isPressed ? HOLD_DURATION_MS : null);
+  function openTarget(): void {
+    onDismiss();
+    target?.onOpen();
+  }
+
+  useTimeout(openTarget, isPressed ? HOLD_DURATION_MS : null);
 
   useAnimatedReaction(
     () => dragOffset.get() <= -OPEN_DISTANCE,
-    shouldOpen => {
-      if (shouldOpen) {
-        scheduleOnRN(setHasOpened, true);
+    (isPastThreshold, wasPastThreshold) => {
+      if (isPastThreshold && !wasPastThreshold) {
+        scheduleOnRN(openTarget);
       }
     },
   );
 
   useEffect(() => {
     if (target) {
-      haptics.playHaptic(hasOpened ? 'selection' : 'longPress');
+      haptics.playHaptic('longPress');
     }
-    if (hasOpened) {
-      target?.onOpen();
-    }
-  }, [haptics, hasOpened, target]);
+  }, [haptics, target]);
 
-  if (!target || hasOpened) {
+  if (!target) {
     return null;
   }
 

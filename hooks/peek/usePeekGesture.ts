@@ -17,6 +17,7 @@ type PeekGesture = {
   isPressed: boolean;
   /** The vertical distance moved since activation. */
   dragOffset: SharedValue<number>;
+  dismissPeek: () => void;
   cancelOnMultiTouch: (event: GestureResponderEvent) => void;
 };
 
@@ -37,6 +38,10 @@ export function usePeekGesture(isEnabled: boolean): PeekGesture {
     setIsPressed(true);
   }
 
+  function dismissPeek(): void {
+    setPressPoint(null);
+  }
+
   const gesture = usePanGesture({
     testID: 'peek',
     enabled: isEnabled && !isSuspended,
@@ -54,10 +59,7 @@ export function usePeekGesture(isEnabled: boolean): PeekGesture {
     },
   });
 
-  useTimeout(
-    () => setPressPoint(null),
-    pressPoint && !isPressed ? DURATION_MS.short : null,
-  );
+  useTimeout(dismissPeek, pressPoint && !isPressed ? DURATION_MS.short : null);
   useTimeout(() => setIsSuspended(false), isSuspended ? PEEK_DELAY_MS : null);
 
   return {
@@ -65,6 +67,7 @@ export function usePeekGesture(isEnabled: boolean): PeekGesture {
     pressPoint,
     isPressed,
     dragOffset,
+    dismissPeek,
     // maxPointers misses the second finger of a pinch that lands on another view.
     cancelOnMultiTouch: event => {
       if (event.nativeEvent.touches.length > 1) {
