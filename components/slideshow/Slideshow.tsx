@@ -5,6 +5,7 @@ import {useStore} from 'zustand';
 
 import {EmptyState} from '@/components/common/EmptyState';
 import {SlideMedia} from '@/components/slideshow/SlideMedia';
+import {SlideshowSpinner} from '@/components/slideshow/SlideshowSpinner';
 import {
   SlideTransitionView,
   TRANSITION_DURATION_MS,
@@ -18,6 +19,9 @@ import {
 import {useSlideshowState} from '@/hooks/slideshow/useSlideshowState';
 import {useTimeout} from '@/hooks/useTimeout';
 import {useStores} from '@/hooks/useStores';
+
+/** The animation starts on the UI thread a few frames after the render. */
+const UNMOUNT_DELAY_MS = 100;
 
 type SlideshowProps = {
   /** Not empty, in playing order. It may change while the slideshow runs. */
@@ -64,10 +68,14 @@ export function Slideshow({
   );
   const {previousSlide, currentSlide, nextSlide} = state;
   const playbackStatus = getPlaybackStatus(state);
+  const isWaitingForFirstSlide =
+    !state.hasFinishedSlide && currentSlide.status !== 'ready';
 
   useTimeout(
     () => dispatch({type: 'transitionEnded'}),
-    previousSlide ? TRANSITION_DURATION_MS[transition] : null,
+    previousSlide
+      ? TRANSITION_DURATION_MS[transition] + UNMOUNT_DELAY_MS
+      : null,
     currentSlide.key,
   );
 
@@ -133,6 +141,7 @@ export function Slideshow({
         renderSlide(currentSlide, 'current'),
         nextSlide && renderSlide(nextSlide, 'next'),
       ]}
+      {isWaitingForFirstSlide && <SlideshowSpinner />}
     </View>
   );
 }

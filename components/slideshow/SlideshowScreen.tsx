@@ -2,11 +2,12 @@ import {useNavigation, useRouter} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {type ReactNode, useState} from 'react';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {EmptyState} from '@/components/common/EmptyState';
 import {SlideshowPlayer} from '@/components/slideshow/SlideshowPlayer';
+import {SlideshowSpinner} from '@/components/slideshow/SlideshowSpinner';
 import {COLORS} from '@/constants/theme';
 import {findAssetIndex} from '@/domain/assetOrder';
 import {useAsset} from '@/hooks/useAsset';
@@ -53,13 +54,7 @@ export function SlideshowScreen({
     <ColorSchemeContext value="dark">
       <StatusBar style="light" hidden />
       <View onAccessibilityEscape={closeSlideshow} style={styles.screen}>
-        {isLoading && (
-          <ActivityIndicator
-            aria-label="Loading"
-            color={COLORS.dark.textOnMedia}
-            style={StyleSheet.absoluteFill}
-          />
-        )}
+        {isLoading && <SlideshowSpinner />}
         {!isLoading && !isPlayable && (
           <EmptyState
             icon={ImageOff}

@@ -50,6 +50,14 @@ describe('local, cloud-only, local', () => {
   });
 });
 
+it('shows a spinner while the first image downloads', async () => {
+  await renderSlideshow([CLOUD_PHOTO]);
+
+  await advanceTime(1_000);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
 describe('when every asset fails', () => {
   async function failAllAssets() {
     await renderSlideshow([createPhoto('a'), createPhoto('b')]);
