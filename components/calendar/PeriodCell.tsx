@@ -10,6 +10,9 @@ import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatCount} from '@/utils/numberFormat';
 
+/** A centered crop cuts the head off a portrait in a wide cell. */
+const COVER_POSITION = {left: '50%', top: '20%'} as const;
+
 type PeriodCellProps = {
   cell: CalendarCell;
   /** Names the period for screen readers and, by default, in the peek. */
@@ -82,6 +85,7 @@ export function PeriodCell({
       >
         <AssetImage
           asset={cell.newestAssets[0]}
+          contentPosition={COVER_POSITION}
           style={StyleSheet.absoluteFill}
         />
         {children}
