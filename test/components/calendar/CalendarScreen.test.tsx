@@ -67,6 +67,17 @@ describe('navigation', () => {
     expect(getHeading('All years')).toBeOnTheScreen();
   });
 
+  it('opens Latest under the stored media filter', async () => {
+    const viewPrefs = {state: {mediaFilter: 'videos'}, version: 1};
+    await renderCalendar(['2026-06-28'], {
+      storedItems: {'vitrine.viewPrefs': JSON.stringify(viewPrefs)},
+    });
+
+    await pressButton('Latest');
+
+    expect(await screen.findByRole('button', {name: 'Videos'})).toBeSelected();
+  });
+
   it('moves the highlight to the next month at midnight', async () => {
     await renderCalendar(['2026-06-30'], {now: '2026-06-30T23:59:30'});
 
