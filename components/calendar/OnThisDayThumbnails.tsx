@@ -2,16 +2,10 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {OnThisDayThumbnail} from '@/components/calendar/OnThisDayThumbnail';
 import {AppText} from '@/components/common/AppText';
-import {AssetImage} from '@/components/common/AssetImage';
-import {PeekArea} from '@/components/peek/PeekArea';
-import {PeekPressable} from '@/components/peek/PeekPressable';
-import {GRID_GAP, RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
-import {getDayKey} from '@/domain/dayKey';
+import {GRID_GAP, SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
-import {useLocale} from '@/hooks/useLocale';
-import {formatAssetLabel} from '@/utils/assetLabels';
-import {formatDay, formatTime} from '@/utils/dateFormat';
 
 const MAX_THUMBNAIL_SIZE = 128;
 
@@ -22,8 +16,6 @@ export function OnThisDayThumbnails({
   content,
   width,
 }: OnThisDayThumbnailsProps): ReactNode {
-  const locale = useLocale();
-
   return (
     <FlashList
       data={content.assets}
@@ -36,22 +28,10 @@ export function OnThisDayThumbnails({
         </AppText>
       }
       renderItem={({item: asset}) => (
-        <PeekArea
-          getTarget={() => ({
-            assets: [asset],
-            title: formatDay(getDayKey(asset.timeMs), 'long', locale),
-            subtitle: formatTime(asset.timeMs, locale),
-            onOpen: () => content.openAsset(asset.id),
-          })}
-          style={styles.cell}
-        >
-          <PeekPressable
-            aria-label={formatAssetLabel(asset, locale)}
-            onPress={() => content.openAsset(asset.id)}
-          >
-            <AssetImage asset={asset} style={styles.image} />
-          </PeekPressable>
-        </PeekArea>
+        <OnThisDayThumbnail
+          asset={asset}
+          onOpen={() => content.openAsset(asset.id)}
+        />
       )}
     />
   );
@@ -63,6 +43,4 @@ const styles = StyleSheet.create({
     paddingBottom: SCREEN_MARGIN,
   },
   title: {margin: GRID_GAP, marginBottom: SPACING.xs},
-  cell: {padding: GRID_GAP},
-  image: {aspectRatio: 1, borderRadius: RADIUS.cell},
 });

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import {SlideImage} from '@/components/slideshow/SlideImage';
 import {SlideVideo} from '@/components/slideshow/SlideVideo';
 import type {Slide, SlideRole, SlideStatus} from '@/domain/slideshow/slide';
-import {useTimeout} from '@/hooks/useTimeout';
 import {useLocale} from '@/hooks/useLocale';
+import {useTimeout} from '@/hooks/useTimeout';
 import {formatAssetLabel} from '@/utils/assetLabels';
 
 type SlideMediaProps = {

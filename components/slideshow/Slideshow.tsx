@@ -17,8 +17,8 @@ import {
   getPlaybackStatus,
 } from '@/domain/slideshow/slideshowState';
 import {useSlideshowState} from '@/hooks/slideshow/useSlideshowState';
-import {useTimeout} from '@/hooks/useTimeout';
 import {useStores} from '@/hooks/useStores';
+import {useTimeout} from '@/hooks/useTimeout';
 
 /** The animation starts on the UI thread a few frames after the render. */
 const UNMOUNT_DELAY_MS = 100;

@@ -7,8 +7,8 @@ import {SlideTransitionView} from '@/components/slideshow/SlideTransitionView';
 import {RADIUS} from '@/constants/theme';
 import type {SlideRole} from '@/domain/slideshow/slide';
 import type {SlideTransition} from '@/domain/slideshow/slideshowSettings';
-import {useTimeout} from '@/hooks/useTimeout';
 import {useTheme} from '@/hooks/useTheme';
+import {useTimeout} from '@/hooks/useTimeout';
 import {TRANSITION_LABELS} from '@/utils/slideshowLabels';
 
 const IMAGE_SOURCES = [

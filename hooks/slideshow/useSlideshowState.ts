@@ -11,8 +11,8 @@ import {
   type SlideshowOptions,
   type SlideshowState,
 } from '@/domain/slideshow/slideshowState';
-import {useTimeout} from '@/hooks/useTimeout';
 import {useServices} from '@/hooks/useServices';
+import {useTimeout} from '@/hooks/useTimeout';
 
 const RETRY_DELAY_MS = 60_000;
 
