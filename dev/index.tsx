@@ -5,6 +5,7 @@ import {registerRootComponent} from 'expo';
 import {createBrowserDevice} from '@/dev/browser/createBrowserDevice';
 import {emulateGestureCapture} from '@/dev/browser/emulateGestureCapture';
 import {isDesktopWindow, showPhoneFrame} from '@/dev/browser/phoneFrame';
+import {preventClickAfterLongPress} from '@/dev/browser/preventClickAfterLongPress';
 import {createFakeServices} from '@/dev/createFakeServices';
 
 async function startApp(): Promise<void> {
@@ -16,6 +17,7 @@ async function startApp(): Promise<void> {
   // Lets the console and browser tests act as the system or another app.
   Object.assign(window, {fakeDevice});
   emulateGestureCapture();
+  preventClickAfterLongPress();
   registerRootComponent(() => <App services={services} />);
 }
 

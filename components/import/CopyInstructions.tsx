@@ -1,14 +1,9 @@
 import Laptop from 'lucide-react-native/icons/laptop';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '@/components/common/AppText';
-import {ListGroup} from '@/components/common/ListGroup';
-import {ListRow} from '@/components/common/ListRow';
+import {NumberedList} from '@/components/common/NumberedList';
 import {StatusCard} from '@/components/import/StatusCard';
-import {RADIUS} from '@/constants/theme';
 import {useServices} from '@/hooks/useServices';
-import {useTheme} from '@/hooks/useTheme';
 
 const STEPS_BY_PLATFORM = {
   ios: [
@@ -45,7 +40,6 @@ const STEPS_BY_PLATFORM = {
 
 export function CopyInstructions(): ReactNode {
   const {deviceInfo} = useServices();
-  const {colors} = useTheme();
 
   return (
     <>
@@ -54,43 +48,11 @@ export function CopyInstructions(): ReactNode {
         title="Nothing to import yet"
         message="Bring photos and videos over from a computer."
       />
-      <ListGroup
+      <NumberedList
         title="How to add files"
         footnote="Read In takes JPG, JPEG, PNG, HEIC, GIF, MOV, MP4 and M4V files."
-      >
-        {STEPS_BY_PLATFORM[deviceInfo.platform].map((step, stepIndex) => (
-          <ListRow
-            key={step.label}
-            {...step}
-            leading={
-              <View
-                style={[
-                  styles.number,
-                  {backgroundColor: colors.sheetBackground},
-                ]}
-              >
-                <AppText
-                  variant="control"
-                  color="accent"
-                  maxFontSizeMultiplier={1.3}
-                >
-                  {stepIndex + 1}
-                </AppText>
-              </View>
-            }
-          />
-        ))}
-      </ListGroup>
+        steps={STEPS_BY_PLATFORM[deviceInfo.platform]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  number: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: 28,
-    height: 28,
-    borderRadius: RADIUS.round,
-  },
-});

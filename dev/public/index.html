@@ -20,6 +20,7 @@
       }
       #root {
         display: flex;
+        touch-action: none;
         user-select: none;
         -webkit-touch-callout: none;
       }
