@@ -1,5 +1,5 @@
 import {type ReactNode, useEffect, useState} from 'react';
-import {type AccessibilityActionEvent, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -9,16 +9,10 @@ import {ImageLayer} from '@/components/pager/ImageLayer';
 import type {Asset} from '@/domain/asset';
 import {fitSize, type Size} from '@/domain/geometry';
 import type {Page} from '@/domain/preview/paging';
+import type {PageActionProps} from '@/hooks/preview/usePageActions';
 import type {ZoomValues} from '@/hooks/preview/useZoom';
 import {useLocale} from '@/hooks/useLocale';
 import {formatAssetLabel} from '@/utils/assetLabels';
-
-/** A screen reader's equivalent of a gesture. */
-export type PageAction = {
-  label: string;
-  isEnabled: boolean;
-  onSelect: () => void;
-};
 
 type AssetPageProps = Page & {
   isCurrent: boolean;
@@ -28,7 +22,7 @@ type AssetPageProps = Page & {
   pageStride: number;
   pageOffset: SharedValue<number>;
   zoomValues: ZoomValues;
-  actions: readonly PageAction[];
+  actionProps: PageActionProps;
   /** Called once the page is both current and ready. */
   onDisplay: (asset: Asset) => void;
   /** Drawn over the image, and zoomed with it. */
@@ -48,7 +42,7 @@ export function AssetPage({
   pageStride,
   pageOffset,
   zoomValues,
-  actions,
+  actionProps,
   onDisplay,
   children,
 }: AssetPageProps): ReactNode {
@@ -56,7 +50,6 @@ export function AssetPage({
   const [isReady, setIsReady] = useState(false);
   const assetId = asset.id;
   const contentSize = fitSize(asset, viewportSize);
-  const enabledActions = actions.filter(action => action.isEnabled);
 
   useEffect(() => {
     if (!isReady) {
@@ -85,12 +78,6 @@ export function AssetPage({
     };
   });
 
-  function runAction({nativeEvent}: AccessibilityActionEvent): void {
-    enabledActions
-      .find(action => action.label === nativeEvent.actionName)
-      ?.onSelect();
-  }
-
   return (
     <Animated.View
       testID={`page-${assetId}`}
@@ -98,11 +85,7 @@ export function AssetPage({
       role="img"
       aria-label={formatAssetLabel(asset, locale)}
       aria-hidden={!isCurrent}
-      accessibilityActions={enabledActions.map(({label}) => ({
-        name: label,
-        label,
-      }))}
-      onAccessibilityAction={runAction}
+      {...actionProps}
       style={[styles.page, pageStyle]}
     >
       <Animated.View

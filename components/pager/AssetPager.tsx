@@ -8,7 +8,7 @@ import {type SharedValue, useSharedValue} from 'react-native-reanimated';
 import type {EdgeInsets} from 'react-native-safe-area-context';
 import {scheduleOnUI} from 'react-native-worklets';
 
-import {AssetPage, type PageAction} from '@/components/pager/AssetPage';
+import {AssetPage} from '@/components/pager/AssetPage';
 import {LivePhotoLayer} from '@/components/pager/LivePhotoLayer';
 import {PagerOverlayHost} from '@/components/pager/PagerOverlay';
 import {VideoLayer} from '@/components/pager/VideoLayer';
@@ -21,6 +21,7 @@ import {
   type VerticalDragHandlers,
 } from '@/hooks/preview/useDragAndPinch';
 import {useLivePhoto} from '@/hooks/preview/useLivePhoto';
+import {usePageActions} from '@/hooks/preview/usePageActions';
 import {usePaging} from '@/hooks/preview/usePaging';
 import {usePressGestures} from '@/hooks/preview/usePressGestures';
 import {useZoom} from '@/hooks/preview/useZoom';
@@ -33,8 +34,8 @@ type AssetPagerProps = {
   onIndexChange: (assetIndex: number) => void;
   /** Leaves only paging and zooming. Videos loop, muted. */
   isLocked?: boolean;
-  /** False releases the player, for example while another screen is on top. */
-  isPlaybackEnabled?: boolean;
+  /** False zooms out and releases the player: the pager is covered or closing. */
+  isActive?: boolean;
   /** False fades out the video controls and the Live button. */
   hasControls?: boolean;
   /** The edges that controls keep clear of; by default the safe area's. */
@@ -53,7 +54,7 @@ export function AssetPager({
   assetIndex,
   onIndexChange,
   isLocked = false,
-  isPlaybackEnabled = true,
+  isActive = true,
   hasControls = true,
   controlInsets,
   pageOffset: externalPageOffset,
@@ -76,7 +77,11 @@ export function AssetPager({
 
   const internalPageOffset = useSharedValue(assetIndex);
   const pageOffset = externalPageOffset ?? internalPageOffset;
-  const {zoomValues, zoomController, isZoomed} = useZoom(asset.id, layout);
+  const {zoomValues, zoomController, isZoomed} = useZoom(
+    asset.id,
+    layout,
+    isActive,
+  );
   const pagingController = usePaging({
     assetIndex,
     assetCount: assets.length,
@@ -101,36 +106,19 @@ export function AssetPager({
     }
   }, [isReady, onReady]);
 
-  const actions: PageAction[] = [
-    {
-      label: 'Next',
-      isEnabled: assetIndex < assets.length - 1,
-      onSelect: () => onIndexChange(assetIndex + 1),
-    },
-    {
-      label: 'Previous',
-      isEnabled: assetIndex > 0,
-      onSelect: () => onIndexChange(assetIndex - 1),
-    },
-    {
-      label: isZoomed ? 'Zoom out' : 'Zoom in',
-      isEnabled: true,
-      onSelect: () =>
-        scheduleOnUI(zoomController.toggleZoom, {x: width / 2, y: height / 2}),
-    },
-    {
-      label: 'Play Live Photo',
-      isEnabled: isLivePhotoEnabled,
-      onSelect: livePhoto.startPlayback,
-    },
-    {
-      label: hasControls ? 'Hide controls' : 'Show controls',
-      isEnabled: onTap !== undefined,
-      onSelect: () => onTap?.(),
-    },
-  ];
+  function toggleZoomAtCenter(): void {
+    scheduleOnUI(zoomController.toggleZoom, {x: width / 2, y: height / 2});
+  }
 
-  const playerLayer = isPlaybackEnabled && (
+  const actionProps = usePageActions(assets, assetIndex, onIndexChange, {
+    'Zoom in': isZoomed ? undefined : toggleZoomAtCenter,
+    'Zoom out': isZoomed ? toggleZoomAtCenter : undefined,
+    'Play Live Photo': isLivePhotoEnabled ? livePhoto.startPlayback : undefined,
+    'Show controls': hasControls ? undefined : onTap,
+    'Hide controls': hasControls ? onTap : undefined,
+  });
+
+  const playerLayer = isActive && (
     <>
       {asset.mediaType === 'video' && (
         <VideoLayer asset={asset} isLocked={isLocked} />
@@ -154,7 +142,7 @@ export function AssetPager({
               pageStride={pageStride}
               pageOffset={pageOffset}
               zoomValues={zoomValues}
-              actions={actions}
+              actionProps={actionProps}
               onDisplay={setDisplayedAsset}
             >
               {page.asset.id === asset.id && playerLayer}

@@ -97,7 +97,8 @@ export function ImageLayer({
         <MediaStatus
           status={status}
           progress={progress}
-          onRetry={isLocked ? undefined : retryDownload}
+          isLocked={isLocked}
+          onRetry={retryDownload}
         />
       )}
     </>

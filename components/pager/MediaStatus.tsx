@@ -40,6 +40,8 @@ type MediaStatusProps = {
   status: keyof typeof STATUS_CONTENT;
   /** Of a download, 0 to 1, if the platform reports it. */
   progress?: number | null;
+  /** Shows only the icon, clear of a locked display's caption. */
+  isLocked: boolean;
   onRetry?: () => void;
 };
 
@@ -47,23 +49,38 @@ type MediaStatusProps = {
 export function MediaStatus({
   status,
   progress = null,
+  isLocked,
   onRetry,
 }: MediaStatusProps): ReactNode {
   const {colors} = useTheme();
   const {icon, message, isRetryable} = STATUS_CONTENT[status];
   const hasProgress = status === 'downloading' && progress !== null;
+  const colorStyle = {backgroundColor: colors.mediaControl};
+  const indicator = icon ? (
+    <Icon icon={icon} size={18} color="textOnMedia" />
+  ) : (
+    <ActivityIndicator color={colors.textOnMedia} />
+  );
+
+  if (isLocked) {
+    return (
+      <PagerOverlay slot="badge">
+        <View
+          accessible
+          role="img"
+          aria-label={message}
+          style={[styles.badge, colorStyle]}
+        >
+          {indicator}
+        </View>
+      </PagerOverlay>
+    );
+  }
 
   return (
     <PagerOverlay slot="status">
-      <View style={[styles.pill, {backgroundColor: colors.mediaControl}]}>
-        {icon ? (
-          <Icon icon={icon} size={18} color="textOnMedia" />
-        ) : (
-          <ActivityIndicator
-            aria-label="Downloading"
-            color={colors.textOnMedia}
-          />
-        )}
+      <View style={[styles.pill, colorStyle]}>
+        {indicator}
         <AppText variant="control" color="textOnMedia" style={styles.message}>
           {hasProgress ? `${message} ${Math.round(progress * 100)}%` : message}
         </AppText>
@@ -81,6 +98,11 @@ export function MediaStatus({
 }
 
 const styles = StyleSheet.create({
+  badge: {
+    marginTop: SPACING.md,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.round,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

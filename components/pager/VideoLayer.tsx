@@ -18,6 +18,11 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
   const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');
   const isDownloadPending = isCloudOnly && loadStatus !== 'complete';
 
+  // A download that failed offline is tried again once the network is back.
+  if (loadStatus === 'error' && isCloudOnly && !isOnline) {
+    setLoadStatus('loading');
+  }
+
   function completeLoad(): void {
     setLoadStatus('complete');
     if (isCloudOnly) {
@@ -26,14 +31,15 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
   }
 
   if (isDownloadPending && !isOnline) {
-    return <MediaStatus status="offline" />;
+    return <MediaStatus status="offline" isLocked={isLocked} />;
   }
 
   if (loadStatus === 'error') {
     return (
       <MediaStatus
         status={isCloudOnly ? 'downloadFailed' : 'playbackFailed'}
-        onRetry={isLocked ? undefined : () => setLoadStatus('loading')}
+        isLocked={isLocked}
+        onRetry={() => setLoadStatus('loading')}
       />
     );
   }
@@ -47,7 +53,9 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
         onReady={completeLoad}
         onError={() => setLoadStatus('error')}
       />
-      {isDownloadPending && <MediaStatus status="downloading" />}
+      {isDownloadPending && (
+        <MediaStatus status="downloading" isLocked={isLocked} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import {useIsFocused} from 'expo-router';
-import {type ReactNode, useEffect, useEffectEvent} from 'react';
+import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {PreviewPlaceholder} from '@/components/preview/PreviewPlaceholder';
@@ -35,6 +35,8 @@ export function PreviewScreen({
     assetId,
     requestKey,
   );
+  // After the opaque placeholder, a fade-in would flash the screen below.
+  const [hasStartedWithPlaceholder] = useState(!asset);
   const isFocused = useIsFocused();
   const goBack = useGoBack();
   const closePreview = useEffectEvent(goBack);
@@ -73,6 +75,7 @@ export function PreviewScreen({
       assetIndex={findAssetIndex(assets, asset)}
       isComplete={isComplete}
       onIndexChange={assetIndex => selectAsset(assets[assetIndex] ?? asset)}
+      isInitiallyOpen={hasStartedWithPlaceholder}
       onClosed={goBack}
     />
   );

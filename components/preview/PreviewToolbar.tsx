@@ -55,7 +55,8 @@ export function PreviewToolbar({scope, asset}: PreviewToolbarProps): ReactNode {
         isIconFilled={asset.isFavorite}
         onPress={toggleFavorite}
       />
-      <DeleteButton assetIds={assetIds} />
+      {/* The key closes an open warning if its asset is deleted elsewhere. */}
+      <DeleteButton key={asset.id} assetIds={assetIds} />
     </Toolbar>
   );
 }

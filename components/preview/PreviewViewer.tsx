@@ -28,9 +28,13 @@ import {useSystemBack} from '@/hooks/useSystemBack';
 import {ColorSchemeContext} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-type PreviewViewerProps = PreviewContent & {onClosed: () => void};
+type PreviewViewerProps = PreviewContent & {
+  isInitiallyOpen: boolean;
+  onClosed: () => void;
+};
 
 export function PreviewViewer({
+  isInitiallyOpen,
   onClosed,
   ...content
 }: PreviewViewerProps): ReactNode {
@@ -72,7 +76,7 @@ export function PreviewViewer({
     withTiming(Number(isInfoOpen), TRANSITION_TIMING),
   );
   const {phase, openProgress, thumbnailFrame, startOpening, startClosing} =
-    usePreviewTransition(asset.id, onClosed);
+    usePreviewTransition(asset.id, isInitiallyOpen, onClosed);
   const {dragHandlers, dragOffset, isDragging} = useVerticalSwipe({
     isDismissible: !isSheetOpen,
     onSwipeUp: openInfo,
@@ -107,7 +111,7 @@ export function PreviewViewer({
             assets={assets}
             assetIndex={assetIndex}
             onIndexChange={onIndexChange}
-            isPlaybackEnabled={isFocused}
+            isActive={isFocused && phase !== 'closing'}
             hasControls={hasControls}
             controlInsets={{
               ...insets,

@@ -29,13 +29,14 @@ type PreviewTransition = {
 
 export function usePreviewTransition(
   assetId: string,
+  isInitiallyOpen: boolean,
   onClosed: () => void,
 ): PreviewTransition {
   const {thumbnailLocatorStore} = useStores();
   const findThumbnailFrame = useThumbnailLocator(assetId);
-  const [isReady, setIsReady] = useState(false);
+  const [isReady, setIsReady] = useState(isInitiallyOpen);
   const [isClosing, setIsClosing] = useState(false);
-  const openProgress = useSharedValue(0);
+  const openProgress = useSharedValue(isInitiallyOpen ? 1 : 0);
   const thumbnailFrame = useSharedValue(
     thumbnailLocatorStore.getState().originFrame,
   );

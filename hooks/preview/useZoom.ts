@@ -35,10 +35,11 @@ export type ZoomController = {
   toggleZoom: (focalPoint: Point) => void;
 };
 
-/** Zooms out when `assetId` or the viewport changes. */
+/** Zooms out when `assetId`, `isActive` or the viewport changes. */
 export function useZoom(
   assetId: string,
   layout: ZoomLayout,
+  isActive: boolean,
 ): {zoomValues: ZoomValues; zoomController: ZoomController; isZoomed: boolean} {
   const x = useSharedValue(0);
   const y = useSharedValue(0);
@@ -52,7 +53,7 @@ export function useZoom(
     y.set(withSpring(0, SPRING_CONFIG));
     scale.set(withSpring(1, SPRING_CONFIG));
     return () => setIsZoomed(false);
-  }, [assetId, width, height, x, y, scale]);
+  }, [assetId, isActive, width, height, x, y, scale]);
 
   function getZoom(): Zoom {
     'worklet';

@@ -1,0 +1,178 @@
+import {router} from 'expo-router';
+import {act, screen} from 'expo-router/testing-library';
+
+import {
+  createRecords,
+  fireGesture,
+  getCurrentAssetId,
+  renderPreview,
+  runAccessibilityAction,
+  runPageAction,
+  SETTLE_DURATION_MS,
+} from '@/test/support/preview';
+import {
+  advanceTime,
+  pressButton,
+  pressSystemBack,
+} from '@/test/support/renderApp';
+
+describe('a link to an asset', () => {
+  it('opens that asset in the whole library', async () => {
+    await renderPreview('B');
+
+    expect(
+      screen.getByRole('img', {name: /^Photo, June 26, 2026, 7:41/}),
+    ).toBeOnTheScreen();
+    expect(screen.getByText(/2 of 4/)).toBeOnTheScreen();
+  });
+
+  it('accepts a PhotoKit id', async () => {
+    await renderPreview('ph://B/L0/001', {
+      assets: createRecords(['A', 'ph://B/L0/001']),
+    });
+
+    expect(getCurrentAssetId()).toBe('ph://B/L0/001');
+  });
+
+  it('withholds the total until the library has loaded', async () => {
+    await renderPreview('B', {stalledCalls: ['listAssetPage']});
+
+    expect(screen.getByText(/^7:41\sAM$/)).toBeOnTheScreen();
+  });
+
+  it('does not call an asset missing while the library loads', async () => {
+    await renderPreview('Z', {stalledCalls: ['listAssetPage']});
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  });
+
+  it('explains that an asset is missing', async () => {
+    await renderPreview('Z');
+
+    expect(screen.getByText("This item isn't available")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Open Settings', {permissionStatus: 'denied'}],
+    ['Manage selection', {permissionStatus: 'limited'}],
+    ['Retry', {failingCalls: ['listAssetPage']}],
+  ])('offers %s on a device with %j', async (name, deviceOptions) => {
+    await renderPreview('D', deviceOptions);
+
+    expect(screen.getByRole('button', {name})).toBeOnTheScreen();
+  });
+
+  it('returns to the same asset after the user paged away from it', async () => {
+    await renderPreview('B');
+    await runPageAction('Next');
+
+    await act(() => router.navigate('/preview?assetId=B'));
+
+    expect(getCurrentAssetId()).toBe('B');
+  });
+});
+
+describe('a screen above Preview', () => {
+  it('opens on the asset that was paged to', async () => {
+    await renderPreview('B');
+    await runPageAction('Next');
+
+    await pressButton('Slideshow');
+
+    expect(await screen.findByTestId('slide-C')).toBeOnTheScreen();
+  });
+
+  it('goes back to the asset that was paged to', async () => {
+    await renderPreview('B');
+    await runPageAction('Next');
+    await pressButton('Edit');
+
+    await pressButton('Cancel');
+
+    expect(getCurrentAssetId()).toBe('C');
+  });
+
+  it('can name the asset that Preview was opened on', async () => {
+    await renderPreview('B');
+    await runPageAction('Next');
+    await pressButton('Slideshow');
+
+    await act(() =>
+      router.dismissTo({pathname: '/preview', params: {assetId: 'B'}}),
+    );
+
+    expect(getCurrentAssetId()).toBe('B');
+  });
+});
+
+describe('paging', () => {
+  it('mounts at most three pages', async () => {
+    await renderPreview('A', {assets: createRecords('ABCDEF')});
+
+    await runPageAction('Next');
+    await runPageAction('Next');
+
+    const pages = screen.getAllByTestId(/^page-/, {
+      includeHiddenElements: true,
+    });
+    expect(pages.map(page => page.props.testID)).toEqual([
+      'page-B',
+      'page-C',
+      'page-D',
+    ]);
+  });
+
+  it('offers a screen reader only the actions that apply', async () => {
+    await renderPreview('A');
+
+    await runPageAction('Zoom in');
+
+    const {accessibilityActions} = screen.getByTestId('page-A').props;
+    expect(accessibilityActions.map(action => action.label)).toEqual([
+      'Next',
+      'Zoom out',
+      'Hide controls',
+    ]);
+  });
+
+  it('steps through the filmstrip without a gesture', async () => {
+    await renderPreview('B');
+
+    await runAccessibilityAction(
+      screen.getByRole('slider', {name: 'Filmstrip'}),
+      'decrement',
+    );
+
+    expect(getCurrentAssetId()).toBe('A');
+  });
+
+  it('hides the controls on a tap', async () => {
+    await renderPreview('B');
+
+    await fireGesture('pager-tap');
+
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+});
+
+describe('system back', () => {
+  it('closes Info first', async () => {
+    const {device} = await renderPreview('B');
+    await pressButton('Info');
+
+    await pressSystemBack(device);
+    await advanceTime(SETTLE_DURATION_MS);
+
+    expect(screen.queryByText('Show this day')).toBeNull();
+    expect(getCurrentAssetId()).toBe('B');
+  });
+
+  it('closes a linked Preview to the tabs', async () => {
+    const {device} = await renderPreview('B');
+
+    await pressSystemBack(device);
+    await advanceTime(SETTLE_DURATION_MS);
+
+    expect(await screen.findByRole('tab', {name: 'Calendar'})).toBeSelected();
+  });
+});

@@ -1,0 +1,157 @@
+import {act, render, screen} from '@testing-library/react-native';
+import {createRef} from 'react';
+
+import {createVideoView} from '@/services/device/createVideoView';
+
+jest.mock('expo-video', () => {
+  const {useState} = jest.requireActual('react');
+  const {View} = jest.requireActual('react-native');
+
+  /** Has the defaults of the native player. */
+  function createPlayer(uri, setup) {
+    const subscriptions = new Set();
+    const player = {
+      uri,
+      status: uri.includes('missing') ? 'error' : 'loading',
+      allowsExternalPlayback: true,
+      play: () => (player.playing = true),
+      pause: () => (player.playing = false),
+      addListener: (eventName, listener) => {
+        const subscription = {eventName, listener};
+        subscriptions.add(subscription);
+        return {remove: () => subscriptions.delete(subscription)};
+      },
+      emit: (eventName, payload) =>
+        [...subscriptions]
+          .filter(subscription => subscription.eventName === eventName)
+          .forEach(subscription => subscription.listener(payload)),
+    };
+    setup(player);
+    return player;
+  }
+
+  return {
+    useVideoPlayer: (uri, setup) => useState(() => createPlayer(uri, setup))[0],
+    VideoView: props => <View testID="native-video" {...props} />,
+  };
+});
+
+async function renderVideo(props = {}) {
+  const getFileUri = jest.fn(async () => 'file:///export.mov');
+  const VideoView = createVideoView({getFileUri});
+  await render(
+    <VideoView uri="ph://A/L0/001" isPlaying isMuted={false} {...props} />,
+  );
+  return {getFileUri};
+}
+
+function getNativeProps() {
+  return screen.getByTestId('native-video').props;
+}
+
+async function emitPlayerEvent(eventName, payload) {
+  await act(async () => getNativeProps().player.emit(eventName, payload));
+}
+
+describe('exits from a lock', () => {
+  it('shows no native controls', async () => {
+    await renderVideo();
+
+    expect(getNativeProps().nativeControls).toBe(false);
+  });
+
+  it('allows no frame analysis', async () => {
+    await renderVideo();
+
+    expect(getNativeProps().allowsVideoFrameAnalysis).toBe(false);
+  });
+
+  it('allows no external playback', async () => {
+    await renderVideo();
+
+    expect(getNativeProps().player.allowsExternalPlayback).toBe(false);
+  });
+});
+
+describe('playback', () => {
+  it('applies its props to the player', async () => {
+    await renderVideo({isMuted: true, isLooping: true});
+
+    expect(getNativeProps().player).toMatchObject({
+      playing: true,
+      muted: true,
+      loop: true,
+    });
+  });
+
+  it('seeks in seconds', async () => {
+    const ref = createRef();
+    await renderVideo({ref});
+
+    ref.current.seekTo(1_500);
+
+    expect(getNativeProps().player.currentTime).toBe(1.5);
+  });
+
+  it('reports the duration in milliseconds', async () => {
+    const onDurationLoad = jest.fn();
+    await renderVideo({onDurationLoad});
+
+    await emitPlayerEvent('sourceLoad', {duration: 24});
+
+    expect(onDurationLoad).toHaveBeenCalledWith(24_000);
+  });
+
+  it('reports progress only while the position advances', async () => {
+    const onProgress = jest.fn();
+    await renderVideo({onProgress});
+
+    await emitPlayerEvent('timeUpdate', {currentTime: 2});
+    await emitPlayerEvent('timeUpdate', {currentTime: 2});
+
+    expect(onProgress.mock.calls).toEqual([[2_000]]);
+  });
+});
+
+describe('load failure', () => {
+  it('plays slow motion from its exported file', async () => {
+    const onError = jest.fn();
+    await renderVideo({onError});
+
+    await emitPlayerEvent('statusChange', {status: 'error'});
+
+    expect(getNativeProps().player).toMatchObject({
+      uri: 'file:///export.mov',
+      playing: true,
+    });
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  it('reports an error if the exported file fails too', async () => {
+    const onError = jest.fn();
+    await renderVideo({onError});
+
+    await emitPlayerEvent('statusChange', {status: 'error'});
+    await emitPlayerEvent('statusChange', {status: 'error'});
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports an error if the export fails', async () => {
+    const onError = jest.fn();
+    const {getFileUri} = await renderVideo({onError});
+    getFileUri.mockRejectedValue(new Error('ERR_FAILED_TO_EXTRACT_URI'));
+
+    await emitPlayerEvent('statusChange', {status: 'error'});
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports an error that preceded its subscription', async () => {
+    const onError = jest.fn();
+
+    await renderVideo({uri: 'content://media/missing', onError});
+
+    expect(onError).toHaveBeenCalledTimes(1);
+  });
+});
