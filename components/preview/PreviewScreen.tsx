@@ -7,7 +7,10 @@ import {PreviewViewer} from '@/components/preview/PreviewViewer';
 import {findAssetIndex} from '@/domain/assetOrder';
 import type {AssetScope} from '@/domain/assetScope';
 import {includeAsset} from '@/domain/preview/previewAssets';
-import {usePreviewAsset} from '@/hooks/preview/usePreviewAsset';
+import {
+  type PreviewRequest,
+  usePreviewAsset,
+} from '@/hooks/preview/usePreviewAsset';
 import {useGoBack} from '@/hooks/useGoBack';
 import {useScopeAssets} from '@/hooks/useScopeAssets';
 import {useStores} from '@/hooks/useStores';
@@ -15,16 +18,10 @@ import {hasPhotoAccess} from '@/services/photoPermission';
 
 type PreviewScreenProps = {
   scope: AssetScope;
-  assetId: string | undefined;
-  /** A new value shows `assetId` again after the user has paged away from it. */
-  requestKey: unknown;
+  request: PreviewRequest;
 };
 
-export function PreviewScreen({
-  scope,
-  assetId,
-  requestKey,
-}: PreviewScreenProps): ReactNode {
+export function PreviewScreen({scope, request}: PreviewScreenProps): ReactNode {
   const {permissionStore, thumbnailLocatorStore} = useStores();
   const hasAccess = useStore(permissionStore, state =>
     hasPhotoAccess(state.permissionStatus),
@@ -32,8 +29,7 @@ export function PreviewScreen({
   const scopeAssets = useScopeAssets(scope);
   const {asset, selectAsset, hasShownAsset} = usePreviewAsset(
     scopeAssets,
-    assetId,
-    requestKey,
+    request,
   );
   // After the opaque placeholder, a fade-in would flash the screen below.
   const [hasStartedWithPlaceholder] = useState(!asset);
