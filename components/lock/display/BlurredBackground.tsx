@@ -1,9 +1,12 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 
 import {AssetImage} from '@/components/common/AssetImage';
 import type {Asset} from '@/domain/asset';
 import {useTheme} from '@/hooks/useTheme';
+
+/** expo-image halves the radius on iOS; on Android it first downsamples by 4. */
+const BLUR_RADIUS = Platform.OS === 'ios' ? 40 : 10;
 
 /**
  * Fills its parent. The image is laid out small and then scaled up, so
@@ -24,7 +27,7 @@ export function BlurredBackground({asset}: {asset: Asset}): ReactNode {
       <AssetImage
         asset={asset}
         contentFit="cover"
-        blurRadius={8}
+        blurRadius={BLUR_RADIUS}
         style={styles.image}
       />
     </View>

@@ -16,7 +16,7 @@ import {
 import {useLockScopeTitle} from '@/hooks/lock/useLockScopeTitle';
 import {useLocale} from '@/hooks/useLocale';
 import {useScopeAssets} from '@/hooks/useScopeAssets';
-import {formatCount} from '@/utils/numberFormat';
+import {formatNumber} from '@/utils/numberFormat';
 
 const STATUS_MESSAGES: Record<Exclude<LockScopeStatus, 'ready'>, string> = {
   loading: 'Counting items…',
@@ -33,7 +33,8 @@ function formatVisibleCount(
     return 'Visitors see only 1 item';
   }
   const quantifier = isWholeLibrary(scope) ? 'all' : 'only these';
-  return `Visitors see ${quantifier} ${formatCount(assetCount, 'item', locale)}`;
+  // A no-break space keeps the count and its noun on one line.
+  return `Visitors see ${quantifier} ${formatNumber(assetCount, locale)}\u00a0items`;
 }
 
 type SourceSummaryProps = {

@@ -57,7 +57,7 @@ export function StartLockDetails({
         )}
         <ListRow
           icon={Pointer}
-          label="To unlock, hold a corner for 3 seconds"
+          label="To unlock, hold a corner for 3 s"
           description={
             biometricMethod
               ? `Then use ${BIOMETRIC_APPEARANCE[biometricMethod].name} or your passcode`
@@ -72,7 +72,7 @@ export function StartLockDetails({
         <ListRow
           icon={ShieldCheck}
           label={SINGLE_APP_GUIDES[platform].linkLabel}
-          description="Keeps visitors from leaving Vitrine"
+          description="Keeps visitors inside Vitrine"
           onPress={onOpenHelp}
         />
       </ListGroup>

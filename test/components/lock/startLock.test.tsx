@@ -82,7 +82,7 @@ describe('Start', () => {
     expect(
       screen.getByText('Visitors see only these 2 items'),
     ).toBeOnTheScreen();
-    expect(screen.getByText(/hold a corner for 3 seconds/)).toBeOnTheScreen();
+    expect(screen.getByText(/hold a corner for 3 s/)).toBeOnTheScreen();
     expect(
       screen.getByText('Restarting Vitrine ends the lock'),
     ).toBeOnTheScreen();
