@@ -20,10 +20,11 @@ export function createFakeSecureStorage(device: FakeDevice): SecureStorage {
   return {
     getSecret: async key => {
       await device.beginCall('getSecret');
-      if (key === PASSCODE_HASH_KEY && passcode !== undefined) {
+      const secret = await device.storage.getItem(getStorageKey(key));
+      if (secret === null && key === PASSCODE_HASH_KEY && passcode) {
         return hashPasscode(passcode, new Uint8Array(SALT_BYTE_COUNT));
       }
-      return device.storage.getItem(getStorageKey(key));
+      return secret;
     },
     setSecret: async (key, value) => {
       await device.beginCall('setSecret');

@@ -63,6 +63,8 @@ export function observeAlbumRemovals(
     }
   });
   const intervalId = setInterval(() => void refreshAlbums(), pollIntervalMs);
+  // The membership that the Start sheet showed may already be out of date.
+  void refreshAlbums();
 
   return () => {
     unsubscribe();

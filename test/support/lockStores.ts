@@ -5,11 +5,13 @@ import {flushDeviceEvents, startStores} from '@/test/support/startStores';
 export async function startLockedStores({
   mode = 'kiosk',
   scope = SHOP_SCOPE,
+  beforeStart,
   ...options
 } = {}) {
   const stores = await startStores(createLockDeviceOptions(options));
   const stopObserving = stores.albumStore.getState().observeMembership('shop');
   await flushDeviceEvents();
+  beforeStart?.(stores.device);
   stores.lockSessionStore.getState().startLock(mode, scope);
   stopObserving();
   return {

@@ -21,6 +21,16 @@ describe('at Start', () => {
     expect(getLockedIds()).toEqual(['b', 'a']);
   });
 
+  it('reads the album again without waiting for the first poll', async () => {
+    const {getLockedIds} = await startLockedStores({
+      beforeStart: ({mediaStore}) => mediaStore.albums[0].assetIds.shift(),
+    });
+
+    await flushDeviceEvents();
+
+    expect(getLockedIds()).toEqual(['b']);
+  });
+
   it("shares the library's array instead of copying it", async () => {
     const {lockedAssetsStore, libraryStore} = await startLockedStores({
       scope: LIBRARY_SCOPE,
