@@ -1,5 +1,5 @@
-import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import FlipVertical from 'lucide-react-native/icons/carets-to-axis-dashed-horizontal';
+import FlipHorizontal from 'lucide-react-native/icons/carets-to-axis-dashed-vertical';
 import RotateCcwSquare from 'lucide-react-native/icons/rotate-ccw-square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type {ReactNode} from 'react';

@@ -66,3 +66,13 @@ test('editor states', async ({page, openApp, captureScreen}) => {
   );
   await captureScreen('editor-missing');
 });
+
+test('editor without a photo', async ({page, openApp, captureScreen}) => {
+  await openApp('/editor', {assetId: 'a3', stalledCalls: 'listNewestAssets'});
+  await page.getByText('Opening…').waitFor();
+  await captureScreen('editor-loading');
+
+  await setDeviceState(page, {stalledCalls: []});
+  await page.getByText("Videos can't be edited").waitFor();
+  await captureScreen('editor-video');
+});
