@@ -60,6 +60,7 @@ test('a mouse drag that starts on a pin pans and does not open it', async ({
   const {pins, pinCenter} = await openMap(page, openApp);
 
   await page.mouse.move(pinCenter.x, pinCenter.y);
+  // Sent together: on a slow machine a pause would start a peek.
   await Promise.all([
     page.mouse.down(),
     page.mouse.move(pinCenter.x, pinCenter.y + 20),

@@ -57,14 +57,9 @@ export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
   return (
     <MapSheet onExpand={hasAssets ? openAllAssets : undefined}>
       <View style={styles.row}>
-        <View style={styles.texts}>
+        <View accessible aria-live="polite" style={styles.texts}>
           {/* A second line would resize the map, which can change the count again. */}
-          <AppText
-            variant="subheading"
-            aria-live="polite"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <AppText variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
             {`${countLabel} ${layout ? 'in this area' : 'with location'}`}
           </AppText>
           {source.unlocatedCount > 0 && (

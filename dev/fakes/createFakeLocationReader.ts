@@ -1,7 +1,6 @@
-import {delay} from 'es-toolkit/promise';
-
 import type {Coordinate} from '@/domain/coordinate';
 import type {LocationReader} from '@/services/locationReader';
+import {delay} from 'es-toolkit/promise';
 
 import {type FakeDevice, getAccessibleRecord} from '@/dev/fakes/fakeDevice';
 

@@ -1,5 +1,6 @@
 import {isEqual} from 'es-toolkit/predicate';
 import {type RefObject, useEffect, useRef, useState} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {DURATION_MS} from '@/constants/theme';
 import type {Size} from '@/domain/geometry';
@@ -8,7 +9,6 @@ import type {MapSource} from '@/domain/map/mapSource';
 import {projectCoordinate} from '@/domain/map/projection';
 import {createCamera, type MapCamera} from '@/domain/map/viewport';
 import type {MapViewHandle} from '@/services/mapView';
-import {useReducedMotion} from 'react-native-reanimated';
 
 type MapCameraControl = {
   /** The camera at the last idle event. Null until `size` is known. */

@@ -1,11 +1,11 @@
 import {createRawAsset} from '@/test/support/createAsset';
 import {createTestDevice} from '@/test/support/createTestDevice';
+import {createRawAssetsAt, MUNICH} from '@/test/support/mapFixtures';
 import {
   createAndroidDevice,
   startLocationIndex,
 } from '@/test/support/startLocationIndex';
 import {flushDeviceEvents} from '@/test/support/startStores';
-import {createRawAssetsAt, MUNICH} from '@/test/support/mapFixtures';
 
 jest.useFakeTimers();
 

@@ -1,3 +1,5 @@
+import type {ColorScheme} from '@/constants/theme';
+import type {Viewport} from '@/domain/map/viewport';
 import {
   type ReactNode,
   useEffect,
@@ -6,10 +8,8 @@ import {
   useState,
 } from 'react';
 
-import type {ColorScheme} from '@/constants/theme';
 import type {CountryOutlines} from '@/dev/browser/map/countryOutlines';
 import {drawOutlines, MAP_COLORS} from '@/dev/browser/map/drawOutlines';
-import type {Viewport} from '@/domain/map/viewport';
 
 async function loadOutlines(): Promise<CountryOutlines> {
   return (await import('@/dev/browser/map/countryOutlines')).COUNTRY_OUTLINES;

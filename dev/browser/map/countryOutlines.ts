@@ -1,7 +1,3 @@
-import type {Position} from 'geojson';
-import {feature, mesh} from 'topojson-client';
-import type {GeometryCollection, Topology} from 'topojson-specification';
-
 import {
   getWorldBounds,
   projectCoordinate,
@@ -9,6 +5,9 @@ import {
   type WorldPoint,
   wrapDeltaX,
 } from '@/domain/map/projection';
+import type {Position} from 'geojson';
+import {feature, mesh} from 'topojson-client';
+import type {GeometryCollection, Topology} from 'topojson-specification';
 
 export type Outline = WorldBounds & {points: WorldPoint[]};
 

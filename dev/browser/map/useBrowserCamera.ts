@@ -1,5 +1,3 @@
-import {useEffect, useRef, useState} from 'react';
-
 import type {Point, Size} from '@/domain/geometry';
 import {
   getWorldSize,
@@ -9,6 +7,7 @@ import {
 } from '@/domain/map/projection';
 import {clampZoom, createCamera, type MapCamera} from '@/domain/map/viewport';
 import type {MapViewHandle, MapViewProps} from '@/services/mapView';
+import {useEffect, useRef, useState} from 'react';
 
 export type BrowserCamera = MapViewHandle & {
   camera: MapCamera;
