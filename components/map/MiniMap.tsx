@@ -57,7 +57,7 @@ export function MiniMap({asset, coordinate}: MiniMapProps): ReactNode {
           style={[
             StyleSheet.absoluteFill,
             styles.notice,
-            {backgroundColor: colors.emptyCellBackground},
+            {backgroundColor: colors.cardBackground},
           ]}
         >
           {mapStatus !== 'loading' && (
