@@ -22,6 +22,24 @@ test('photo', async ({page, viewport, openApp, touchscreen, captureScreen}) => {
   await captureScreen('preview-zoomed');
 });
 
+test('swipe down', async ({
+  page,
+  viewport,
+  openApp,
+  touchscreen,
+  captureScreen,
+}) => {
+  const center = {x: viewport.width / 2, y: viewport.height / 2};
+  await openApp('/library');
+  await page.getByTestId('thumbnail-a1').tap();
+  await page.getByRole('button', {name: 'Info'}).waitFor();
+  await captureScreen('preview-portrait');
+
+  await touchscreen.startTouch(center);
+  await touchscreen.moveTouch({x: center.x + 20, y: center.y + 170});
+  await captureScreen('preview-dismissing');
+});
+
 test('video', async ({page, openApp, captureScreen}) => {
   await openApp('/preview', {assetId: 'a3'});
   await page.getByText(/0:0[2-7]/).waitFor();

@@ -48,12 +48,18 @@ export function useZoom(
   const [isZoomed, setIsZoomed] = useState(false);
   const {width, height} = layout.viewportSize;
 
+  const resetKey = [assetId, isActive, width, height].join();
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey);
+    setIsZoomed(false);
+  }
+
   useEffect(() => {
     x.set(withSpring(0, SPRING_CONFIG));
     y.set(withSpring(0, SPRING_CONFIG));
     scale.set(withSpring(1, SPRING_CONFIG));
-    return () => setIsZoomed(false);
-  }, [assetId, isActive, width, height, x, y, scale]);
+  }, [resetKey, x, y, scale]);
 
   function getZoom(): Zoom {
     'worklet';
