@@ -1,13 +1,19 @@
 import {type ReactNode, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import Animated, {
   type DerivedValue,
   type SharedValue,
   useAnimatedReaction,
   useAnimatedStyle,
 } from 'react-native-reanimated';
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {InfoPanel} from '@/components/info/InfoPanel';
+import {RADIUS} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import type {InfoLayout} from '@/domain/preview/infoLayout';
 
@@ -31,6 +37,7 @@ export function InfoFrame({
   onClose,
 }: InfoFrameProps): ReactNode {
   const {x, y, width, height} = panelFrame;
+  const insets = useSafeAreaInsets();
   const [isOnScreen, setIsOnScreen] = useState(false);
 
   useAnimatedReaction(
@@ -55,14 +62,21 @@ export function InfoFrame({
   return (
     <Animated.View
       aria-hidden={!isOpen}
-      style={[
-        {position: 'absolute', left: x, top: y, width, height},
-        slideStyle,
-      ]}
+      style={[styles.frame, {left: x, top: y, width, height}, slideStyle]}
     >
       {(isOpen || isOnScreen) && (
-        <InfoPanel asset={asset} placement={placement} onClose={onClose} />
+        <SafeAreaInsetsContext value={{...insets, top: 0}}>
+          <InfoPanel asset={asset} placement={placement} onClose={onClose} />
+        </SafeAreaInsetsContext>
       )}
     </Animated.View>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    borderTopLeftRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+});

@@ -71,6 +71,10 @@ export function PreviewViewer({
     setIsInfoOpen(false);
   }
 
+  function toggleControls(): void {
+    setIsImmersive(!isImmersive);
+  }
+
   const pageOffset = useSharedValue(assetIndex);
   const infoProgress = useDerivedValue(() =>
     withTiming(Number(isInfoOpen), TRANSITION_TIMING),
@@ -83,7 +87,8 @@ export function PreviewViewer({
     onSwipeDown: isSheetOpen ? closeInfo : startClosing,
   });
   const isSettled = phase === 'open' && !isDragging;
-  const hasControls = isSettled && !isImmersive && !isSheetOpen;
+  const isInfoCoveringControls = isInfoOpen && !infoLayout.hasRoomForControls;
+  const hasControls = isSettled && !isImmersive && !isInfoCoveringControls;
   const closeTopLayer = isInfoOpen ? closeInfo : startClosing;
 
   useSystemBack(isFocused, closeTopLayer);
@@ -120,7 +125,7 @@ export function PreviewViewer({
             }}
             pageOffset={pageOffset}
             verticalDrag={dragHandlers}
-            onTap={isSheetOpen ? closeInfo : () => setIsImmersive(!isImmersive)}
+            onTap={isInfoCoveringControls ? closeInfo : toggleControls}
             onReady={startOpening}
           />
         </PagerTransition>

@@ -1,4 +1,4 @@
-import {RADIUS} from '@/constants/theme';
+import {MAX_FORM_WIDTH, RADIUS} from '@/constants/theme';
 import type {Rect, Size} from '@/domain/geometry';
 
 export type InfoLayout = {
@@ -6,6 +6,7 @@ export type InfoLayout = {
   panelFrame: Rect;
   /** What remains visible of the pager while the panel is open. */
   pagerFrame: Rect;
+  hasRoomForControls: boolean;
 };
 
 const SIDE_PANEL_WIDTH = 360;
@@ -21,8 +22,15 @@ export function getInfoLayout(
     const panelWidth = SIDE_PANEL_WIDTH + insets.right;
     return {
       placement: 'side',
-      panelFrame: {x: width - panelWidth, y: 0, width: panelWidth, height},
+      // The light status bar would be illegible on the panel.
+      panelFrame: {
+        x: width - panelWidth,
+        y: insets.top,
+        width: panelWidth,
+        height: height - insets.top,
+      },
       pagerFrame: {x: 0, y: 0, width: width - panelWidth, height},
+      hasRoomForControls: width - panelWidth >= MAX_FORM_WIDTH,
     };
   }
 
@@ -36,5 +44,6 @@ export function getInfoLayout(
     placement: 'bottom',
     panelFrame: {x: 0, y: panelTop, width, height: height - panelTop},
     pagerFrame: {x: 0, y: insets.top, width, height: photoHeight},
+    hasRoomForControls: false,
   };
 }
