@@ -1,3 +1,4 @@
+import type {VideoView, VideoViewProps} from '@/services/videoView';
 import {
   type ReactNode,
   useEffect,
@@ -8,7 +9,6 @@ import {
 } from 'react';
 
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
-import type {VideoView, VideoViewProps} from '@/services/videoView';
 
 const MS_PER_SECOND = 1000;
 

@@ -1,6 +1,6 @@
 import {withTimeout} from 'es-toolkit/promise';
 import {useIsFocused} from 'expo-router';
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 
 import type {Rect} from '@/domain/geometry';
 import {useServices} from '@/hooks/useServices';
