@@ -13,6 +13,7 @@ type ChipProps = {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  isDisabled?: boolean;
   /** The variant while it is not selected. */
   variant?: ButtonVariant;
   trailingIcon?: LucideIcon;
@@ -23,6 +24,7 @@ export function Chip({
   label,
   isSelected,
   onPress,
+  isDisabled,
   variant = 'card',
   trailingIcon,
   accessibilityLabel,
@@ -34,6 +36,7 @@ export function Chip({
     <AppPressable
       aria-label={accessibilityLabel ?? label}
       aria-selected={isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

@@ -15,7 +15,13 @@ export const ModalRegistrationContext = createContext<ModalRegistration | null>(
  * such screen has its own, and its own insets, because iOS presents a modal
  * outside the root view.
  */
-export function OverlayHost({children}: {children: ReactNode}): ReactNode {
+export function OverlayHost({
+  children,
+  toast,
+}: {
+  children: ReactNode;
+  toast?: ReactNode;
+}): ReactNode {
   const [modalCount, setModalCount] = useState(0);
 
   function registerModal(): () => void {
@@ -35,6 +41,7 @@ export function OverlayHost({children}: {children: ReactNode}): ReactNode {
             {children}
           </View>
         </PortalProvider>
+        {toast}
       </SafeAreaProvider>
     </ModalRegistrationContext>
   );

@@ -27,15 +27,13 @@ export function AspectChips({
   const labels = isPortraitCrop(edit) ? PORTRAIT_LABELS : LANDSCAPE_LABELS;
 
   return (
-    <View
-      aria-hidden={isDisabled}
-      style={[styles.row, isDisabled && styles.disabled]}
-    >
+    <View style={styles.row}>
       {ASPECT_PRESETS.map(aspectPreset => (
         <Chip
           key={aspectPreset}
           label={labels[aspectPreset]}
           variant="overlay"
+          isDisabled={isDisabled}
           isSelected={aspectPreset === edit.aspectPreset}
           onPress={() => onAction({type: 'selectAspect', aspectPreset})}
         />
@@ -51,5 +49,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: SPACING.xs,
   },
-  disabled: {opacity: 0.4, pointerEvents: 'none'},
 });

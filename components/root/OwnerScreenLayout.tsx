@@ -15,8 +15,7 @@ export function OwnerScreenLayout({
 
   return (
     <View aria-hidden={!isFocused} collapsable={false} style={styles.screen}>
-      <OverlayHost>{children}</OverlayHost>
-      {isFocused && <Toast />}
+      <OverlayHost toast={isFocused && <Toast />}>{children}</OverlayHost>
     </View>
   );
 }
