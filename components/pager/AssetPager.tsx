@@ -44,6 +44,9 @@ type AssetPagerProps = {
   pageOffset?: SharedValue<number>;
   verticalDrag?: VerticalDragHandlers;
   onTap?: () => void;
+  /** Called at most once a second while a drag or a pinch moves. */
+  onDrag?: () => void;
+  onZoomChange?: (isZoomed: boolean) => void;
   /** The first page has an image, or has timed out waiting for one. */
   onReady?: () => void;
 };
@@ -60,6 +63,8 @@ export function AssetPager({
   pageOffset: externalPageOffset,
   verticalDrag,
   onTap,
+  onDrag,
+  onZoomChange,
   onReady,
 }: AssetPagerProps): ReactNode {
   const asset = assets[assetIndex];
@@ -90,7 +95,10 @@ export function AssetPager({
     onIndexChange,
   });
   const gesture = useCompetingGestures(
-    useDragAndPinch(layout, zoomController, pagingController, verticalDrag),
+    useDragAndPinch(layout, zoomController, pagingController, {
+      verticalDrag,
+      onDrag,
+    }),
     usePressGestures({
       isLongPressEnabled: isLivePhotoEnabled,
       onTap,
@@ -105,6 +113,10 @@ export function AssetPager({
       onReady?.();
     }
   }, [isReady, onReady]);
+
+  useEffect(() => {
+    onZoomChange?.(isZoomed);
+  }, [isZoomed, onZoomChange]);
 
   function toggleZoomAtCenter(): void {
     scheduleOnUI(zoomController.toggleZoom, {x: width / 2, y: height / 2});

@@ -92,7 +92,8 @@ export function SeekBar({
     <GestureDetector gesture={scrubGesture}>
       <View
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label="Video position"
         aria-valuetext={`${formatDuration(positionMs)} of ${formatDuration(durationMs)}`}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}

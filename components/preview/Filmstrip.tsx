@@ -87,7 +87,8 @@ export function Filmstrip({
       <View
         testID="filmstrip"
         accessible
-        role="slider"
+        // iOS derives no adjustable trait from role="slider".
+        accessibilityRole="adjustable"
         aria-label="Filmstrip"
         aria-valuetext={positionLabel}
         accessibilityActions={[{name: 'increment'}, {name: 'decrement'}]}

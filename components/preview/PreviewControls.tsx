@@ -87,6 +87,8 @@ export function PreviewControls({
       >
         {!isNarrow && (
           <Filmstrip
+            // A list keeps its initial cells until it scrolls, also when it widens.
+            key={width}
             assets={assets}
             assetIndex={assetIndex}
             positionLabel={positionLabel}

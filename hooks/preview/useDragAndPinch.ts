@@ -5,6 +5,7 @@ import {
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
 import {useSharedValue} from 'react-native-reanimated';
+import {scheduleOnRN} from 'react-native-worklets';
 
 import type {Point} from '@/domain/geometry';
 import {
@@ -24,16 +25,28 @@ export type VerticalDragHandlers = {
   onRelease: (swipeSign: number) => void;
 };
 
+type DragListeners = {verticalDrag?: VerticalDragHandlers; onDrag?: () => void};
+
 const ZERO_VECTOR: Point = {x: 0, y: 0};
+const DRAG_REPORT_INTERVAL_MS = 1_000;
 
 export function useDragAndPinch(
   layout: ZoomLayout,
   {getZoom, setZoom, settleZoom, flingZoom}: ZoomController,
   {dragPages, settlePages}: PagingController,
-  verticalDrag: VerticalDragHandlers | undefined,
+  {verticalDrag, onDrag}: DragListeners,
 ): ComposedGesture {
   const dragMode = useSharedValue<DragMode | null>(null);
   const startPoint = useSharedValue(ZERO_VECTOR);
+  const reportTimeMs = useSharedValue(0);
+
+  function reportDrag(): void {
+    'worklet';
+    if (onDrag && Date.now() - reportTimeMs.get() >= DRAG_REPORT_INTERVAL_MS) {
+      reportTimeMs.set(Date.now());
+      scheduleOnRN(onDrag);
+    }
+  }
 
   function moveDrag(change: Point, translation: Point): void {
     'worklet';
@@ -93,6 +106,7 @@ export function useDragAndPinch(
     },
     onUpdate: event => {
       'worklet';
+      reportDrag();
       moveDrag(
         {x: event.changeX, y: event.changeY},
         {x: event.translationX, y: event.translationY},
@@ -122,6 +136,7 @@ export function useDragAndPinch(
     },
     onUpdate: event => {
       'worklet';
+      reportDrag();
       const focalPoint = {x: event.focalX, y: event.focalY};
       setZoom(scaleZoom(getZoom(), event.scaleChange, focalPoint, layout));
     },

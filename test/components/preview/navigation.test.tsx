@@ -139,7 +139,7 @@ describe('paging', () => {
     await renderPreview('B');
 
     await runAccessibilityAction(
-      screen.getByRole('slider', {name: 'Filmstrip'}),
+      screen.getByRole('adjustable', {name: 'Filmstrip'}),
       'decrement',
     );
 

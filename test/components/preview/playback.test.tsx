@@ -56,7 +56,7 @@ describe('a video', () => {
 
   it('seeks without a gesture', async () => {
     await renderPreview('A', {assets});
-    const seekBar = screen.getByRole('slider', {name: 'Video position'});
+    const seekBar = screen.getByRole('adjustable', {name: 'Video position'});
 
     await runAccessibilityAction(seekBar, 'increment');
 

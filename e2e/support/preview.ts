@@ -1,0 +1,32 @@
+import {expect} from '@/e2e/support/fixtures';
+
+export const CENTER = {x: 195, y: 422};
+
+/** Rounded to whole points. Adding 0 turns -0 into 0. */
+export async function getFrame(locator) {
+  const box = await locator.boundingBox();
+  return {
+    left: Math.round(box.x) + 0,
+    top: Math.round(box.y) + 0,
+    right: Math.round(box.x + box.width),
+    width: Math.round(box.width),
+  };
+}
+
+export function expectFrame(locator, expectedFrame) {
+  return expect.poll(() => getFrame(locator)).toMatchObject(expectedFrame);
+}
+
+/** Waits until the asset is at rest in the pager and centered in the filmstrip. */
+export async function expectCurrentAsset(page, assetId) {
+  await page.getByRole('button', {name: 'Info'}).waitFor();
+  await expectFrame(page.getByTestId(`page-${assetId}`), {
+    left: 0,
+    top: 0,
+    width: 390,
+  });
+  await expectFrame(page.getByTestId(`filmstrip-${assetId}`), {
+    left: 169,
+    width: 52,
+  });
+}
