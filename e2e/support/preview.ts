@@ -13,8 +13,11 @@ export async function getFrame(locator) {
   };
 }
 
+/** Also retries if the element is replaced while it is measured. */
 export function expectFrame(locator, expectedFrame) {
-  return expect.poll(() => getFrame(locator)).toMatchObject(expectedFrame);
+  return expect(async () =>
+    expect(await getFrame(locator)).toMatchObject(expectedFrame),
+  ).toPass({timeout: 15_000});
 }
 
 /** Waits until the asset is at rest in the pager and centered in the filmstrip. */
