@@ -11,10 +11,16 @@ import {fitSize} from '@/domain/geometry';
 import {useTheme} from '@/hooks/useTheme';
 
 const TYPICAL_PHOTO_SIZE = {width: 4, height: 3};
+/** Keeps the skeleton clear of the Back button in a wide window. */
+const MAX_HEIGHT_FRACTION = 0.7;
 
 export function PreviewSkeleton(): ReactNode {
   const {colors} = useTheme();
-  const photoSize = fitSize(TYPICAL_PHOTO_SIZE, useWindowDimensions());
+  const {width, height} = useWindowDimensions();
+  const photoSize = fitSize(TYPICAL_PHOTO_SIZE, {
+    width,
+    height: height * MAX_HEIGHT_FRACTION,
+  });
 
   return (
     <View style={styles.container}>

@@ -28,7 +28,7 @@ export function PreviewTitle({
       </AppText>
       <AppText
         variant="caption"
-        color="textOnMediaSecondary"
+        color="textOnMedia"
         maxFontSizeMultiplier={1.4}
         isCentered
       >
