@@ -1,4 +1,4 @@
-import {useRouter} from 'expo-router';
+import {type Href, useRouter} from 'expo-router';
 
 import type {AssetScope} from '@/domain/assetScope';
 import type {DayKey} from '@/domain/dayKey';
@@ -20,6 +20,7 @@ type AssetNavigation = {
   openSlideshow: (scope: AssetScope, assetId: string) => void;
   openGrid: (scope: AssetScope) => void;
   openLibrary: () => void;
+  openImport: () => void;
   /** Opens the Library tab filtered to `dayKey`. */
   openDay: (dayKey: DayKey) => void;
 };
@@ -31,12 +32,12 @@ export function useAssetNavigation(): AssetNavigation {
   const {scopeStore, thumbnailLocatorStore} = useStores();
   const {registerScope} = scopeStore.getState();
 
-  function showLibraryTab(params: {dayKey?: DayKey}): void {
+  function openTab(href: Href): void {
     // Navigating from a screen above the tabs would push a second set of tabs.
     if (router.canDismiss()) {
       router.dismissAll();
     }
-    router.navigate({pathname: '/library', params});
+    router.navigate(href, {withAnchor: true});
   }
 
   return {
@@ -57,7 +58,8 @@ export function useAssetNavigation(): AssetNavigation {
         pathname: '/grid',
         params: {scopeId: registerScope(scope)},
       }),
-    openLibrary: () => showLibraryTab({}),
-    openDay: dayKey => showLibraryTab({dayKey}),
+    openLibrary: () => openTab('/library'),
+    openImport: () => openTab('/settings/import'),
+    openDay: dayKey => openTab({pathname: '/library', params: {dayKey}}),
   };
 }

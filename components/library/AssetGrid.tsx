@@ -21,10 +21,9 @@ import {
 } from '@/components/library/PinchableRow';
 import {ThumbnailRow} from '@/components/library/ThumbnailRow';
 import {SPACING} from '@/constants/theme';
-import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
 import {getDayKey} from '@/domain/dayKey';
-import {buildGridLayout} from '@/domain/grid/gridLayout';
+import {buildGridLayout, getRowAssets} from '@/domain/grid/gridLayout';
 import {type GridRow, isHeaderRow} from '@/domain/grid/gridRows';
 import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
 import {useDragSelection} from '@/hooks/library/useDragSelection';
@@ -33,15 +32,13 @@ import {useGridColumns} from '@/hooks/library/useGridColumns';
 import {useGridPinch} from '@/hooks/library/useGridPinch';
 import {useGridViewport} from '@/hooks/library/useGridViewport';
 import {useOpenAsset} from '@/hooks/library/useOpenAsset';
+import {useScopeAssets} from '@/hooks/useScopeAssets';
 import {createDateIndexStore} from '@/store/dateIndexStore';
 import type {SelectionStore} from '@/store/selectionStore';
 
 type AssetGridProps = {
+  /** Has at least one asset. */
   scope: AssetScope;
-  /** The assets of `scope`; at least one. */
-  assets: readonly Asset[];
-  /** Older assets are still to come. */
-  isLoading: boolean;
   selectionStore: SelectionStore;
   bottomInset: number;
 };
@@ -56,17 +53,24 @@ function getRowType(row: GridRow): string {
 
 export function AssetGrid({
   scope,
-  assets,
-  isLoading,
   selectionStore,
   bottomInset,
 }: AssetGridProps): ReactNode {
+  // Not a prop: React's development build diffs a changed array prop in full.
+  const {assets, loadStatus} = useScopeAssets(scope);
+  const isLoading = loadStatus === 'loading';
   const {columnCount, cellSize} = useGridColumns();
   const layout = buildGridLayout(assets, columnCount, cellSize);
   const [dateIndexStore] = useState(createDateIndexStore);
   const scrollOffset = useSharedValue(0);
   const {listRef, getViewport} = useGridViewport(layout);
-  const {anchorFirstRow, anchorPoint, jumpToSection} = useGridAnchor(
+  const {
+    rows,
+    endHeaderMeasurement,
+    anchorFirstRow,
+    anchorPoint,
+    jumpToSection,
+  } = useGridAnchor(
     getViewport,
     layout,
     scope.kind === 'day' ? scope.dayKey : null,
@@ -97,15 +101,15 @@ export function AssetGrid({
   function renderRow({item: row}: ListRenderItemInfo<GridRow>): ReactElement {
     return isHeaderRow(row) ? (
       <DayHeader
-        section={row}
-        assets={assets}
+        dayKey={row.dayKey}
+        assets={assets.slice(row.startIndex, row.endIndex)}
         selectionStore={selectionStore}
         isPartial={isLoading && row.endIndex === assets.length}
       />
     ) : (
       <ThumbnailRow
-        layout={layout}
-        startIndex={row}
+        assets={getRowAssets(layout, row)}
+        cellSize={cellSize}
         selectionStore={selectionStore}
         onOpen={openAsset}
       />
@@ -125,7 +129,7 @@ export function AssetGrid({
             <FlashList
               ref={listRef}
               testID="asset-grid"
-              data={layout.rows}
+              data={rows}
               renderItem={renderRow}
               keyExtractor={getRowKey}
               getItemType={getRowType}
@@ -137,6 +141,7 @@ export function AssetGrid({
               showsVerticalScrollIndicator={false}
               contentContainerStyle={{paddingBottom: bottomInset + SPACING.sm}}
               onScroll={trackScroll}
+              onCommitLayoutEffect={endHeaderMeasurement}
             />
           </GestureDetector>
         </PinchTransformContext>

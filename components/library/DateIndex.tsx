@@ -8,6 +8,7 @@ import {DateSlider} from '@/components/library/DateSlider';
 import {IndexLabels} from '@/components/library/IndexLabels';
 import {IndexPanel} from '@/components/library/IndexPanel';
 import {YearTracks} from '@/components/library/YearTracks';
+import type {DayKey} from '@/domain/dayKey';
 import {type DaySection, findSectionIndex} from '@/domain/daySections';
 import type {Point} from '@/domain/geometry';
 import {
@@ -18,7 +19,6 @@ import {useDateIndexGesture} from '@/hooks/library/useDateIndexGesture';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useServices} from '@/hooks/useServices';
 import type {DateIndexStore} from '@/store/dateIndexStore';
-import type {DayKey} from '@/domain/dayKey';
 
 type DateIndexProps = {
   sections: readonly DaySection[];
@@ -114,10 +114,7 @@ export function DateIndex({
             )}
           </DateSlider>
           {columns && isExpanded && (
-            <>
-              <IndexPanel column={columns.month} sections={sections} />
-              <IndexPanel column={columns.day} sections={sections} />
-            </>
+            <IndexPanel columns={columns} sections={sections} />
           )}
         </View>
       </GestureDetector>

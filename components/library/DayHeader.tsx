@@ -6,9 +6,8 @@ import {AppPressable} from '@/components/common/AppPressable';
 import {AppText} from '@/components/common/AppText';
 import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
-import type {DaySection} from '@/domain/daySections';
+import type {DayKey} from '@/domain/dayKey';
 import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
-import {isRangeSelected} from '@/domain/grid/selection';
 import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
@@ -19,8 +18,7 @@ import {formatDayTitle} from '@/utils/gridLabels';
 import {formatCount, formatNumber} from '@/utils/numberFormat';
 
 type DayHeaderProps = {
-  section: DaySection;
-  /** The assets that the indices of `section` refer to. */
+  dayKey: DayKey;
   assets: readonly Asset[];
   selectionStore: SelectionStore;
   /** The day may have assets that are not loaded yet. */
@@ -31,7 +29,7 @@ type DayHeaderProps = {
 const MAX_FONT_SCALE = 1.6;
 
 export function DayHeader({
-  section,
+  dayKey,
   assets,
   selectionStore,
   isPartial,
@@ -43,17 +41,13 @@ export function DayHeader({
   const todayKey = useStore(deviceStore, state => state.todayKey);
   const isSelecting = useStore(selectionStore, state => state.isSelecting);
   const isDaySelected = useStore(selectionStore, state =>
-    isRangeSelected(state.selectedIds, assets, section),
+    assets.every(asset => state.selectedIds.has(asset.id)),
   );
-  const {dayKey, startIndex, endIndex} = section;
-  const assetCount = endIndex - startIndex;
   const actionLabel = isDaySelected ? 'Deselect' : 'Select';
 
   function toggleDay(): void {
     haptics.playHaptic('selection');
-    selectionStore
-      .getState()
-      .setAssetsSelected(assets.slice(startIndex, endIndex), !isDaySelected);
+    selectionStore.getState().setAssetsSelected(assets, !isDaySelected);
   }
 
   return (
@@ -78,13 +72,13 @@ export function DayHeader({
       </AppText>
       {!isPartial && !isSelecting && (
         <AppText
-          aria-label={formatCount(assetCount, 'item', locale)}
+          aria-label={formatCount(assets.length, 'item', locale)}
           variant="caption"
           color="textSecondary"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.trailingText}
         >
-          {formatNumber(assetCount, locale)}
+          {formatNumber(assets.length, locale)}
         </AppText>
       )}
       {!isPartial && isSelecting && (

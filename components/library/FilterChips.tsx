@@ -6,11 +6,11 @@ import {Chip} from '@/components/common/Chip';
 import {SCREEN_MARGIN} from '@/constants/theme';
 import type {AssetScope} from '@/domain/assetScope';
 import {MEDIA_FILTERS, type MediaFilter} from '@/domain/mediaFilter';
+import {useRemoveDayFilter} from '@/hooks/library/useRemoveDayFilter';
 import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
 import {MEDIA_FILTER_LABELS} from '@/utils/assetLabels';
 import {formatDay} from '@/utils/dateFormat';
-import {useRemoveDayFilter} from '@/hooks/library/useRemoveDayFilter';
 
 type FilterChipsProps = {
   scope: AssetScope;

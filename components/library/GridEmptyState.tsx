@@ -23,7 +23,7 @@ export function GridEmptyState({
   scope,
   onClearFilter,
 }: GridEmptyStateProps): ReactNode {
-  const {openLibrary} = useAssetNavigation();
+  const {openLibrary, openImport} = useAssetNavigation();
   const removeDayFilter = useRemoveDayFilter(scope.mediaFilter);
 
   if (scope.mediaFilter !== 'all') {
@@ -44,6 +44,7 @@ export function GridEmptyState({
           icon={Images}
           title="No photos yet"
           message="Photos and videos that you take or import appear here, day by day."
+          action={{label: 'Import files', onPress: openImport}}
         />
       );
     case 'day':

@@ -81,8 +81,6 @@ export function GridScreen({
         {hasAssets && (
           <AssetGrid
             scope={scope}
-            assets={assets}
-            isLoading={loadStatus === 'loading'}
             selectionStore={selectionStore}
             bottomInset={isTab || isSelecting ? 0 : insets.bottom}
           />

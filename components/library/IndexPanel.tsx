@@ -5,34 +5,51 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 import {IndexLabels} from '@/components/library/IndexLabels';
 import {DURATION_MS, RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import type {DaySection} from '@/domain/daySections';
-import {INDEX_COLUMN_WIDTH, type IndexColumn} from '@/domain/grid/indexColumns';
+import {
+  getColumnHeight,
+  INDEX_COLUMN_PITCH,
+  INDEX_COLUMN_WIDTH,
+  type IndexColumns,
+} from '@/domain/grid/indexColumns';
 import {useTheme} from '@/hooks/useTheme';
 
-type IndexPanelProps = {column: IndexColumn; sections: readonly DaySection[]};
+type IndexPanelProps = {columns: IndexColumns; sections: readonly DaySection[]};
 
 const VERTICAL_PADDING = SPACING.xs;
 
-/** The months or the days of the date index, floating above the thumbnails. */
-export function IndexPanel({column, sections}: IndexPanelProps): ReactNode {
+/** The months and the days of the date index, floating above the thumbnails. */
+export function IndexPanel({columns, sections}: IndexPanelProps): ReactNode {
   const {colors} = useTheme();
+  const {month, day} = columns;
+  const contentTop = Math.min(month.top, day.top);
 
   return (
     <Animated.View
       aria-hidden
-      testID={`date-index-${column.level}`}
       entering={FadeIn.duration(DURATION_MS.short)}
       style={[
         styles.panel,
         {
-          left: column.left,
-          top: column.top - VERTICAL_PADDING,
+          left: month.left,
+          top: contentTop - VERTICAL_PADDING,
           backgroundColor: colors.cardBackground,
         },
       ]}
     >
-      <View style={{height: column.entries.length * column.slotHeight}}>
-        <IndexLabels column={column} sections={sections} />
-      </View>
+      <View style={[styles.separator, {backgroundColor: colors.separator}]} />
+      {[month, day].map(column => (
+        <View
+          key={column.level}
+          testID={`date-index-${column.level}`}
+          style={{
+            width: INDEX_COLUMN_WIDTH,
+            height: getColumnHeight(column),
+            marginTop: column.top - contentTop,
+          }}
+        >
+          <IndexLabels column={column} sections={sections} />
+        </View>
+      ))}
     </Animated.View>
   );
 }
@@ -40,9 +57,18 @@ export function IndexPanel({column, sections}: IndexPanelProps): ReactNode {
 const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
-    width: INDEX_COLUMN_WIDTH,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    width: INDEX_COLUMN_PITCH + INDEX_COLUMN_WIDTH,
     paddingVertical: VERTICAL_PADDING,
     borderRadius: RADIUS.card,
     boxShadow: SHADOW.floating,
+  },
+  separator: {
+    position: 'absolute',
+    top: SPACING.md,
+    bottom: SPACING.md,
+    left: '50%',
+    width: 1,
   },
 });

@@ -8,7 +8,7 @@ import {COLORS, RADIUS} from '@/constants/theme';
 type SelectionMarkProps = {isSelected: boolean; isCompact: boolean};
 
 /** The mark lies on a photo, so it has the same colors in both themes. */
-const {accent, backdrop, textOnMedia} = COLORS.light;
+const {accent, backdrop, mediaOverlay, textOnMedia} = COLORS.light;
 
 export function SelectionMark({
   isSelected,
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.round,
     borderWidth: 2,
     borderColor: textOnMedia,
-    boxShadow: `0 0 3px ${backdrop}, inset 0 0 3px ${backdrop}`,
+    boxShadow: `0 0 3px ${mediaOverlay}, inset 0 0 3px ${mediaOverlay}`,
   },
   compactMark: {top: 2, right: 2, width: 15, height: 15, borderWidth: 1.5},
   selectedMark: {backgroundColor: accent},

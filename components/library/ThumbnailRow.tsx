@@ -3,48 +3,36 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Thumbnail} from '@/components/library/Thumbnail';
+import {createAssetPeekTarget} from '@/components/peek/createAssetPeekTarget';
 import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
 import {GRID_GAP} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
-import {getDayKey} from '@/domain/dayKey';
-import type {Point} from '@/domain/geometry';
-import {
-  getColumnIndex,
-  getRowAssets,
-  type GridLayout,
-} from '@/domain/grid/gridLayout';
+import type {Point, Size} from '@/domain/geometry';
+import {getColumnIndex} from '@/domain/grid/gridLayout';
 import {useLocale} from '@/hooks/useLocale';
 import type {SelectionStore} from '@/store/selectionStore';
-import {formatDay, formatTime} from '@/utils/dateFormat';
 
 type ThumbnailRowProps = {
-  layout: GridLayout;
-  startIndex: number;
+  assets: readonly Asset[];
+  cellSize: Size;
   selectionStore: SelectionStore;
   onOpen: (asset: Asset) => void;
 };
 
 export function ThumbnailRow({
-  layout,
-  startIndex,
+  assets,
+  cellSize,
   selectionStore,
   onOpen,
 }: ThumbnailRowProps): ReactNode {
   const locale = useLocale();
   const isSelecting = useStore(selectionStore, state => state.isSelecting);
-  const assets = getRowAssets(layout, startIndex);
 
   function getPeekTarget(point: Point): PeekTarget | null {
-    const asset: Asset | undefined = assets[getColumnIndex(layout, point.x)];
-    if (!asset) {
-      return null;
-    }
-    return {
-      assets: [asset],
-      title: formatDay(getDayKey(asset.timeMs), 'long', locale),
-      subtitle: formatTime(asset.timeMs, locale),
-      onOpen: () => onOpen(asset),
-    };
+    const asset: Asset | undefined = assets[getColumnIndex(cellSize, point.x)];
+    return asset
+      ? createAssetPeekTarget(asset, locale, () => onOpen(asset))
+      : null;
   }
 
   return (
@@ -58,7 +46,7 @@ export function ThumbnailRow({
           // A key by asset would remount the views when the row is recycled.
           key={columnIndex}
           asset={asset}
-          size={layout.cellSize}
+          size={cellSize}
           isSelecting={isSelecting}
           selectionStore={selectionStore}
           onOpen={onOpen}

@@ -3,7 +3,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {INDEX_LABEL_HEIGHT} from '@/components/library/IndexLabels';
 import {RADIUS} from '@/constants/theme';
-import {getLabelOffset, type IndexColumn} from '@/domain/grid/indexColumns';
+import {
+  getColumnHeight,
+  getLabelOffset,
+  type IndexColumn,
+} from '@/domain/grid/indexColumns';
 import {useTheme} from '@/hooks/useTheme';
 
 type YearTracksProps = {column: IndexColumn; sectionIndex: number};
@@ -15,13 +19,13 @@ const TRACK_INSET = INDEX_LABEL_HEIGHT / 2 + 2;
 /** The line below each year. The active one fills as its days scroll past. */
 export function YearTracks({column, sectionIndex}: YearTracksProps): ReactNode {
   const {colors} = useTheme();
-  const {entries, activeEntryIndex, slotHeight} = column;
+  const {entries, activeEntryIndex} = column;
 
   return entries.map(({startIndex, endIndex}, entryIndex) => {
     const top = getLabelOffset(column, entryIndex) + TRACK_INSET;
     const nextLabelOffset = Math.min(
       getLabelOffset(column, entryIndex + 1),
-      entries.length * slotHeight,
+      getColumnHeight(column),
     );
     const height = nextLabelOffset - TRACK_INSET - top;
     if (height < TRACK_WIDTH) {

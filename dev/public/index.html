@@ -81,20 +81,6 @@
   <body>
     <div id="root"></div>
     <script>
-      // On a phone, a peek takes its touch from the list that it opened in.
-      document.addEventListener(
-        'touchmove',
-        event => {
-          if (
-            event.cancelable &&
-            document.querySelector('[data-testid=peek]')
-          ) {
-            event.preventDefault();
-          }
-        },
-        {passive: false},
-      );
-
       // FlashList moves sticky headers with the native driver. A browser has
       // none, so react-native-web falls back to JavaScript, with a warning.
       const logWarning = console.warn;

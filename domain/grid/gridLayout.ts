@@ -70,11 +70,13 @@ export function findAssetIndexInRow(
     return row.startIndex;
   }
   const lastColumnIndex = getRowAssets(layout, row).length - 1;
-  return row + clampNumber(getColumnIndex(layout, x), 0, lastColumnIndex);
+  return (
+    row + clampNumber(getColumnIndex(layout.cellSize, x), 0, lastColumnIndex)
+  );
 }
 
-export function getColumnIndex(layout: GridLayout, x: number): number {
-  return Math.floor(x / (layout.cellSize.width + GRID_GAP));
+export function getColumnIndex(cellSize: Size, x: number): number {
+  return Math.floor(x / (cellSize.width + GRID_GAP));
 }
 
 /**

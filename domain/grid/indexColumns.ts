@@ -14,7 +14,7 @@ export type IndexColumn = {
   slotHeight: number;
 };
 
-type IndexColumns = Record<CalendarLevel, IndexColumn>;
+export type IndexColumns = Record<CalendarLevel, IndexColumn>;
 
 export const INDEX_COLUMN_WIDTH = MIN_TOUCH_TARGET;
 export const INDEX_COLUMN_PITCH = INDEX_COLUMN_WIDTH + SPACING.xs;
@@ -23,6 +23,10 @@ export const INDEX_COLUMN_PITCH = INDEX_COLUMN_WIDTH + SPACING.xs;
 const LABEL_AREA_HEIGHT = MIN_TOUCH_TARGET;
 const MIN_LABEL_PITCH = 17;
 const NESTED_COLUMN_MARGIN = SPACING.md;
+
+export function getColumnHeight({entries, slotHeight}: IndexColumn): number {
+  return entries.length * slotHeight;
+}
 
 /** The center of an entry's label, relative to the top of its column. */
 export function getLabelOffset(

@@ -1,5 +1,5 @@
-import {createDayKey, type DayKey, getCalendarDate} from '@/domain/dayKey';
 import type {CalendarLevel} from '@/domain/calendarLevel';
+import {createDayKey, type DayKey, getCalendarDate} from '@/domain/dayKey';
 import {type DaySection, findSectionIndex} from '@/domain/daySections';
 
 /**

@@ -1,24 +1,8 @@
 import type {Asset} from '@/domain/asset';
 import {clampNumber} from '@/domain/geometry';
 
-/** Asset indices: `startIndex` inclusive, `endIndex` exclusive. */
-export type AssetRange = {startIndex: number; endIndex: number};
-
 const MAX_EDGE_HEIGHT = 80;
 const MAX_SCROLL_DISTANCE_PER_MS = 1.2;
-
-export function isRangeSelected(
-  selectedIds: ReadonlySet<string>,
-  assets: readonly Asset[],
-  {startIndex, endIndex}: AssetRange,
-): boolean {
-  for (let index = startIndex; index < endIndex; index++) {
-    if (!selectedIds.has(assets[index].id)) {
-      return false;
-    }
-  }
-  return true;
-}
 
 /** A copy of `selectedIds` with `assets` added or removed. */
 export function changeSelection(

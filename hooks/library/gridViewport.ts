@@ -23,6 +23,8 @@ export type GridAnchor = {
   viewportY: number;
 };
 
+const BELOW_STICKY_HEADER: Point = {x: 0, y: DAY_HEADER_HEIGHT + 1};
+
 function getRowTop(list: GridList, rowIndex: number): number {
   const rowOffset = list.getLayout(rowIndex)?.y ?? 0;
   return rowOffset - list.getAbsoluteLastScrollOffset();
@@ -57,6 +59,29 @@ export function getAnchorAt(viewport: GridViewport, point: Point): GridAnchor {
   const {y, height} = getCellFrame(viewport, asset);
   const viewportY = clampNumber(point.y, y, y + height);
   return {asset, cellFraction: (viewportY - y) / height, viewportY};
+}
+
+/** Null while the list is at its top, where it stays when assets arrive. */
+export function getFirstRowAnchor(
+  viewport: GridViewport,
+  previousAnchor: GridAnchor | null,
+): GridAnchor | null {
+  const {list, layout} = viewport;
+  if (list.getAbsoluteLastScrollOffset() < 1) {
+    return null;
+  }
+  const anchor = getAnchorAt(viewport, BELOW_STICKY_HEADER);
+  // Taking the row's first asset after each column change would drift upwards.
+  const isSameRow =
+    previousAnchor !== null &&
+    findNearestCell(layout, previousAnchor.asset).rowIndex ===
+      findNearestCell(layout, anchor.asset).rowIndex;
+  return isSameRow ? {...anchor, asset: previousAnchor.asset} : anchor;
+}
+
+/** FlashList assumes 200 points for an item type that it has not measured. */
+export function hasMeasuredHeader({list}: GridViewport): boolean {
+  return Math.round(list.getLayout(0)?.height ?? 0) === DAY_HEADER_HEIGHT;
 }
 
 /** The position at which a section's header is at the top. */

@@ -1,53 +1,35 @@
-import {useEffectEvent, useLayoutEffect, useRef} from 'react';
+import {useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 
 import type {DayKey} from '@/domain/dayKey';
 import type {Point} from '@/domain/geometry';
-import {
-  DAY_HEADER_HEIGHT,
-  findNearestCell,
-  type GridLayout,
-} from '@/domain/grid/gridLayout';
+import type {GridLayout} from '@/domain/grid/gridLayout';
+import type {GridRow} from '@/domain/grid/gridRows';
 import {
   getAnchorAt,
   getAnchorDistance,
+  getFirstRowAnchor,
   getSectionAnchor,
   type GridAnchor,
-  type GridViewport,
+  hasMeasuredHeader,
   scrollToAnchor,
 } from '@/hooks/library/gridViewport';
 import type {ViewportGetter} from '@/hooks/library/useGridViewport';
 
 type GridAnchorControls = {
+  /**
+   * The list's data. At first, and after a change that leaves no header
+   * mounted, it is one header and one row for a commit that is never painted.
+   * FlashList derives every offset from their heights, so none shifts later.
+   */
+  rows: readonly GridRow[];
+  /** To be called whenever the list has committed a layout. */
+  endHeaderMeasurement: () => void;
   /** Anchors the first visible row. Null means that the list is at its top. */
   anchorFirstRow: () => GridAnchor | null;
   /** Anchors the asset at `point` for the layout change that follows. */
   anchorPoint: (point: Point) => void;
   jumpToSection: (sectionIndex: number) => void;
 };
-
-const BELOW_STICKY_HEADER: Point = {x: 0, y: DAY_HEADER_HEIGHT + 1};
-
-function getFirstRowAnchor(
-  viewport: GridViewport,
-  previousAnchor: GridAnchor | null,
-): GridAnchor | null {
-  const {list, layout} = viewport;
-  if (list.getAbsoluteLastScrollOffset() < 1) {
-    return null;
-  }
-  const anchor = getAnchorAt(viewport, BELOW_STICKY_HEADER);
-  // Taking the row's first asset after each column change would drift upwards.
-  const isSameRow =
-    previousAnchor !== null &&
-    findNearestCell(layout, previousAnchor.asset).rowIndex ===
-      findNearestCell(layout, anchor.asset).rowIndex;
-  return isSameRow ? {...anchor, asset: previousAnchor.asset} : anchor;
-}
-
-/** FlashList assumes 200 points for an item type that it has not measured. */
-function hasMeasuredHeader({list}: GridViewport): boolean {
-  return Math.round(list.getLayout(0)?.height ?? 0) === DAY_HEADER_HEIGHT;
-}
 
 /**
  * Keeps the same asset in view when the columns, the width or the assets
@@ -61,21 +43,20 @@ export function useGridAnchor(
   const anchorRef = useRef<GridAnchor | null>(null);
   const previousRef = useRef({layout, dayKey});
   const frameIdRef = useRef(0);
+  const [isMeasuringHeader, setIsMeasuringHeader] = useState(true);
 
-  /** Replaces a pending scroll, so that a fast drag queues no jumps. */
-  function scheduleScroll(anchor: GridAnchor, shouldClearCache = false): void {
-    cancelAnimationFrame(frameIdRef.current);
-    frameIdRef.current = requestAnimationFrame(() => {
-      const viewport = getViewport();
-      if (!viewport) {
-        return;
-      }
-      if (shouldClearCache) {
-        viewport.list.clearLayoutCacheOnUpdate();
-      }
+  function scrollNow(anchor: GridAnchor): void {
+    const viewport = getViewport();
+    if (viewport) {
       anchorRef.current = anchor;
       void scrollToAnchor(viewport, anchor);
-    });
+    }
+  }
+
+  /** Replaces a pending scroll, so that a fast drag queues no jumps. */
+  function scrollInNextFrame(anchor: GridAnchor): void {
+    cancelAnimationFrame(frameIdRef.current);
+    frameIdRef.current = requestAnimationFrame(() => scrollNow(anchor));
   }
 
   function anchorFirstRow(): GridAnchor | null {
@@ -85,22 +66,27 @@ export function useGridAnchor(
     return anchorRef.current;
   }
 
-  const restoreAnchor = useEffectEvent((anchor: GridAnchor | null) => {
+  const restoreAnchor = useEffectEvent(() => {
+    const anchor = anchorRef.current;
+    if (anchor) {
+      scrollNow(anchor);
+      // Android can run that scroll before it mounts the new content height.
+      scrollInNextFrame(anchor);
+    }
+  });
+
+  const followLayoutChange = useEffectEvent(() => {
     const viewport = getViewport();
+    const anchor = anchorRef.current;
     if (!viewport || !anchor) {
       return;
     }
-    if (Math.abs(getAnchorDistance(viewport, anchor)) < 1) {
-      anchorFirstRow();
-    } else if (hasMeasuredHeader(viewport)) {
-      void scrollToAnchor(viewport, anchor);
-      // Android can run that scroll before it mounts the new content height.
-      scheduleScroll(anchor);
+    if (!hasMeasuredHeader(viewport)) {
+      setIsMeasuringHeader(true);
+    } else if (Math.abs(getAnchorDistance(viewport, anchor)) >= 1) {
+      restoreAnchor();
     } else {
-      // Mount a header first, or rows would shift later as headers are measured.
-      const {sectionIndex} = findNearestCell(layout, anchor.asset);
-      void scrollToAnchor(viewport, getSectionAnchor(layout, sectionIndex));
-      scheduleScroll(anchor, true);
+      anchorFirstRow();
     }
   });
 
@@ -108,21 +94,30 @@ export function useGridAnchor(
     const previous = previousRef.current;
     previousRef.current = {layout, dayKey};
     if (dayKey !== null && dayKey !== previous.dayKey) {
-      restoreAnchor(getSectionAnchor(layout, 0));
+      anchorRef.current = getSectionAnchor(layout, 0);
     } else if (dayKey === null && previous.dayKey !== null) {
-      restoreAnchor(anchorRef.current ?? getSectionAnchor(previous.layout, 0));
-    } else {
-      restoreAnchor(anchorRef.current);
+      anchorRef.current =
+        anchorRef.current ?? getSectionAnchor(previous.layout, 0);
     }
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The state depends on what FlashList has just measured.
+    followLayoutChange();
   }, [layout, dayKey]);
 
+  useLayoutEffect(() => {
+    if (!isMeasuringHeader) {
+      restoreAnchor();
+    }
+  }, [isMeasuringHeader]);
+
   return {
+    rows: isMeasuringHeader ? layout.rows.slice(0, 2) : layout.rows,
+    endHeaderMeasurement: () => setIsMeasuringHeader(false),
     anchorFirstRow,
     anchorPoint: point => {
       const viewport = getViewport();
       anchorRef.current = viewport && getAnchorAt(viewport, point);
     },
     jumpToSection: sectionIndex =>
-      scheduleScroll(getSectionAnchor(layout, sectionIndex)),
+      scrollInNextFrame(getSectionAnchor(layout, sectionIndex)),
   };
 }

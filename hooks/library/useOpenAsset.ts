@@ -4,7 +4,7 @@ import type {View} from 'react-native';
 import type {Asset} from '@/domain/asset';
 import {findAssetIndex} from '@/domain/assetOrder';
 import type {AssetScope} from '@/domain/assetScope';
-import type {Point, Rect} from '@/domain/geometry';
+import {clampNumber, type Point, type Rect} from '@/domain/geometry';
 import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
 import {getCellFrame, scrollToAnchor} from '@/hooks/library/gridViewport';
 import type {ViewportGetter} from '@/hooks/library/useGridViewport';
@@ -55,14 +55,10 @@ export function useOpenAsset(
       return null;
     }
     const {y, height} = getCellFrame(viewport, asset);
-    const viewportHeight = viewport.list.getWindowSize().height;
-    const centerY = y + height / 2;
-    if (centerY < DAY_HEADER_HEIGHT || centerY > viewportHeight) {
-      await scrollToAnchor(viewport, {
-        asset,
-        cellFraction: 0.5,
-        viewportY: viewportHeight / 2,
-      });
+    const maxY = viewport.list.getWindowSize().height - height;
+    const viewportY = clampNumber(y, DAY_HEADER_HEIGHT, maxY);
+    if (Math.abs(viewportY - y) >= 1) {
+      await scrollToAnchor(viewport, {asset, cellFraction: 0, viewportY});
     }
     return getWindowFrame(asset);
   }
