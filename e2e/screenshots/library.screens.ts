@@ -8,13 +8,16 @@ import {
 } from '@/e2e/support/grid';
 import {getCenter} from '@/e2e/support/touchscreen';
 
-test('library', async ({page, openApp, captureScreen, touchscreen}) => {
+test('library', async ({page, openApp, touchscreen, captureScreen}) => {
   await openApp('/library');
   await getThumbnails(page).first().waitFor();
   await captureScreen('library');
 
   await tapButton(page, 'Select');
-  await page.getByRole('button', {name: /^Select ./}).last().tap();
+  await page
+    .getByRole('button', {name: /^Select ./})
+    .last()
+    .tap();
   await captureScreen('library-selection');
   await tapButton(page, 'Cancel');
 
@@ -32,7 +35,7 @@ test('library', async ({page, openApp, captureScreen, touchscreen}) => {
   }
 });
 
-test('date index', async ({page, openApp, captureScreen, touchscreen}) => {
+test('date index', async ({page, openApp, touchscreen, captureScreen}) => {
   await storeViewPrefs(page, {gridColumns: 10, wideGridColumns: 10});
   await openApp('/library', {assetCount: 100_000});
   const yearLabel = getDateIndex(page).getByText(/^’/).nth(5);
@@ -58,12 +61,7 @@ test('one day', async ({page, openApp, captureScreen}) => {
   await captureScreen('latest');
 });
 
-test('loading and error', async ({
-  page,
-  openApp,
-  captureScreen,
-  consoleProblems,
-}) => {
+test('loading and error', async ({page, openApp, captureScreen}) => {
   await openApp('/library', {
     stalledCalls: 'listNewestAssets',
     failingCalls: 'listNewestAssets',
@@ -76,8 +74,6 @@ test('loading and error', async ({
   );
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen('library-error');
-  // The injected failure is logged as an error.
-  consoleProblems.length = 0;
 });
 
 test('limited access', async ({page, openApp, captureScreen}) => {

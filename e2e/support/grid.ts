@@ -1,4 +1,13 @@
-export const DAY_HEADER_HEIGHT = 44;
+import {createLibraryAsset} from '@/e2e/support/fixtures';
+import {getCenter} from '@/e2e/support/touchscreen';
+
+const DAY_HEADER_HEIGHT = 44;
+
+export function createDayAssets(idPrefix, creationDate, assetCount) {
+  return Array.from({length: assetCount}, (_, index) =>
+    createLibraryAsset(`${idPrefix}${index}`, creationDate),
+  );
+}
 
 export function getGrid(page) {
   return page.getByTestId('asset-grid').filter({visible: true});
@@ -78,4 +87,48 @@ export async function collectAllThumbnails(page) {
     }
   } while (await scrollGridBy(page, 300));
   return Array.from(thumbnailsById.values());
+}
+
+/** Drags over the year, month and day of `timeMs` and returns the day's title. */
+export async function dragIndexToDay(page, touchscreen, timeMs) {
+  const labels = await page.evaluate(time => {
+    const formatDate = options =>
+      new Date(time).toLocaleDateString('en-US', options);
+    return {
+      year: `’${formatDate({year: '2-digit'})}`,
+      month: formatDate({month: 'short'}),
+      day: formatDate({day: 'numeric'}),
+      title: formatDate({dateStyle: 'long'}),
+    };
+  }, timeMs);
+
+  let point = await getCenter(getDateIndex(page).getByText(labels.year));
+  await touchscreen.startTouch({x: point.x, y: point.y - 10});
+  await touchscreen.moveTouch(point);
+  for (const level of ['month', 'day']) {
+    const labelCenter = await getCenter(
+      page
+        .getByTestId(`date-index-${level}`)
+        .getByText(labels[level], {exact: true}),
+    );
+    await touchscreen.moveTouch({x: labelCenter.x, y: point.y});
+    await touchscreen.moveTouch(labelCenter);
+    point = labelCenter;
+  }
+  await touchscreen.endTouch();
+  return labels.title;
+}
+
+/** The distance from the top of the list to a day's header row; null if unmounted. */
+export function getHeaderOffset(page, title) {
+  return getGrid(page).evaluate((grid, headerTitle) => {
+    const heading = Array.from(grid.querySelectorAll('[role=heading]')).find(
+      element => element.textContent === headerTitle,
+    );
+    if (!heading) {
+      return null;
+    }
+    const {top} = heading.parentElement.getBoundingClientRect();
+    return top - grid.getBoundingClientRect().top;
+  }, title);
 }
