@@ -70,7 +70,8 @@ export function DateSlider({
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, role="slider" does not set the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label="Date index"
       aria-valuetext={formatDay(sections[sectionIndex].dayKey, 'long', locale)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}

@@ -129,7 +129,7 @@ describe('columns', () => {
 describe('date index', () => {
   it('steps to the previous month for a screen reader', async () => {
     await renderLibrary();
-    const dateIndex = screen.getByLabelText('Date index');
+    const dateIndex = screen.getByRole('adjustable', {name: 'Date index'});
 
     await fireEvent(dateIndex, 'accessibilityAction', {
       nativeEvent: {actionName: 'decrement'},
