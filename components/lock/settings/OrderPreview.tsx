@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {AssetImage} from '@/components/common/AssetImage';
 import {RADIUS, SPACING} from '@/constants/theme';
+import {getDayKey} from '@/domain/dayKey';
 import {orderAssets} from '@/domain/lock/displayOrder';
 import {getFilenameStem} from '@/domain/lock/filenameStem';
 import {useLockScope} from '@/hooks/lock/useLockScope';
@@ -12,7 +13,6 @@ import {useLocale} from '@/hooks/useLocale';
 import {useScopeAssets} from '@/hooks/useScopeAssets';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
-import {getDayKey} from '@/domain/dayKey';
 
 const SAMPLE_COUNT = 3;
 
