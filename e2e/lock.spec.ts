@@ -149,6 +149,17 @@ test('a resumed slideshow resets the zoom', async ({
   await expect.poll(getContentWidth).toBe(390);
 });
 
+test('zooming hides the caption', async ({page, openApp, touchscreen}) => {
+  await storeLockSettings(page, {captionKind: 'date'});
+  await openApp('/settings', parameters);
+  await startLock(page, 'Start Kiosk');
+  await page.getByText('June 27, 2026').waitFor();
+
+  await touchscreen.pinchAt(CENTER, 60, 260);
+
+  await expect(page.getByText('June 27, 2026')).toBeHidden();
+});
+
 test('history navigation does not leave the lock', async ({page, openApp}) => {
   await storeLockSettings(page, {source: SHOP_SOURCE});
   await openApp('/library', parameters);

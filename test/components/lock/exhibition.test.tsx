@@ -1,5 +1,10 @@
-import {fireEvent, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
+import {createRawAsset} from '@/test/support/createAsset';
 import {
   listPageIds,
   renderLocked,
@@ -50,6 +55,32 @@ describe('slideshow', () => {
     await waitForIdleTimeout();
 
     expect(getCurrentAssetId()).toBe('b');
+  });
+
+  it('does not start while the visitor is dragging', async () => {
+    await renderExhibition();
+    await advanceTime(IDLE_TIMEOUT_MS / 2);
+
+    await act(() =>
+      fireGestureHandler(getByGestureTestId('pager-drag'), [
+        {translationX: 0},
+        {translationX: 1},
+        {translationX: 2},
+      ]),
+    );
+    await advanceTime(IDLE_TIMEOUT_MS - 1);
+
+    expect(screen.queryByTestId('slideshow')).toBeNull();
+  });
+
+  it('plays a video muted', async () => {
+    await renderExhibition({
+      assets: [createRawAsset({id: 'a', mediaType: 'video'})],
+    });
+
+    await waitForIdleTimeout();
+
+    expect(screen.getByTestId('video').props.isMuted).toBe(true);
   });
 
   it('loops although the Loop setting is off', async () => {
