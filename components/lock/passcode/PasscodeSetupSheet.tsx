@@ -3,7 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {Sheet} from '@/components/common/Sheet';
 import {PasscodeForm} from '@/components/lock/passcode/PasscodeForm';
 import {MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH} from '@/domain/lock/passcode';
-import {useAsyncAction} from '@/hooks/useAsyncAction';
+import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 
 type PasscodeSetupSheetProps = {
@@ -18,32 +18,46 @@ export function PasscodeSetupSheet({
   onSaved,
   onCancel,
 }: PasscodeSetupSheetProps): ReactNode {
+  const {logger} = useServices();
   const {passcodeStore} = useStores();
   const [firstEntry, setFirstEntry] = useState<string | null>(null);
-  const [hasMismatch, setHasMismatch] = useState(false);
-  const {runAction: savePasscode, isPending} = useAsyncAction(
-    async (passcode: string) => {
-      await passcodeStore.getState().savePasscode(passcode);
-      setFirstEntry(null);
-      onSaved?.();
-    },
-    "Couldn't save the passcode",
-  );
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
   const isConfirming = firstEntry !== null;
 
-  function submitEntry(passcode: string): boolean {
-    const isMismatch = isConfirming && passcode !== firstEntry;
-    setHasMismatch(isMismatch);
-    setFirstEntry(isMismatch ? null : passcode);
-    if (passcode === firstEntry) {
-      savePasscode(passcode);
+  async function savePasscode(passcode: string): Promise<void> {
+    setIsSaving(true);
+    try {
+      await passcodeStore.getState().savePasscode(passcode);
+      if (onSaved) {
+        onSaved();
+      }
+    } catch (error) {
+      logger.logError('Failed to store the passcode hash', error);
+      setErrorMessage("Couldn't save the passcode");
     }
-    return !isMismatch;
+    setFirstEntry(null);
+    setIsSaving(false);
+  }
+
+  function submitEntry(passcode: string): boolean {
+    if (!isConfirming) {
+      setFirstEntry(passcode);
+      setErrorMessage(null);
+      return true;
+    }
+    if (passcode !== firstEntry) {
+      setFirstEntry(null);
+      setErrorMessage("Passcodes didn't match. Start again.");
+      return false;
+    }
+    void savePasscode(passcode);
+    return true;
   }
 
   function cancelSetup(): void {
     setFirstEntry(null);
-    setHasMismatch(false);
+    setErrorMessage(null);
     onCancel();
   }
 
@@ -61,10 +75,8 @@ export function PasscodeSetupSheet({
     >
       <PasscodeForm
         submitLabel={isConfirming ? 'Save' : 'Next'}
-        errorMessage={
-          hasMismatch ? "Passcodes didn't match. Start again." : null
-        }
-        isDisabled={isPending}
+        errorMessage={errorMessage}
+        isDisabled={isSaving}
         onSubmit={submitEntry}
         onCancel={cancelSetup}
       />
