@@ -78,3 +78,22 @@ export function normalizeAsset(rawAsset: RawAsset): Asset {
     isFavorite: rawAsset.isFavorite,
   };
 }
+
+/** Names each field, because a reload compares every asset of the library. */
+export function areAssetsEqual(first: Asset, second: Asset): boolean {
+  return (
+    first.id === second.id &&
+    first.uri === second.uri &&
+    first.filename === second.filename &&
+    first.mediaType === second.mediaType &&
+    first.isScreenshot === second.isScreenshot &&
+    first.timeMs === second.timeMs &&
+    first.modificationTimeMs === second.modificationTimeMs &&
+    first.latitude === second.latitude &&
+    first.longitude === second.longitude &&
+    first.width === second.width &&
+    first.height === second.height &&
+    first.durationMs === second.durationMs &&
+    first.isFavorite === second.isFavorite
+  );
+}

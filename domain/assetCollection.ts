@@ -1,6 +1,6 @@
 import {weakMapMemoize} from 'reselect';
 
-import type {Asset} from '@/domain/asset';
+import {areAssetsEqual, type Asset} from '@/domain/asset';
 import {
   compareAssets,
   findAssetIndex,
@@ -27,6 +27,39 @@ const MAX_SPLICE_COUNT = 4;
 
 export function createEmptyCollection(): AssetCollection {
   return {assets: [], assetsById: new Map()};
+}
+
+export function createDeletions(
+  assetIds: readonly string[],
+): Map<string, Asset | null> {
+  return new Map(assetIds.map(assetId => [assetId, null]));
+}
+
+/** Whether `areEqual` holds for the two assets at every index. */
+export function areCollectionsEqual(
+  first: AssetCollection,
+  second: AssetCollection,
+  areEqual: (firstAsset: Asset, secondAsset: Asset) => boolean,
+): boolean {
+  return (
+    first.assets.length === second.assets.length &&
+    first.assets.every((asset, index) => areEqual(asset, second.assets[index]))
+  );
+}
+
+/** A change event repeats each of the app's own writes. */
+function omitAppliedChanges(
+  {assetsById}: AssetCollection,
+  changes: AssetChanges,
+): AssetChanges {
+  return new Map(
+    Array.from(changes).filter(([assetId, asset]) => {
+      const currentAsset = assetsById.get(assetId) ?? null;
+      return asset && currentAsset
+        ? !areAssetsEqual(asset, currentAsset)
+        : asset !== currentAsset;
+    }),
+  );
 }
 
 function spliceChanges(
@@ -60,11 +93,15 @@ function mergeChanges(
   );
 }
 
-/** The result replaces `collection`, whose index is no longer valid. */
+/**
+ * Returns `collection` itself if nothing differs. Any other result replaces
+ * `collection`, whose index is then no longer valid.
+ */
 export function applyAssetChanges(
   collection: AssetCollection,
-  changes: AssetChanges,
+  reportedChanges: AssetChanges,
 ): AssetCollection {
+  const changes = omitAppliedChanges(collection, reportedChanges);
   if (changes.size === 0) {
     return collection;
   }
@@ -83,7 +120,7 @@ export function applyAssetChanges(
   return {assets, assetsById};
 }
 
-export type CollectionBuilder = {
+type CollectionBuilder = {
   /** Ignores an id that was added before. */
   addAsset: (asset: Asset) => void;
   buildCollection: () => AssetCollection;

@@ -1,49 +1,77 @@
+import {chunk} from 'es-toolkit/array';
 import {delay} from 'es-toolkit/promise';
 
-import {normalizeAsset, type RawAsset} from '@/domain/asset';
 import {
+  areAssetsEqual,
+  type Asset,
+  normalizeAsset,
+  type RawAsset,
+} from '@/domain/asset';
+import {
+  type AssetChanges,
   type AssetCollection,
-  type CollectionBuilder,
   createCollectionBuilder,
+  createDeletions,
 } from '@/domain/assetCollection';
 import type {AssetPage, PhotoLibrary} from '@/services/photoLibrary';
 
+type ListingOptions = {
+  /** An unchanged asset keeps its object, so that its views do not render. */
+  knownAssetsById: ReadonlyMap<string, Asset>;
+  /** Once true, the listing stops early with a partial result. */
+  isCancelled: () => boolean;
+};
+
 /** Android lists everything in one page; input is handled between batches. */
 const BATCH_ASSET_COUNT = 5_000;
-
-async function addRawAssets(
-  builder: CollectionBuilder,
-  rawAssets: readonly RawAsset[],
-): Promise<void> {
-  for (let index = 0; index < rawAssets.length; index += BATCH_ASSET_COUNT) {
-    if (index > 0) {
-      await delay(0);
-    }
-    rawAssets
-      .slice(index, index + BATCH_ASSET_COUNT)
-      .forEach(rawAsset => builder.addAsset(normalizeAsset(rawAsset)));
-  }
-}
 
 export async function listNewestAssets(
   photoLibrary: PhotoLibrary,
 ): Promise<AssetCollection> {
   const builder = createCollectionBuilder();
-  await addRawAssets(builder, await photoLibrary.listNewestAssets());
+  for (const rawAsset of await photoLibrary.listNewestAssets()) {
+    builder.addAsset(normalizeAsset(rawAsset));
+  }
   return builder.buildCollection();
 }
 
-/** Stops early, with a partial result, once `isCancelled` returns true. */
 export async function listAllAssets(
   photoLibrary: PhotoLibrary,
-  isCancelled: () => boolean,
+  {knownAssetsById, isCancelled}: ListingOptions,
 ): Promise<AssetCollection> {
   const builder = createCollectionBuilder();
+
+  function addRawAsset(rawAsset: RawAsset): void {
+    const asset = normalizeAsset(rawAsset);
+    const knownAsset = knownAssetsById.get(asset.id);
+    builder.addAsset(
+      knownAsset && areAssetsEqual(knownAsset, asset) ? knownAsset : asset,
+    );
+  }
+
   let cursor: string | null = null;
   do {
     const page: AssetPage = await photoLibrary.listAssetPage(cursor);
-    await addRawAssets(builder, page.assets);
+    const batches = chunk(page.assets, BATCH_ASSET_COUNT);
+    for (const [batchIndex, batch] of batches.entries()) {
+      if (batchIndex > 0) {
+        await delay(0);
+      }
+      batch.forEach(addRawAsset);
+    }
     cursor = page.nextCursor;
   } while (cursor !== null && !isCancelled());
   return builder.buildCollection();
+}
+
+/** An id that the library omits counts as deleted. */
+export async function readAssetChanges(
+  photoLibrary: PhotoLibrary,
+  assetIds: readonly string[],
+): Promise<AssetChanges> {
+  const changes = createDeletions(assetIds);
+  for (const rawAsset of await photoLibrary.getAssets(assetIds)) {
+    changes.set(rawAsset.id, normalizeAsset(rawAsset));
+  }
+  return changes;
 }

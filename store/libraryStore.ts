@@ -1,14 +1,12 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {shallow} from 'zustand/vanilla/shallow';
 
-import {type Asset, normalizeAsset} from '@/domain/asset';
 import {
-  applyAssetChanges,
   type AssetCollection,
+  createDeletions,
   createEmptyCollection,
 } from '@/domain/assetCollection';
 import type {Services} from '@/services/services';
-import {listAllAssets, listNewestAssets} from '@/store/libraryListing';
+import {createLibraryReader} from '@/store/libraryReader';
 import {startLibrarySync} from '@/store/librarySync';
 import type {PermissionStore} from '@/store/permissionStore';
 
@@ -20,15 +18,18 @@ export type LibraryState = {
   loadStatus: LoadStatus;
   /** Discards the assets, then publishes the newest page and then all. */
   loadAssets: () => Promise<void>;
-  /** Lists everything again and keeps the current assets meanwhile. */
+  /**
+   * Lists everything again, after the running listing if there is one. Loaded
+   * assets stay meanwhile, and also after a failure, which is then retried.
+   */
   reloadAssets: () => Promise<void>;
   clearAssets: () => void;
   /** Reads the given assets again, without a full listing. */
   refreshAssets: (assetIds: readonly string[]) => Promise<void>;
   removeAssets: (assetIds: readonly string[]) => void;
   /**
-   * Holds back change events during a bulk write. The returned function applies
-   * them together.
+   * Defers reading changed assets during a bulk write. The returned function
+   * reads them together.
    */
   deferChanges: () => () => void;
   isDeferringChanges: boolean;
@@ -47,119 +48,20 @@ export type LibraryServices = Pick<
   'photoLibrary' | 'appLifecycle' | 'logger'
 >;
 
-/** A listing fails if its cursor asset is deleted meanwhile. */
-const MAX_LISTING_ATTEMPT_COUNT = 3;
-
 export function createLibraryStore(
   services: LibraryServices,
   permissionStore: PermissionStore,
 ): LibraryStore {
-  const {photoLibrary, logger} = services;
+  const {photoLibrary} = services;
 
   return createStore((set, get, store) => {
-    /** The running listing, with the changes that it may have missed. */
-    let activeListing: {changes: Map<string, Asset | null>} | null = null;
-    /** Incremented when the assets are discarded, to drop late results. */
-    let generation = 0;
-
-    function resetAssets(loadStatus: LoadStatus): void {
-      activeListing = null;
-      generation++;
-      set({collection: createEmptyCollection(), loadStatus});
-    }
-
-    async function runListing(attemptNumber: number): Promise<void> {
-      const listing = {changes: new Map<string, Asset | null>()};
-      activeListing = listing;
-
-      function isCancelled(): boolean {
-        return activeListing !== listing;
-      }
-
-      function publishCollection(
-        collection: AssetCollection,
-        loadStatus: LoadStatus,
-      ): void {
-        if (!isCancelled()) {
-          activeListing = loadStatus === 'loading' ? listing : null;
-          set({
-            collection: applyAssetChanges(collection, listing.changes),
-            loadStatus,
-          });
-        }
-      }
-
-      try {
-        if (get().loadStatus !== 'complete') {
-          publishCollection(await listNewestAssets(photoLibrary), 'loading');
-        }
-        publishCollection(
-          await listAllAssets(photoLibrary, isCancelled),
-          'complete',
-        );
-      } catch (error) {
-        if (isCancelled()) {
-          return;
-        }
-        if (attemptNumber < MAX_LISTING_ATTEMPT_COUNT) {
-          return runListing(attemptNumber + 1);
-        }
-        logger.logError(
-          `Failed to list assets, attemptNumber=${attemptNumber}`,
-          error,
-        );
-        resetAssets('error');
-      }
-    }
-
-    function applyChanges(changes: Map<string, Asset | null>): void {
-      const {collection} = get();
-      changes.forEach((asset, assetId) => {
-        activeListing?.changes.set(assetId, asset);
-        // Each of our own writes is reported again by a change event.
-        if (shallow(asset, collection.assetsById.get(assetId) ?? null)) {
-          changes.delete(assetId);
-        }
-      });
-      set({collection: applyAssetChanges(collection, changes)});
-    }
-
-    function createDeletions(
-      assetIds: readonly string[],
-    ): Map<string, Asset | null> {
-      return new Map(assetIds.map(assetId => [assetId, null]));
-    }
+    const {applyChanges, ...readActions} = createLibraryReader(services, store);
 
     return {
       collection: createEmptyCollection(),
       loadStatus: 'loading',
       isDeferringChanges: false,
-      loadAssets: () => {
-        resetAssets('loading');
-        return runListing(1);
-      },
-      reloadAssets: () => runListing(1),
-      clearAssets: () => resetAssets('complete'),
-      refreshAssets: async assetIds => {
-        const startGeneration = generation;
-        try {
-          const changes = createDeletions(assetIds);
-          for (const rawAsset of await photoLibrary.getAssets(assetIds)) {
-            changes.set(rawAsset.id, normalizeAsset(rawAsset));
-          }
-          if (generation === startGeneration) {
-            applyChanges(changes);
-          }
-        } catch (error) {
-          logger.logError(
-            `Failed to read assets, assetCount=${assetIds.length}`,
-            error,
-          );
-          if (generation === startGeneration) {
-            await runListing(1);
-          }
-        }
-      },
+      ...readActions,
       removeAssets: assetIds => applyChanges(createDeletions(assetIds)),
       deferChanges: () => {
         set({isDeferringChanges: true});

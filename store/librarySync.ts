@@ -1,3 +1,4 @@
+import {getUtcOffsetMs} from '@/domain/dayKey';
 import type {LibraryChange} from '@/services/photoLibrary';
 import {hasPhotoAccess} from '@/services/photoPermission';
 import type {LibraryServices, LibraryStore} from '@/store/libraryStore';
@@ -17,45 +18,53 @@ export function startLibrarySync(
 ): () => void {
   const {loadAssets, reloadAssets, clearAssets, refreshAssets, removeAssets} =
     libraryStore.getState();
-  const pendingChanges: LibraryChange[] = [];
+  const pendingIds = new Set<string>();
+  let hasUnspecifiedChange = false;
   let unsubscribeFromChanges: (() => void) | null = null;
+  let utcOffsetMs = getUtcOffsetMs(Date.now());
 
-  function flushChanges(): void {
+  function clearPendingChanges(): void {
+    pendingIds.clear();
+    hasUnspecifiedChange = false;
+  }
+
+  function readPendingChanges(): void {
+    const {isDeferringChanges, loadStatus} = libraryStore.getState();
     if (
-      pendingChanges.length === 0 ||
-      libraryStore.getState().isDeferringChanges
+      isDeferringChanges ||
+      (!hasUnspecifiedChange && pendingIds.size === 0)
     ) {
       return;
     }
-    const changes = pendingChanges.splice(0);
-    const incrementalChanges = changes.filter(
-      change => change.kind === 'incremental',
-    );
-    const changedIds = incrementalChanges.flatMap(change => change.changedIds);
+    const changedIds = Array.from(pendingIds);
+    // After a failed load, the changed assets would appear as the whole library.
+    const isListingRequired =
+      hasUnspecifiedChange ||
+      changedIds.length > MAX_INCREMENTAL_ID_COUNT ||
+      loadStatus === 'error';
+    clearPendingChanges();
+    void (isListingRequired ? reloadAssets() : refreshAssets(changedIds));
+  }
 
-    removeAssets(incrementalChanges.flatMap(change => change.deletedIds));
-    if (
-      incrementalChanges.length < changes.length ||
-      changedIds.length > MAX_INCREMENTAL_ID_COUNT
-    ) {
-      void reloadAssets();
-    } else if (changedIds.length > 0) {
-      void refreshAssets(changedIds);
+  function handleChange(change: LibraryChange): void {
+    if (change.kind === 'incremental') {
+      removeAssets(change.deletedIds);
+      change.changedIds.forEach(assetId => pendingIds.add(assetId));
+    } else {
+      hasUnspecifiedChange = true;
     }
+    readPendingChanges();
   }
 
   function applyPermissionStatus(): void {
     unsubscribeFromChanges?.();
     unsubscribeFromChanges = null;
-    pendingChanges.length = 0;
+    clearPendingChanges();
     if (!hasPhotoAccess(permissionStore.getState().permissionStatus)) {
       clearAssets();
       return;
     }
-    unsubscribeFromChanges = photoLibrary.subscribeToChanges(change => {
-      pendingChanges.push(change);
-      flushChanges();
-    });
+    unsubscribeFromChanges = photoLibrary.subscribeToChanges(handleChange);
     void loadAssets();
   }
 
@@ -70,9 +79,20 @@ export function startLibrarySync(
     }
   }
 
+  /** Day sections are cached per asset array, so a copy invalidates them. */
+  function applyTimeZone(): void {
+    const previousOffsetMs = utcOffsetMs;
+    utcOffsetMs = getUtcOffsetMs(Date.now());
+    if (utcOffsetMs !== previousOffsetMs) {
+      libraryStore.setState(({collection}) => ({
+        collection: {...collection, assets: collection.assets.slice()},
+      }));
+    }
+  }
+
   applyPermissionStatus();
   const unsubscribers = [
-    libraryStore.subscribe(flushChanges),
+    libraryStore.subscribe(readPendingChanges),
     permissionStore.subscribe((state, previousState) => {
       if (state.permissionStatus !== previousState.permissionStatus) {
         applyPermissionStatus();
@@ -80,6 +100,7 @@ export function startLibrarySync(
     }),
     appLifecycle.subscribeToForeground(isForeground => {
       if (isForeground) {
+        applyTimeZone();
         reloadUnreportedChanges();
       }
     }),

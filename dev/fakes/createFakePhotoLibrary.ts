@@ -20,6 +20,18 @@ function removeLocation(asset: RawAsset): RawAsset {
   return {...asset, latitude: null, longitude: null};
 }
 
+/** As on iOS, a cursor is the id of the last asset of the previous page. */
+function findCursorIndex(
+  records: readonly AssetRecord[],
+  cursor: string,
+): number {
+  const index = records.findIndex(record => record.id === cursor);
+  if (index === -1) {
+    throw new Error(`No accessible asset matches cursor=${cursor}`);
+  }
+  return index;
+}
+
 export function createFakePhotoLibrary(device: FakeDevice): PhotoLibrary {
   const {mediaStore} = device;
   const isIos = device.info.platform === 'ios';
@@ -55,11 +67,12 @@ export function createFakePhotoLibrary(device: FakeDevice): PhotoLibrary {
     listAssetPage: async cursor => {
       await beginLibraryCall(device, 'listAssetPage');
       const records = listAccessibleRecords();
-      const startIndex = Number(cursor);
+      const startIndex =
+        cursor === null ? 0 : findCursorIndex(records, cursor) + 1;
       const endIndex = isIos ? startIndex + IOS_PAGE_SIZE : records.length;
       return {
         assets: records.slice(startIndex, endIndex).map(getListedAsset),
-        nextCursor: endIndex < records.length ? String(endIndex) : null,
+        nextCursor: endIndex < records.length ? records[endIndex - 1].id : null,
       };
     },
     getAssets: async assetIds => {
@@ -80,7 +93,7 @@ export function createFakePhotoLibrary(device: FakeDevice): PhotoLibrary {
             ),
             deletedIds: changes.flatMap(change => change.deletedIds),
           });
-        } else if (changes.some(change => !change.isUpdateOnly)) {
+        } else if (changes.some(change => !change.isUnreportedOnAndroid)) {
           listener({kind: 'unspecified'});
         }
       }, CHANGE_DEBOUNCE_MS);

@@ -3,7 +3,7 @@ import type {AlbumRecord, AssetRecord} from '@/dev/library/assetRecord';
 export type MediaStoreChange = {
   changedIds: string[];
   deletedIds: string[];
-  isUpdateOnly?: boolean;
+  isUnreportedOnAndroid?: boolean;
 };
 
 /** The system's photo database. Tests change it as another app would. */
@@ -63,7 +63,11 @@ export function createFakeMediaStore(
         throw new Error(`No record has assetId=${assetId}`);
       }
       recordsById.set(assetId, {...record, ...fields});
-      emitChange({changedIds: [assetId], deletedIds: [], isUpdateOnly: true});
+      emitChange({
+        changedIds: [assetId],
+        deletedIds: [],
+        isUnreportedOnAndroid: true,
+      });
     },
     removeRecords: assetIds => {
       assetIds.forEach(assetId => recordsById.delete(assetId));
@@ -73,7 +77,10 @@ export function createFakeMediaStore(
     changeLimitedSelection: (addedIds, revokedIds) => {
       addedIds.forEach(assetId => limitedIds.add(assetId));
       revokedIds.forEach(assetId => limitedIds.delete(assetId));
-      emitChange({changedIds: addedIds, deletedIds: revokedIds});
+      emitChange({
+        changedIds: addedIds,
+        deletedIds: revokedIds,
+      });
     },
     subscribeToChanges: listener => {
       listeners.add(listener);

@@ -1,3 +1,4 @@
+import {areAssetsEqual} from '@/domain/asset';
 import {createAsset} from '@/test/support/createAsset';
 
 const MODIFICATION_TIME_MS = Date.UTC(2021, 4, 4, 12);
@@ -61,5 +62,17 @@ describe('normalizeAsset', () => {
       width: 0,
       height: 0,
     });
+  });
+});
+
+describe('areAssetsEqual', () => {
+  it('accepts two reads of one asset', () => {
+    expect(areAssetsEqual(createAsset(), createAsset())).toBe(true);
+  });
+
+  it.each(Object.keys(createAsset()))('compares %s', fieldName => {
+    const changedAsset = {...createAsset(), [fieldName]: 'changed'};
+
+    expect(areAssetsEqual(createAsset(), changedAsset)).toBe(false);
   });
 });

@@ -23,7 +23,10 @@ describe('photoLibrary listing on iOS', () => {
   it('lists 10,001 cloud assets in four calls, none per asset', async () => {
     addRows(10_001, {isInCloud: true});
 
-    const {assets} = await listAllAssets(photoLibrary, () => false);
+    const {assets} = await listAllAssets(photoLibrary, {
+      knownAssetsById: new Map(),
+      isCancelled: () => false,
+    });
 
     expect(assets.length).toBe(10_001);
     expect(nativeLibrary.callNames).toEqual([
