@@ -19,3 +19,7 @@ export function normalizeFileUri(fileUri: string): string {
     .map(segment => encodePathSegment(decodeURIComponent(segment)));
   return FILE_SCHEME + segments.join('/');
 }
+
+export function getUriFilename(fileUri: string): string {
+  return decodeURIComponent(fileUri.slice(fileUri.lastIndexOf('/') + 1));
+}

@@ -5,11 +5,13 @@ import {
 } from 'expo-media-library/legacy';
 
 import type {RawAsset} from '@/domain/asset';
+import {getUriFilename} from '@/services/device/fileUri';
 import {
   createAsset,
   requestDeletion,
   setFavorite,
 } from '@/services/device/mediaLibrary/assetWrites';
+import {createFilenameStorage} from '@/services/device/mediaLibrary/createFilenameStorage';
 import {
   createFavoritesQuery,
   findListedAsset,
@@ -18,6 +20,8 @@ import {
 } from '@/services/device/mediaLibrary/mediaQuery';
 import {readEach} from '@/services/device/mediaLibrary/nativeRequests';
 import {subscribeToChanges} from '@/services/device/mediaLibrary/subscribeToChanges';
+import type {KeyValueStorage} from '@/services/keyValueStorage';
+import type {Logger} from '@/services/logger';
 import type {PhotoLibrary} from '@/services/photoLibrary';
 
 /** The native module reserves memory for this many rows. */
@@ -53,15 +57,28 @@ async function getAsset(assetId: string): Promise<RawAsset | null> {
   return listedAsset && {...listedAsset, ...(await asset.getLocation())};
 }
 
-export function createIosPhotoLibrary(): PhotoLibrary {
+export function createIosPhotoLibrary(
+  keyValueStorage: KeyValueStorage,
+  logger: Logger,
+): PhotoLibrary {
+  const filenameStorage = createFilenameStorage(keyValueStorage, logger);
   // Only legacy rows have a location, and only class rows the favorite flag.
   let favoriteIds = new Set<string>();
+
+  async function restoreFilenames(assets: RawAsset[]): Promise<RawAsset[]> {
+    const filenamesByAssetId = await filenameStorage.loadFilenames();
+    return assets.map(asset => {
+      const filename = filenamesByAssetId.get(asset.id);
+      return filename === undefined ? asset : {...asset, filename};
+    });
+  }
 
   return {
     hasLivePhotos: true,
     hasIncrementalChanges: true,
     isDeletionPermanent: false,
-    listNewestAssets: () => listNewestPage(AssetField.CREATION_TIME),
+    listNewestAssets: async () =>
+      restoreFilenames(await listNewestPage(AssetField.CREATION_TIME)),
     listAssetPage: async cursor => {
       if (cursor === null) {
         favoriteIds = new Set(await listAssetIds(createFavoritesQuery()));
@@ -72,18 +89,24 @@ export function createIosPhotoLibrary(): PhotoLibrary {
         mediaType: ['photo', 'video'],
         sortBy: 'creationTime',
       });
+      const assets = page.assets.map(row =>
+        convertLegacyAsset(row, favoriteIds.has(row.uri)),
+      );
       return {
-        assets: page.assets.map(row =>
-          convertLegacyAsset(row, favoriteIds.has(row.uri)),
-        ),
+        assets: await restoreFilenames(assets),
         nextCursor: page.hasNextPage ? page.endCursor : null,
       };
     },
-    getAssets: assetIds => readEach(assetIds, getAsset),
+    getAssets: async assetIds =>
+      restoreFilenames(await readEach(assetIds, getAsset)),
     subscribeToChanges,
     setFavorite,
     deleteAssets: async assetIds =>
       (await requestDeletion(assetIds)) ? [...assetIds] : [],
-    createAsset: fileUri => createAsset(fileUri),
+    createAsset: async fileUri => {
+      const assetId = await createAsset(fileUri);
+      await filenameStorage.saveFilename(assetId, getUriFilename(fileUri));
+      return assetId;
+    },
   };
 }

@@ -29,7 +29,7 @@ export function createMediaLibraryServices(
   return {
     albumLibrary: createIosAlbumLibrary(),
     assetReader: createIosAssetReader(),
-    photoLibrary: createIosPhotoLibrary(),
+    photoLibrary: createIosPhotoLibrary(keyValueStorage, logger),
     photoPermission: createPhotoPermission(),
   };
 }

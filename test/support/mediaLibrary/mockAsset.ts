@@ -16,18 +16,26 @@ import {
 /** The file names in which Android's `MimeTypeMap` finds an extension. */
 const MIME_TYPE_NAME_PATTERN = /\/[\w.\-()%]+$/;
 
+/** PhotoKit generates a name, and MediaStore numbers one that is taken. */
+function getStoredFilename(fileUri, directory) {
+  const requestedName = decodeURIComponent(fileUri.split('/').pop());
+  if (!isAndroid) {
+    return `IMG_${nativeLibrary.createdRowCount + 1}.JPG`;
+  }
+  const isNameTaken = nativeLibrary.rows.some(
+    row => row.directory === directory && row.filename === requestedName,
+  );
+  return isNameTaken ? requestedName.replace('.', ' (1).') : requestedName;
+}
+
 export function createRowFromFile(fileUri, directory = 'DCIM') {
   if (isAndroid && !MIME_TYPE_NAME_PATTERN.test(fileUri)) {
     throw createNativeError('ERR_UNEXPECTED', 'Primary directory not allowed');
   }
   const content = readMockFile(fileUri);
-  const requestedName = decodeURIComponent(fileUri.split('/').pop());
-  const isNameTaken = nativeLibrary.rows.some(
-    row => row.directory === directory && row.filename === requestedName,
-  );
   const row = addRow({
     directory,
-    filename: isNameTaken ? requestedName.replace('.', ' (1).') : requestedName,
+    filename: getStoredFilename(fileUri, directory),
     creationTime: isAndroid ? null : Date.now(),
     modificationTime: Date.now(),
   });

@@ -29,8 +29,16 @@ describe('an import through the iOS adapters', () => {
       {title: 'Shop', assetIds: ['ph://ID-1/L0/001']},
     ]);
     expect(listMockFiles('file:///')).toEqual([
-      'var/mobile/Media/DCIM/vase.jpg',
+      'var/mobile/Media/DCIM/IMG_1.JPG',
     ]);
+  });
+
+  it('lists the asset under the name of its file', async () => {
+    await runImport(services);
+
+    const {assets} = await services.photoLibrary.listAssetPage(null);
+
+    expect(assets).toMatchObject([{filename: 'vase.jpg'}]);
   });
 
   it('finds by content an asset whose id was not recorded', async () => {
