@@ -17,7 +17,7 @@ type AssetSharing = {
 };
 
 export function useShareAssets(): AssetSharing {
-  const {assetReader, fileSharing} = useServices();
+  const services = useServices();
   const {libraryStore} = useStores();
   const [preparation, setPreparation] = useState<SharePreparation | null>(null);
   const controllerRef = useRef<AbortController>(null);
@@ -29,19 +29,19 @@ export function useShareAssets(): AssetSharing {
     const controller = new AbortController();
     controllerRef.current = controller;
     const assets = getAssetsByIds(libraryStore.getState().collection, assetIds);
-    const files = await prepareSharedFiles(assetReader, assets, {
+    const copyUris = await prepareSharedFiles(services, assets, {
       signal: controller.signal,
       onProgress: setPreparation,
     }).finally(() => setPreparation(null));
-    if (files) {
-      await fileSharing.shareFiles(files);
+    if (copyUris.length > 0) {
+      await services.fileSharing.shareFiles(copyUris);
     }
   }
 
   return {
     shareAssets: useAsyncAction(
       shareAssets,
-      "Couldn't share. Check your connection and try again.",
+      "Couldn't share. Check your connection and free space.",
     ).runAction,
     preparation,
     cancelPreparation: () => controllerRef.current?.abort(),

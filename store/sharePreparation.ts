@@ -1,6 +1,5 @@
 import type {Asset} from '@/domain/asset';
-import type {AssetReader} from '@/services/assetReader';
-import type {SharedFile} from '@/services/fileSharing';
+import type {Services} from '@/services/services';
 
 export type SharePreparation = {readyCount: number; totalCount: number};
 
@@ -12,34 +11,43 @@ type PreparationOptions = {
 /** Local files are ready sooner than this, and need no progress. */
 const PROGRESS_INTERVAL_MS = 250;
 
-/** Reads or downloads the originals. Resolves to null once `signal` aborts. */
+/**
+ * Downloads and copies the originals, and resolves to the URIs of the copies, or
+ * to none once `signal` aborts.
+ */
 export async function prepareSharedFiles(
-  assetReader: AssetReader,
+  {assetReader, fileSharing}: Pick<Services, 'assetReader' | 'fileSharing'>,
   assets: readonly Asset[],
   {signal, onProgress}: PreparationOptions,
-): Promise<SharedFile[] | null> {
-  const files: SharedFile[] = [];
-  // A download cannot be cancelled, only abandoned.
+): Promise<string[]> {
+  const copyUris: string[] = [];
+  // A download cannot be cancelled, so its result is ignored.
   const cancellation = new Promise<null>(resolve =>
     signal.addEventListener('abort', () => resolve(null)),
   );
   const intervalId = setInterval(
-    () => onProgress({readyCount: files.length, totalCount: assets.length}),
+    () => onProgress({readyCount: copyUris.length, totalCount: assets.length}),
     PROGRESS_INTERVAL_MS,
   );
 
   try {
     for (const {id, filename} of assets) {
-      const fileUri = await Promise.race([
+      const copyUri = await Promise.race([
         cancellation,
-        assetReader.getFileUri(id),
+        assetReader
+          .getFileUri(id)
+          .then(fileUri =>
+            signal.aborted
+              ? null
+              : fileSharing.createSharedCopy(fileUri, filename),
+          ),
       ]);
-      if (fileUri === null) {
-        return null;
+      if (copyUri === null) {
+        return [];
       }
-      files.push({fileUri, filename});
+      copyUris.push(copyUri);
     }
-    return files;
+    return copyUris;
   } finally {
     clearInterval(intervalId);
   }

@@ -1,13 +1,16 @@
 import Share from 'lucide-react-native/icons/share';
 import type {ReactNode} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {ProgressBar} from '@/components/common/ProgressBar';
 import {Sheet} from '@/components/common/Sheet';
 import {ToolbarButton} from '@/components/common/ToolbarButton';
+import {SPACING} from '@/constants/theme';
 import {useLocale} from '@/hooks/useLocale';
 import {useShareAssets} from '@/hooks/useShareAssets';
+import {useTheme} from '@/hooks/useTheme';
 import {formatNumber} from '@/utils/numberFormat';
 
 export function ShareButton({
@@ -15,6 +18,7 @@ export function ShareButton({
 }: {
   assetIds: ReadonlySet<string>;
 }): ReactNode {
+  const {colors} = useTheme();
   const locale = useLocale();
   const {shareAssets, preparation, cancelPreparation} = useShareAssets();
   const {readyCount, totalCount} = preparation ?? {
@@ -41,10 +45,13 @@ export function ShareButton({
           label="Preparing to share"
           progress={readyCount / Math.max(1, totalCount)}
         />
-        <AppText variant="captionStrong" isCentered>
-          {formatNumber(readyCount, locale)} of{' '}
-          {formatNumber(totalCount, locale)} ready
-        </AppText>
+        <View style={styles.status}>
+          <ActivityIndicator aria-hidden color={colors.accent} />
+          <AppText variant="captionStrong">
+            {formatNumber(readyCount, locale)} of{' '}
+            {formatNumber(totalCount, locale)} ready
+          </AppText>
+        </View>
         <Button
           label="Cancel"
           variant="card"
@@ -55,3 +62,12 @@ export function ShareButton({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+});

@@ -3,13 +3,16 @@ import {shareAsync} from 'expo-sharing';
 import Share from 'react-native-share';
 
 import {createTemporaryDirectory} from '@/services/device/temporaryDirectory';
-import type {FileSharing, SharedFile} from '@/services/fileSharing';
+import type {FileSharing} from '@/services/fileSharing';
 
 /** Path separators, and URI syntax that the native modules leave unescaped. */
 const UNSAFE_CHARACTER_PATTERN = /["#%*/:<>?[\\\]^`{|}]/g;
 
 /** Both libraries serve files only from the app's cache. */
-async function copyToCache({fileUri, filename}: SharedFile): Promise<string> {
+async function createSharedCopy(
+  fileUri: string,
+  filename: string,
+): Promise<string> {
   const sourceFile = new File(fileUri);
   const safeFilename = filename.replace(UNSAFE_CHARACTER_PATTERN, '_');
   const baseName = safeFilename.replace(/\.[^.]*$/, '') || 'Photo';
@@ -24,11 +27,8 @@ async function copyToCache({fileUri, filename}: SharedFile): Promise<string> {
 
 export function createFileSharing(): FileSharing {
   return {
-    shareFiles: async files => {
-      const urls: string[] = [];
-      for (const file of files) {
-        urls.push(await copyToCache(file));
-      }
+    createSharedCopy,
+    shareFiles: async urls => {
       if (urls.length === 1) {
         await shareAsync(urls[0]);
       } else {

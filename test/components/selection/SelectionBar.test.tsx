@@ -133,6 +133,20 @@ describe('Share', () => {
     expect(device.showPrompt).not.toHaveBeenCalled();
   });
 
+  it('can be cancelled while local files are copied', async () => {
+    const device = await selectAssets(['a'], {
+      stalledCalls: ['createSharedCopy'],
+    });
+    await pressButton('Share');
+    await advanceTime(500);
+
+    await pressButton('Cancel');
+    device.state.setState({stalledCalls: []});
+    await advanceTime(1_000);
+
+    expect(device.showPrompt).not.toHaveBeenCalled();
+  });
+
   it('shares nothing when one download fails', async () => {
     const device = await selectAssets(['a', 'cloud'], {isOnline: false});
 
