@@ -21,7 +21,7 @@ import {deleteTemporaryDirectories} from '@/services/device/temporaryDirectory';
 import type {CoreServices, Services} from '@/services/services';
 
 export function createDeviceServices(): Services {
-  deleteTemporaryDirectories();
+  deleteTemporaryDirectories(deviceLogger);
   const mediaLibraryServices = createMediaLibraryServices(
     AsyncStorage,
     deviceLogger,

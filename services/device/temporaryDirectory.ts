@@ -1,6 +1,8 @@
 import {randomUUID} from 'expo-crypto';
 import {Directory, Paths} from 'expo-file-system';
 
+import type {Logger} from '@/services/logger';
+
 const TEMPORARY_DIRECTORY_NAME = 'temporary';
 /** Where expo-image-manipulator saves its results. */
 const MANIPULATOR_DIRECTORY_NAME = 'ImageManipulator';
@@ -16,12 +18,16 @@ export function createTemporaryDirectory(): Directory {
   return directory;
 }
 
-/** Removes every copy of a photo that an earlier run left on disk. */
-export function deleteTemporaryDirectories(): void {
+/** Removes every copy of a photo that an earlier run left on disk. Never throws. */
+export function deleteTemporaryDirectories(logger: Logger): void {
   for (const name of [TEMPORARY_DIRECTORY_NAME, MANIPULATOR_DIRECTORY_NAME]) {
-    const directory = new Directory(Paths.cache, name);
-    if (directory.exists) {
-      directory.delete();
+    try {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
+    } catch (error) {
+      logger.logError(`Failed to delete cache directory name=${name}`, error);
     }
   }
 }

@@ -79,7 +79,7 @@ describe('assetReader on iOS', () => {
   it('leaves no slow-motion export after the next launch', async () => {
     await assetReader.getFileUri(addRow({mediaSubtypes: ['highFrameRate']}).id);
 
-    deleteTemporaryDirectories();
+    deleteTemporaryDirectories({logError: jest.fn()});
 
     expect(listMockFiles('file:///')).toEqual([]);
   });
