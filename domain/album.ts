@@ -8,7 +8,11 @@ export type Album = {
 
 export type AlbumAddition = {addedCount: number; skippedCount: number};
 
-export type AlbumTitleError = 'empty' | 'tooLong' | 'invalidCharacter';
+export type AlbumTitleError =
+  'empty' | 'tooLong' | 'invalidCharacter' | 'reserved' | 'duplicate';
+
+/** Android has no media subtypes: only this directory name marks a screenshot. */
+export const SCREENSHOTS_TITLE = 'Screenshots';
 
 /** Android's limit for a directory name. */
 const MAX_TITLE_BYTE_COUNT = 255;
@@ -39,14 +43,33 @@ export function validateAlbumTitle(
   return null;
 }
 
-export function findUserAlbumByTitle(
-  albums: readonly Album[],
+/** Android's shared storage ignores case: "shop" is the directory "Shop". */
+export function areAlbumTitlesEqual(
+  firstTitle: string,
+  secondTitle: string,
+  {isDirectoryBased}: {isDirectoryBased: boolean},
+): boolean {
+  const first = normalizeAlbumTitle(firstTitle);
+  const second = normalizeAlbumTitle(secondTitle);
+  return isDirectoryBased
+    ? first.toLowerCase() === second.toLowerCase()
+    : first === second;
+}
+
+export function validateNewAlbumTitle(
   title: string,
-): Album | undefined {
-  const normalizedTitle = normalizeAlbumTitle(title);
-  return albums.find(
+  albums: readonly Album[],
+  options: {isDirectoryBased: boolean},
+): AlbumTitleError | null {
+  if (
+    options.isDirectoryBased &&
+    areAlbumTitlesEqual(title, SCREENSHOTS_TITLE, options)
+  ) {
+    return 'reserved';
+  }
+  const isDuplicate = albums.some(
     album =>
-      album.kind === 'user' &&
-      normalizeAlbumTitle(album.title) === normalizedTitle,
+      album.kind === 'user' && areAlbumTitlesEqual(title, album.title, options),
   );
+  return isDuplicate ? 'duplicate' : validateAlbumTitle(title, options);
 }

@@ -5,18 +5,18 @@ import {TextField} from '@/components/common/TextField';
 import {
   type Album,
   type AlbumTitleError,
-  findUserAlbumByTitle,
-  validateAlbumTitle,
+  validateNewAlbumTitle,
 } from '@/domain/album';
 import {useAsyncAction} from '@/hooks/useAsyncAction';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 
-const ERROR_MESSAGES: Record<AlbumTitleError | 'duplicate', string> = {
+const ERROR_MESSAGES: Record<AlbumTitleError, string> = {
   empty: 'Enter a name.',
   tooLong: 'This name is too long.',
   invalidCharacter:
     'A name can\'t start with a dot or contain " * / : < > ? \\ |',
+  reserved: 'This device keeps that name for its screenshots.',
   duplicate: 'You already have an album with this name.',
 };
 
@@ -32,9 +32,7 @@ export function NewAlbumForm({
 
   const creation = useAsyncAction(async () => {
     const {albums, createAlbum} = albumStore.getState();
-    const titleError = findUserAlbumByTitle(albums, title)
-      ? 'duplicate'
-      : validateAlbumTitle(title, albumLibrary);
+    const titleError = validateNewAlbumTitle(title, albums, albumLibrary);
     if (titleError) {
       setErrorMessage(ERROR_MESSAGES[titleError]);
     } else {
@@ -53,6 +51,7 @@ export function NewAlbumForm({
         label="Album name"
         autoFocus
         enterKeyHint="done"
+        submitBehavior="submit"
         value={title}
         onChangeText={changeTitle}
         onSubmitEditing={() => creation.runAction()}

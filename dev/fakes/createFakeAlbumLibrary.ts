@@ -1,4 +1,8 @@
-import {type Album, validateAlbumTitle} from '@/domain/album';
+import {
+  type Album,
+  areAlbumTitlesEqual,
+  validateAlbumTitle,
+} from '@/domain/album';
 import type {AlbumLibrary} from '@/services/albumLibrary';
 import {weakMapMemoize} from 'reselect';
 
@@ -128,9 +132,9 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
       if (validateAlbumTitle(title, {isDirectoryBased: !isIos})) {
         throw new Error(`Invalid album title=${title}`);
       }
-      // Android's shared storage ignores case, and iOS permits duplicates.
-      const existingAlbum = mediaStore.albums.find(
-        other => other.title.toLowerCase() === title.toLowerCase(),
+      // Only iOS permits duplicate titles.
+      const existingAlbum = mediaStore.albums.find(other =>
+        areAlbumTitlesEqual(other.title, title, {isDirectoryBased: true}),
       );
       if (existingAlbum && !isIos) {
         return describeAlbum(existingAlbum);

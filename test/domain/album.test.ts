@@ -1,4 +1,4 @@
-import {findUserAlbumByTitle, validateAlbumTitle} from '@/domain/album';
+import {validateAlbumTitle, validateNewAlbumTitle} from '@/domain/album';
 
 describe('validateAlbumTitle', () => {
   it.each([
@@ -21,19 +21,25 @@ describe('validateAlbumTitle', () => {
   });
 });
 
-describe('findUserAlbumByTitle', () => {
-  it('matches a decomposed title', () => {
-    expect(
-      findUserAlbumByTitle(
-        [{id: 'cafe', kind: 'user', title: 'Caf\u00e9'}],
-        'Cafe\u0301',
-      ).id,
-    ).toBe('cafe');
-  });
+describe('validateNewAlbumTitle', () => {
+  const albums = [
+    {kind: 'user', title: 'Caf\u00e9'},
+    {kind: 'smart', title: 'Videos'},
+  ];
 
-  it('ignores smart albums', () => {
-    expect(
-      findUserAlbumByTitle([{kind: 'smart', title: 'Videos'}], 'Videos'),
-    ).toBeUndefined();
-  });
+  it.each([
+    ['Cafe\u0301', false, 'duplicate'],
+    ['caf\u00e9', false, null],
+    ['caf\u00e9', true, 'duplicate'],
+    ['Videos', true, null],
+    ['Screenshots', false, null],
+    ['screenshots', true, 'reserved'],
+  ])(
+    'validates %p with isDirectoryBased=%p as %p',
+    (title, isDirectoryBased, expectedError) => {
+      expect(validateNewAlbumTitle(title, albums, {isDirectoryBased})).toBe(
+        expectedError,
+      );
+    },
+  );
 });

@@ -6,13 +6,12 @@ import {
 } from 'expo-media-library';
 import {getAssetsAsync} from 'expo-media-library/legacy';
 
-import type {Album} from '@/domain/album';
+import {type Album, SCREENSHOTS_TITLE} from '@/domain/album';
 import {
   createAlbumId,
   listAssetIdsByTitle,
   listDirectoriesByTitle,
   parseAlbumTitle,
-  SCREENSHOTS_TITLE,
 } from '@/services/device/mediaLibrary/androidDirectories';
 import {
   createFavoritesQuery,

@@ -10,9 +10,6 @@ import {
 } from '@/services/device/mediaLibrary/mediaQuery';
 import {readEach} from '@/services/device/mediaLibrary/nativeRequests';
 
-/** Android has no media subtypes: only the directory marks a screenshot. */
-export const SCREENSHOTS_TITLE = 'Screenshots';
-
 const ALBUM_ID_PREFIX = 'directory:';
 const PHOTO_DIRECTORY_PATTERN =
   /^file:\/\/\/storage\/(emulated\/)?[^/]+\/(DCIM|Pictures)\//i;

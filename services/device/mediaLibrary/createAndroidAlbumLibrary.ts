@@ -1,7 +1,7 @@
 import {chunk} from 'es-toolkit/array';
 import {Asset, AssetField, Album as NativeAlbum} from 'expo-media-library';
 
-import type {Album} from '@/domain/album';
+import {type Album, areAlbumTitlesEqual} from '@/domain/album';
 import type {AlbumLibrary} from '@/services/albumLibrary';
 import {normalizeFileUri} from '@/services/device/fileUri';
 import {
@@ -78,11 +78,12 @@ export function createAndroidAlbumLibrary(
   async function createAlbum(requestedTitle: string): Promise<Album> {
     const title = requireValidTitle(requestedTitle, {isDirectoryBased: true});
     const directoriesByTitle = await listDirectoriesByTitle();
-    // Shared storage ignores case, so "shop" would be the directory "Shop".
     const existingTitle = [
       ...directoriesByTitle.keys(),
       ...(await pendingAlbums.listTitles()),
-    ].find(otherTitle => otherTitle.toLowerCase() === title.toLowerCase());
+    ].find(otherTitle =>
+      areAlbumTitlesEqual(otherTitle, title, {isDirectoryBased: true}),
+    );
     const albumTitle = existingTitle ?? title;
     const album = await describeDirectories(
       albumTitle,

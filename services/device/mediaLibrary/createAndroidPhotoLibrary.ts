@@ -1,11 +1,11 @@
 import {chunk, uniqBy} from 'es-toolkit/array';
 import {Asset, AssetField} from 'expo-media-library';
 
+import {SCREENSHOTS_TITLE} from '@/domain/album';
 import type {RawAsset} from '@/domain/asset';
 import {
   getDirectoryTitle,
   listAssetIdsByTitle,
-  SCREENSHOTS_TITLE,
 } from '@/services/device/mediaLibrary/androidDirectories';
 import {
   createAsset,
