@@ -1,3 +1,4 @@
+import {useIsFocused} from 'expo-router';
 import {useEffect} from 'react';
 import {useStore} from 'zustand';
 
@@ -10,13 +11,14 @@ export function useScopeTitle(scope: AssetScope): string {
   const {albumStore} = useStores();
   const locale = useLocale();
   const albums = useStore(albumStore, state => state.albums);
-  const isAlbumScope = scope.kind === 'album';
+  // Each asset change lists the observed albums again, at several calls each.
+  const shouldObserveAlbums = useIsFocused() && scope.kind === 'album';
 
   useEffect(() => {
-    if (isAlbumScope) {
+    if (shouldObserveAlbums) {
       return albumStore.getState().observeAlbums();
     }
-  }, [albumStore, isAlbumScope]);
+  }, [albumStore, shouldObserveAlbums]);
 
   switch (scope.kind) {
     case 'library':

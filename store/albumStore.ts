@@ -6,8 +6,13 @@ import {
   type AlbumAddition,
   normalizeAlbumTitle,
 } from '@/domain/album';
+import {
+  areCollectionsEqual,
+  type AssetCollection,
+} from '@/domain/assetCollection';
 import {hasAlbumAccess} from '@/services/albumLibrary';
 import type {Services} from '@/services/services';
+import {createMembershipLoader} from '@/store/albumMembershipLoader';
 import type {LibraryStore, LoadStatus} from '@/store/libraryStore';
 import type {PermissionStore} from '@/store/permissionStore';
 
@@ -17,6 +22,7 @@ export type AlbumMembership = {
 };
 
 export type AlbumStore = StoreApi<{
+  /** The last complete listing, whatever `loadStatus` is. */
   albums: readonly Album[];
   loadStatus: LoadStatus;
   membershipsByAlbumId: Partial<Record<string, AlbumMembership>>;
@@ -48,76 +54,62 @@ export function createAlbumStore(
   permissionStore: PermissionStore,
   libraryStore: LibraryStore,
 ): AlbumStore {
-  return createStore((set, get) => {
-    const listObservation = {observerCount: 0, requestId: 0};
-    const membershipObservations = new Map<string, typeof listObservation>();
+  function hasAccess(): boolean {
+    const {permissionStatus} = permissionStore.getState();
+    return hasAlbumAccess(albumLibrary, permissionStatus);
+  }
 
-    function hasAccess(): boolean {
-      return hasAlbumAccess(
-        albumLibrary,
-        permissionStore.getState().permissionStatus,
-      );
-    }
+  return createStore((set, get, store) => {
+    const {observeMembership, refreshMemberships} = createMembershipLoader(
+      store,
+      async albumId =>
+        hasAccess() ? albumLibrary.listAlbumAssetIds(albumId) : [],
+      logger,
+    );
+    let listObserverCount = 0;
+    let latestRequestId = 0;
 
-    async function loadAlbums(): Promise<void> {
-      const requestId = ++listObservation.requestId;
-      let result: {albums: Album[]; loadStatus: LoadStatus};
+    async function loadObservedList(): Promise<void> {
+      if (listObserverCount === 0) {
+        return;
+      }
+      const requestId = ++latestRequestId;
+      let albums: Album[] | null = null;
       try {
-        const albums = hasAccess() ? await albumLibrary.listAlbums() : [];
-        result = {albums, loadStatus: 'complete'};
+        albums = hasAccess() ? await albumLibrary.listAlbums() : [];
       } catch (error) {
         logger.logError('Failed to list albums', error);
-        result = {albums: [], loadStatus: 'error'};
       }
-      if (requestId === listObservation.requestId) {
-        set(result);
-      }
-    }
-
-    function setMembership(
-      albumId: string,
-      membership?: AlbumMembership,
-    ): void {
-      set({
-        membershipsByAlbumId: {
-          ...get().membershipsByAlbumId,
-          [albumId]: membership,
-        },
-      });
-    }
-
-    async function loadMembership(
-      albumId: string,
-      observation: typeof listObservation,
-    ): Promise<void> {
-      const requestId = ++observation.requestId;
-      let membership: AlbumMembership;
-      try {
-        const assetIds = hasAccess()
-          ? await albumLibrary.listAlbumAssetIds(albumId)
-          : [];
-        membership = {assetIds, loadStatus: 'complete'};
-      } catch (error) {
-        logger.logError(`Failed to list assets of albumId=${albumId}`, error);
-        membership = {assetIds: [], loadStatus: 'error'};
-      }
-      if (
-        requestId === observation.requestId &&
-        observation.observerCount > 0
-      ) {
-        setMembership(albumId, membership);
+      if (requestId === latestRequestId) {
+        set(albums ? {albums, loadStatus: 'complete'} : {loadStatus: 'error'});
       }
     }
 
     async function refreshAlbums(): Promise<void> {
-      const requests = Array.from(
-        membershipObservations,
-        ([albumId, observation]) => loadMembership(albumId, observation),
+      await Promise.all([loadObservedList(), refreshMemberships(() => true)]);
+    }
+
+    function isUserAlbum(albumId: string): boolean {
+      return get().albums.some(
+        ({id, kind}) => id === albumId && kind === 'user',
       );
-      if (listObservation.observerCount > 0) {
-        requests.push(loadAlbums());
-      }
-      await Promise.all(requests);
+    }
+
+    /** Updating an asset, as a favorite does, changes only smart albums. */
+    function handleCollectionChange(
+      collection: AssetCollection,
+      previousCollection: AssetCollection,
+    ): void {
+      void loadObservedList();
+      void refreshMemberships(
+        albumId =>
+          !isUserAlbum(albumId) ||
+          !areCollectionsEqual(
+            collection,
+            previousCollection,
+            (first, second) => first.id === second.id,
+          ),
+      );
     }
 
     return {
@@ -151,34 +143,22 @@ export function createAlbumStore(
         return result === 'added' ? addition : null;
       },
       observeAlbums: () => {
-        if (++listObservation.observerCount === 1) {
-          void loadAlbums();
+        if (++listObserverCount === 1) {
+          void loadObservedList();
         }
         return () => {
-          listObservation.observerCount--;
+          listObserverCount--;
         };
       },
-      observeMembership: albumId => {
-        const observation = membershipObservations.get(albumId) ?? {
-          observerCount: 0,
-          requestId: 0,
-        };
-        membershipObservations.set(albumId, observation);
-        if (++observation.observerCount === 1) {
-          void loadMembership(albumId, observation);
-        }
-        return () => {
-          if (--observation.observerCount === 0) {
-            membershipObservations.delete(albumId);
-            setMembership(albumId);
-          }
-        };
-      },
+      observeMembership,
       startSync: () => {
         const unsubscribeFromLibrary = libraryStore.subscribe(
           (state, previousState) => {
             if (state.collection !== previousState.collection) {
-              void refreshAlbums();
+              handleCollectionChange(
+                state.collection,
+                previousState.collection,
+              );
             }
           },
         );

@@ -32,14 +32,14 @@ export function AlbumPicker({
   if (!hasAccess) {
     return <FullAccessState />;
   }
+  if (isCreating) {
+    return <NewAlbumForm onCreated={selectNewAlbum} />;
+  }
   if (loadStatus === 'error') {
     return <LoadErrorState />;
   }
   if (loadStatus === 'loading') {
     return <Skeleton style={styles.skeleton} />;
-  }
-  if (isCreating) {
-    return <NewAlbumForm onCreated={selectNewAlbum} />;
   }
 
   return (

@@ -6,7 +6,7 @@ import {
 } from '@/test/support/startStores';
 
 async function startAlbums(options) {
-  const {albumStore, device} = await startStores({
+  const {albumStore, ...context} = await startStores({
     assets: ['a', 'b', 'c'].map(id => createRawAsset({id})),
     albums: [{id: 'trip', title: 'Trip', kind: 'user', assetIds: ['a']}],
     ...options,
@@ -14,7 +14,7 @@ async function startAlbums(options) {
   albumStore.getState().observeAlbums();
   albumStore.getState().observeMembership('trip');
   await flushDeviceEvents();
-  return {device, getState: albumStore.getState};
+  return {...context, getState: albumStore.getState};
 }
 
 describe('albumStore', () => {
@@ -54,6 +54,48 @@ describe('albumStore', () => {
     await flushDeviceEvents();
 
     expect(getState().albums[0].assetCount).toBe(0);
+  });
+
+  it('keeps the members of an open album when a refresh fails', async () => {
+    const {device, getState} = await startAlbums();
+    device.state.setState({failingCalls: ['listAlbumAssetIds']});
+
+    await getState().refreshAlbums();
+
+    expect(getState().membershipsByAlbumId.trip).toEqual({
+      assetIds: ['a'],
+      loadStatus: 'complete',
+    });
+  });
+
+  it('keeps the membership object when a refresh finds no change', async () => {
+    const {getState} = await startAlbums();
+    const membership = getState().membershipsByAlbumId.trip;
+
+    await getState().refreshAlbums();
+
+    expect(getState().membershipsByAlbumId.trip).toBe(membership);
+  });
+
+  it('reads no members of a user album after a favorite', async () => {
+    const {getState, libraryStore, services} = await startAlbums();
+    getState().observeMembership('smart-Favorites');
+    const listAssetIds = jest.spyOn(services.albumLibrary, 'listAlbumAssetIds');
+
+    await libraryStore.getState().setFavorite('b', true);
+    await flushDeviceEvents();
+
+    expect(listAssetIds.mock.calls).toEqual([['smart-Favorites']]);
+  });
+
+  it('follows a new asset that another app adds to an album', async () => {
+    const {device, getState} = await startAlbums();
+
+    device.mediaStore.albums[0].assetIds.push('new');
+    device.mediaStore.addRecord(createRawAsset({id: 'new'}));
+    await flushDeviceEvents();
+
+    expect(getState().membershipsByAlbumId.trip.assetIds).toEqual(['a', 'new']);
   });
 
   it('empties the membership of an album that was deleted elsewhere', async () => {

@@ -101,6 +101,19 @@ describe('Albums', () => {
     ).toBeOnTheScreen();
   });
 
+  it('does not list the albums for a favorite in Preview', async () => {
+    const {services} = await renderAlbums();
+    await pressButton('Trip, 2 items');
+    await fireEvent.press(await screen.findByTestId('thumbnail-b'));
+    await advanceTime(1_000);
+    const listAlbums = jest.spyOn(services.albumLibrary, 'listAlbums');
+
+    await pressButton('Favorite');
+    await advanceTime(1_000);
+
+    expect(listAlbums).not.toHaveBeenCalled();
+  });
+
   it('loads on Retry after a failure', async () => {
     const {device} = await renderAlbums({failingCalls: ['listAlbums']});
     await screen.findByRole('button', {name: 'Retry'});
