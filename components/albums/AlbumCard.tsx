@@ -41,7 +41,7 @@ export function AlbumCard({album, width, onOpen}: AlbumCardProps): ReactNode {
         <AlbumCover assetId={album.coverAssetId} size={width} />
         <AppText
           variant="bodyStrong"
-          numberOfLines={1}
+          numberOfLines={2}
           style={[styles.text, styles.title]}
         >
           {album.title}

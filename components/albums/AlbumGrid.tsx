@@ -5,8 +5,7 @@ import {type ReactNode, useRef} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AlbumCard} from '@/components/albums/AlbumCard';
-import {AlbumRow} from '@/components/albums/AlbumRow';
-import {ListGroup} from '@/components/common/ListGroup';
+import {SmartAlbums} from '@/components/albums/SmartAlbums';
 import {Notice} from '@/components/common/Notice';
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import type {Album} from '@/domain/album';
@@ -49,13 +48,7 @@ export function AlbumGrid({albums}: {albums: readonly Album[]}): ReactNode {
       }
       ListFooterComponent={
         <View style={styles.cell}>
-          {smartAlbums.length > 0 && (
-            <ListGroup title="Smart albums">
-              {smartAlbums.map(album => (
-                <AlbumRow key={album.id} album={album} onPress={openAlbum} />
-              ))}
-            </ListGroup>
-          )}
+          <SmartAlbums albums={smartAlbums} onOpen={openAlbum} />
         </View>
       }
     />

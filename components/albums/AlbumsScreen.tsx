@@ -66,7 +66,7 @@ export function AlbumsScreen(): ReactNode {
           />
         )}
       </ScreenHeader>
-      <LimitedAccessBanner />
+      {hasAccess && <LimitedAccessBanner />}
       {renderContent()}
       <Sheet
         isOpen={isFormOpen}

@@ -23,7 +23,7 @@ export function LimitedAccessBanner(): ReactNode {
         maxFontSizeMultiplier={1.4}
         style={styles.message}
       >
-        Showing only the photos you chose
+        Only the photos you chose
       </AppText>
       <Button
         label="Manage selection"
@@ -38,8 +38,9 @@ export function LimitedAccessBanner(): ReactNode {
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     marginHorizontal: SCREEN_MARGIN,
     marginVertical: SPACING.xs,
     paddingLeft: SPACING.md,
@@ -47,5 +48,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
   },
-  message: {flex: 1},
+  message: {flexGrow: 1, flexBasis: 96, paddingVertical: SPACING.xs},
 });

@@ -36,7 +36,7 @@ const FEATURES = [
 export function PermissionGate(): ReactNode {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {width, height, isWide} = useWindowLayout();
+  const {width, height, isNarrow, isWide} = useWindowLayout();
   const {requestAccess} = usePhotoAccess();
   const hasTwoPanes = isWide && width > height;
 
@@ -54,6 +54,7 @@ export function PermissionGate(): ReactNode {
           style={[
             styles.introduction,
             {marginBottom: insets.bottom},
+            isNarrow && styles.narrowIntroduction,
             hasTwoPanes && {
               marginHorizontal: Math.max(insets.right, SPACING.xl),
             },
@@ -75,7 +76,7 @@ export function PermissionGate(): ReactNode {
           {FEATURES.map(({icon, title, description}) => (
             <View key={title} style={styles.feature}>
               <IconBadge icon={icon} diameter={40} />
-              <View style={styles.screen}>
+              <View style={styles.featureTexts}>
                 <AppText variant="bodyStrong">{title}</AppText>
                 <AppText variant="caption" color="textSecondary">
                   {description}
@@ -109,8 +110,10 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     paddingTop: SPACING.sm,
   },
+  narrowIntroduction: {paddingHorizontal: SPACING.md},
   appName: {fontSize: 44, letterSpacing: -1.4},
   tagline: {fontSize: 17, marginBottom: SPACING.xs},
   feature: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
+  featureTexts: {flex: 1},
   button: {marginTop: SPACING.lg},
 });

@@ -1,7 +1,7 @@
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
@@ -10,9 +10,11 @@ import {Notice} from '@/components/common/Notice';
 import {TextField} from '@/components/common/TextField';
 import {useFeedbackForm} from '@/hooks/settings/useFeedbackForm';
 import {useServices} from '@/hooks/useServices';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 export function FeedbackScreen(): ReactNode {
   const {feedbackAddress} = useServices().mailComposer;
+  const {isShort, isWide} = useWindowLayout();
   const {
     draft,
     updateDraft,
@@ -22,19 +24,25 @@ export function FeedbackScreen(): ReactNode {
     submission,
   } = useFeedbackForm();
 
+  function submitForm(): void {
+    // The keyboard could cover a field's error.
+    Keyboard.dismiss();
+    submission.runAction();
+  }
+
+  const submitButton = (
+    <Button
+      label="Send feedback"
+      size="large"
+      isDisabled={!hasMailAccount}
+      isPending={submission.isPending}
+      onPress={submitForm}
+    />
+  );
+
+  // In landscape, a footer above the keyboard would leave no room for a field.
   return (
-    <FormScreen
-      title="Feedback"
-      footer={
-        <Button
-          label="Send feedback"
-          size="large"
-          isDisabled={!hasMailAccount}
-          isPending={submission.isPending}
-          onPress={submission.runAction}
-        />
-      }
-    >
+    <FormScreen title="Feedback" footer={!isWide && submitButton}>
       {hasMailAccount ? (
         <Notice
           icon={MessageCircle}
@@ -55,7 +63,7 @@ export function FeedbackScreen(): ReactNode {
         value={draft.message}
         onChangeText={message => updateDraft({message})}
         errorMessage={hasMessageError ? 'Write a message first.' : null}
-        style={styles.message}
+        style={[styles.message, isShort && styles.shortMessage]}
       />
       <TextField
         label="Reply address (optional)"
@@ -67,9 +75,7 @@ export function FeedbackScreen(): ReactNode {
         value={draft.replyAddress}
         onChangeText={replyAddress => updateDraft({replyAddress})}
         errorMessage={
-          hasReplyAddressError
-            ? 'Enter an address like you@example.com, or leave it empty.'
-            : null
+          hasReplyAddressError ? 'Enter an address like you@example.com.' : null
         }
       />
       <AppText variant="caption" color="textSecondary">
@@ -78,10 +84,12 @@ export function FeedbackScreen(): ReactNode {
           : 'Your mail app opens, where you choose the recipient.'}{' '}
         It includes the app version and no photos.
       </AppText>
+      {isWide && submitButton}
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
   message: {height: 160, textAlignVertical: 'top'},
+  shortMessage: {height: 88},
 });

@@ -27,11 +27,7 @@ describe('Feedback', () => {
 
   it.each([
     [' ', '', 'Write a message first.'],
-    [
-      'Hello',
-      'maria@',
-      'Enter an address like you@example.com, or leave it empty.',
-    ],
+    ['Hello', 'maria@', 'Enter an address like you@example.com.'],
   ])(
     'refuses message=%p with replyAddress=%p',
     async (message, replyAddress, expectedError) => {
