@@ -1,5 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
+import {createContext, type ReactNode, use} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {
@@ -10,6 +10,9 @@ import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {type ColorName, MIN_TOUCH_TARGET, SPACING} from '@/constants/theme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
+
+/** True where the buttons share a row with a title and have no room for labels. */
+export const IconOnlyToolbarContext = createContext(false);
 
 type ToolbarButtonProps = Pick<
   AppPressableProps,
@@ -33,6 +36,7 @@ export function ToolbarButton({
   ...accessibilityProps
 }: ToolbarButtonProps): ReactNode {
   const {isWide} = useWindowLayout();
+  const isIconOnly = use(IconOnlyToolbarContext);
 
   return (
     <AppPressable
@@ -40,7 +44,11 @@ export function ToolbarButton({
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isWide && styles.wideButton]}
+      style={
+        isIconOnly
+          ? styles.iconOnlyButton
+          : [styles.button, isWide && styles.wideButton]
+      }
     >
       <Icon
         icon={icon}
@@ -49,14 +57,16 @@ export function ToolbarButton({
         strokeWidth={accessibilityProps['aria-selected'] ? 2.25 : 1.75}
         isFilled={isIconFilled}
       />
-      <AppText
-        variant={isWide ? 'captionStrong' : 'label'}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-      >
-        {label}
-      </AppText>
+      {!isIconOnly && (
+        <AppText
+          variant={isWide ? 'captionStrong' : 'label'}
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}
+        >
+          {label}
+        </AppText>
+      )}
     </AppPressable>
   );
 }
@@ -68,6 +78,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 3,
+  },
+  iconOnlyButton: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
   },
   wideButton: {
     flexDirection: 'row',

@@ -134,5 +134,5 @@ export function Filmstrip({
 
 const styles = StyleSheet.create({
   container: {paddingVertical: SPACING.md, pointerEvents: 'box-only'},
-  shortContainer: {paddingTop: SPACING.xs, paddingBottom: 0},
+  shortContainer: {paddingVertical: SPACING.xs},
 });

@@ -1,17 +1,20 @@
 import Info from 'lucide-react-native/icons/info';
 import type {ReactNode} from 'react';
-import {type LayoutChangeEvent, StyleSheet} from 'react-native';
+import {type LayoutChangeEvent, StyleSheet, View} from 'react-native';
 import type {SharedValue} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/common/IconButton';
+import {Toolbar} from '@/components/common/Toolbar';
+import {IconOnlyToolbarContext} from '@/components/common/ToolbarButton';
 import {FadingControls} from '@/components/pager/FadingControls';
 import {Filmstrip} from '@/components/preview/Filmstrip';
+import {PreviewActions} from '@/components/preview/PreviewActions';
 import {
   HEADER_BUTTON_DIAMETER,
   PreviewHeader,
 } from '@/components/preview/PreviewHeader';
 import {PreviewTitle} from '@/components/preview/PreviewTitle';
-import {PreviewToolbar} from '@/components/preview/PreviewToolbar';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
 import {useLocale} from '@/hooks/useLocale';
@@ -55,12 +58,15 @@ export function PreviewControls({
 }: PreviewControlsProps): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
-  const {isNarrow} = useWindowLayout();
+  const {isNarrow, isShort, isWide} = useWindowLayout();
+  const insets = useSafeAreaInsets();
+  const hasActionsInHeader = isShort && isWide;
   const asset = assets[assetIndex];
   const barStyle = {width, backgroundColor: colors.mediaOverlay};
   const positionLabel = isComplete
     ? `${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`
     : undefined;
+  const actions = <PreviewActions scope={scope} asset={asset} />;
 
   return (
     <>
@@ -70,7 +76,14 @@ export function PreviewControls({
         style={[styles.header, barStyle]}
       >
         <PreviewHeader onBack={onBack}>
-          <PreviewTitle timeMs={asset.timeMs} positionLabel={positionLabel} />
+          <PreviewTitle
+            timeMs={asset.timeMs}
+            positionLabel={positionLabel}
+            isCentered={!hasActionsInHeader}
+          />
+          {hasActionsInHeader && (
+            <IconOnlyToolbarContext value>{actions}</IconOnlyToolbarContext>
+          )}
           <IconButton
             label="Info"
             icon={Info}
@@ -97,7 +110,11 @@ export function PreviewControls({
             onIndexChange={onIndexChange}
           />
         )}
-        <PreviewToolbar scope={scope} asset={asset} />
+        {hasActionsInHeader ? (
+          <View style={{height: insets.bottom}} />
+        ) : (
+          <Toolbar isTransparent>{actions}</Toolbar>
+        )}
       </FadingControls>
     </>
   );

@@ -6,11 +6,16 @@ import {getDayKey} from '@/domain/dayKey';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay, formatTime} from '@/utils/dateFormat';
 
-type PreviewTitleProps = {timeMs: number; positionLabel: string | undefined};
+type PreviewTitleProps = {
+  timeMs: number;
+  positionLabel: string | undefined;
+  isCentered: boolean;
+};
 
 export function PreviewTitle({
   timeMs,
   positionLabel,
+  isCentered,
 }: PreviewTitleProps): ReactNode {
   const locale = useLocale();
   const timeLabel = formatTime(timeMs, locale);
@@ -22,7 +27,7 @@ export function PreviewTitle({
         variant="bodyStrong"
         color="textOnMedia"
         maxFontSizeMultiplier={1.4}
-        isCentered
+        isCentered={isCentered}
       >
         {formatDay(getDayKey(timeMs), 'long', locale)}
       </AppText>
@@ -30,7 +35,7 @@ export function PreviewTitle({
         variant="caption"
         color="textOnMedia"
         maxFontSizeMultiplier={1.4}
-        isCentered
+        isCentered={isCentered}
       >
         {positionLabel ? `${timeLabel} · ${positionLabel}` : timeLabel}
       </AppText>

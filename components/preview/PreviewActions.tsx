@@ -6,7 +6,6 @@ import type {ReactNode} from 'react';
 
 import {DeleteButton} from '@/components/actions/DeleteButton';
 import {ShareButton} from '@/components/actions/ShareButton';
-import {Toolbar} from '@/components/common/Toolbar';
 import {ToolbarButton} from '@/components/common/ToolbarButton';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
@@ -15,9 +14,9 @@ import {useAsyncAction} from '@/hooks/useAsyncAction';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 
-type PreviewToolbarProps = {scope: AssetScope; asset: Asset};
+type PreviewActionsProps = {scope: AssetScope; asset: Asset};
 
-export function PreviewToolbar({scope, asset}: PreviewToolbarProps): ReactNode {
+export function PreviewActions({scope, asset}: PreviewActionsProps): ReactNode {
   const {haptics} = useServices();
   const {libraryStore, scopeStore} = useStores();
   const router = useRouter();
@@ -38,7 +37,7 @@ export function PreviewToolbar({scope, asset}: PreviewToolbarProps): ReactNode {
   }
 
   return (
-    <Toolbar isTransparent>
+    <>
       <ShareButton assetIds={assetIds} />
       {asset.mediaType !== 'video' && (
         <ToolbarButton label="Edit" icon={Crop} onPress={openEditor} />
@@ -57,6 +56,6 @@ export function PreviewToolbar({scope, asset}: PreviewToolbarProps): ReactNode {
       />
       {/* The key closes an open warning if its asset is deleted elsewhere. */}
       <DeleteButton key={asset.id} assetIds={assetIds} />
-    </Toolbar>
+    </>
   );
 }
