@@ -41,9 +41,9 @@ test('check 4: a swipe to the left changes Day to Month', async ({
   touchscreen,
 }) => {
   await openApp();
-  await page.getByRole('button', {name: /^June 28, 2026/}).waitFor();
+  const start = await getCenter(page.getByLabel('June 19, 2026, No items'));
 
-  await touchscreen.swipeBetween({x: 320, y: 300}, {x: 80, y: 310});
+  await touchscreen.swipeBetween(start, {x: start.x - 220, y: start.y + 10});
 
   await expect(page.getByRole('radio', {name: 'Month'})).toBeChecked();
   await expect(page.getByRole('button', {name: /^June 2026/})).toBeInViewport({

@@ -24,6 +24,7 @@ export function LevelPage({
   const levelIndex = CALENDAR_LEVELS.indexOf(level);
   const isSelected = level === selectedLevel;
   const isVisible = visibleLevels.includes(level);
+  const isMoving = visibleLevels.length > 1;
   const gesture = usePanGesture(swipeConfig);
   const pageStyle = useAnimatedStyle(() => ({
     transform: [{translateX: `${(levelIndex - pageOffset.get()) * 100}%`}],
@@ -35,7 +36,10 @@ export function LevelPage({
       style={[StyleSheet.absoluteFill, styles.page, pageStyle]}
     >
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.content}>
+        <View
+          collapsable={false}
+          style={[styles.content, isMoving && styles.movingContent]}
+        >
           {isVisible && children}
         </View>
       </GestureDetector>
@@ -47,4 +51,6 @@ export function LevelPage({
 const styles = StyleSheet.create({
   page: {overflow: 'hidden'},
   content: {flex: 1},
+  // The second tap of a double tap must not open a cell of the incoming page.
+  movingContent: {pointerEvents: 'box-only'},
 });
