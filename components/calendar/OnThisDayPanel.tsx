@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {OnThisDayCards} from '@/components/calendar/OnThisDayCards';
 import {OnThisDayEmptyState} from '@/components/calendar/OnThisDayEmptyState';
@@ -35,12 +35,11 @@ export function OnThisDayPanel({
       {content.isEmpty ? (
         <OnThisDayEmptyState direction={isShort ? 'row' : 'column'} />
       ) : (
-        <ScrollView contentContainerStyle={styles.cards}>
-          <OnThisDayCards
-            content={content}
-            cardSize={{width: cardWidth, height: cardWidth / CARD_ASPECT_RATIO}}
-          />
-        </ScrollView>
+        <OnThisDayCards
+          content={content}
+          isHorizontal={false}
+          cardLength={cardWidth / CARD_ASPECT_RATIO}
+        />
       )}
     </View>
   );
@@ -56,5 +55,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  cards: {gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: 0},
 });

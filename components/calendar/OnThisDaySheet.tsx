@@ -1,6 +1,6 @@
 import {useIsFocused} from 'expo-router';
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
@@ -16,15 +16,16 @@ import {
   SCREEN_MARGIN,
   SPACING,
 } from '@/constants/theme';
-import {MIN_SUMMARY_HEIGHT} from '@/domain/calendar/calendarLayout';
+import {
+  getCardWidth,
+  MIN_SUMMARY_HEIGHT,
+} from '@/domain/calendar/calendarLayout';
 import type {Size} from '@/domain/geometry';
 import {useExpandableSheet} from '@/hooks/calendar/useExpandableSheet';
 import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
 import {useSystemBack} from '@/hooks/useSystemBack';
 import {useTheme} from '@/hooks/useTheme';
 
-/** A card's width as a share of the height of the header and the cards. */
-const CARD_WIDTH_RATIO = 0.55;
 const TOP_MARGIN = SPACING.sm;
 
 type OnThisDaySheetProps = {
@@ -83,16 +84,14 @@ export function OnThisDaySheet({
           {content.isEmpty ? (
             <OnThisDayEmptyState direction="row" />
           ) : (
-            <ScrollView
-              horizontal
-              showsHorizontalScrollIndicator={false}
-              contentContainerStyle={styles.cards}
-            >
-              <OnThisDayCards
-                content={content}
-                cardSize={{width: Math.round(summaryHeight * CARD_WIDTH_RATIO)}}
-              />
-            </ScrollView>
+            <OnThisDayCards
+              content={content}
+              isHorizontal
+              cardLength={getCardWidth(content.cells.length, {
+                width: pageSize.width,
+                height: summaryHeight,
+              })}
+            />
           )}
         </View>
       </GestureDetector>
@@ -121,5 +120,4 @@ const styles = StyleSheet.create({
     width: 2 * MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
   },
-  cards: {gap: SPACING.sm, padding: SCREEN_MARGIN, paddingTop: 0},
 });

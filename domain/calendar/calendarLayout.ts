@@ -1,3 +1,4 @@
+import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {clampNumber, type Size} from '@/domain/geometry';
 
 export type DayPageLayout = {
@@ -14,6 +15,11 @@ const SHEET_HEADER_HEIGHT = 76;
 const SHEET_HEIGHT_RATIO = 0.405;
 /** The weekday labels and six weeks. */
 const MIN_DAY_GRID_HEIGHT = 264;
+
+export const CARD_GAP = SPACING.sm;
+/** A card's width as a share of the height of the sheet's header and cards. */
+const MIN_CARD_WIDTH_RATIO = 0.55;
+const MAX_CARD_WIDTH_RATIO = 1.6;
 
 const MIN_TWO_PANE_WIDTH = 620;
 const MAX_PANEL_WIDTH = 400;
@@ -44,6 +50,18 @@ export function getDayPageLayout({width, height}: Size): DayPageLayout {
       summaryHeight,
     ),
   };
+}
+
+/** A few cards widen to fill the sheet; more than fit scroll sideways. */
+export function getCardWidth(cardCount: number, {width, height}: Size): number {
+  const rowWidth = width - 2 * SCREEN_MARGIN + CARD_GAP;
+  return Math.floor(
+    clampNumber(
+      cardCount > 0 ? rowWidth / cardCount - CARD_GAP : 0,
+      height * MIN_CARD_WIDTH_RATIO,
+      height * MAX_CARD_WIDTH_RATIO,
+    ),
+  );
 }
 
 /** The fewest columns with which 12 cells fill the page without being flat. */

@@ -1,4 +1,5 @@
 import {
+  getCardWidth,
   getDayPageLayout,
   getMonthColumnCount,
   getSnapDirection,
@@ -21,6 +22,18 @@ describe('getDayPageLayout', () => {
 
   it('lowers the sheet on a short page to leave room for six weeks', () => {
     expect(getDayPageLayout({width: 320, height: 400}).sheetHeight).toBe(136);
+  });
+});
+
+describe('getCardWidth', () => {
+  it.each([
+    [1, 358],
+    [2, 175],
+    [9, 132],
+  ])('gives each of %i cards a width of %i', (cardCount, expectedWidth) => {
+    expect(getCardWidth(cardCount, {width: 390, height: 240})).toBe(
+      expectedWidth,
+    );
   });
 });
 
