@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {PeriodCell} from '@/components/calendar/PeriodCell';
 import {AppText} from '@/components/common/AppText';
-import {Scrim} from '@/components/common/Scrim';
 import {RADIUS} from '@/constants/theme';
 import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
 import {type DayKey, getCalendarDate} from '@/domain/dayKey';
@@ -39,12 +38,21 @@ export function DayCell({
         onOpen={() => onOpen(dayKey)}
         style={styles.cell}
       >
-        {hasCover(cell) && <Scrim edge="top" height={isLarge ? 80 : 56} />}
+        {hasCover(cell) && (
+          <View
+            style={[
+              styles.vignette,
+              {
+                boxShadow: `0 0 ${isLarge ? '36px 38px' : '22px 27px'} ${colors.mediaOverlay}`,
+              },
+            ]}
+          />
+        )}
         <AppText
           variant={isLarge ? 'subheading' : 'control'}
           color={hasCover(cell) ? 'textOnMedia' : 'textSecondary'}
           maxFontSizeMultiplier={isLarge ? 2 : 1.25}
-          style={[styles.dayNumber, isLarge && styles.largeInset]}
+          style={[styles.dayNumber, isLarge && styles.largeDayNumber]}
         >
           {formatNumber(getCalendarDate(dayKey).day, locale)}
         </AppText>
@@ -52,16 +60,14 @@ export function DayCell({
           <View
             style={[
               styles.badge,
-              isLarge && styles.largeInset,
+              isLarge && styles.largeBadge,
               {backgroundColor: colors.mediaOverlay},
             ]}
           >
             <AppText
               variant={isLarge ? 'control' : 'labelStrong'}
               color="textOnMedia"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={isLarge ? 2 : 1.25}
+              maxFontSizeMultiplier={isLarge ? 2 : 1.15}
               style={!isLarge && assetCount >= 1000 && styles.longCount}
             >
               {formatNumber(assetCount, locale)}
@@ -85,6 +91,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.cell + RING_OFFSET,
     borderCurve: 'continuous',
   },
+  // Only its shadow is inside the cell, and darkens the corner behind the number.
+  vignette: {position: 'absolute', top: -1, left: -1, width: 1, height: 1},
   dayNumber: {position: 'absolute', top: 3, left: 6},
   badge: {
     position: 'absolute',
@@ -92,11 +100,16 @@ const styles = StyleSheet.create({
     bottom: 3,
     alignItems: 'center',
     minWidth: 15,
-    maxWidth: '90%',
     paddingHorizontal: 4,
     paddingVertical: 0.5,
     borderRadius: RADIUS.round,
   },
-  longCount: {marginHorizontal: -2, fontSize: 10},
-  largeInset: {margin: 4},
+  longCount: {fontSize: 9, letterSpacing: -0.3},
+  largeDayNumber: {margin: 4},
+  largeBadge: {
+    minWidth: 21,
+    margin: 4,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+  },
 });

@@ -15,7 +15,7 @@ const TITLE_VARIANTS = {
   large: 'title',
 } satisfies Record<string, TextVariant>;
 
-const SCRIM_HEIGHT = 120;
+const SCRIM_HEIGHT = 110;
 
 export type PeriodCardSize = keyof typeof TITLE_VARIANTS;
 

@@ -11,7 +11,7 @@ import {useTheme} from '@/hooks/useTheme';
 import {formatCount} from '@/utils/numberFormat';
 
 /** A centered crop cuts the head off a portrait in a wide cell. */
-const COVER_POSITION = {left: '50%', top: '20%'} as const;
+const PORTRAIT_POSITION = {left: '50%', top: '15%'} as const;
 
 type PeriodCellProps = {
   cell: CalendarCell;
@@ -68,6 +68,9 @@ export function PeriodCell({
     );
   }
 
+  const [coverAsset] = cell.newestAssets;
+  const isPortrait = coverAsset.height > coverAsset.width;
+
   return (
     <PeekArea
       getTarget={() => ({
@@ -84,8 +87,8 @@ export function PeriodCell({
         style={[styles.surface, {backgroundColor: colors.sheetHandle}, style]}
       >
         <AssetImage
-          asset={cell.newestAssets[0]}
-          contentPosition={COVER_POSITION}
+          asset={coverAsset}
+          contentPosition={isPortrait ? PORTRAIT_POSITION : 'center'}
           style={StyleSheet.absoluteFill}
         />
         {children}
