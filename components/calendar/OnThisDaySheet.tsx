@@ -13,7 +13,6 @@ import {SheetHandle} from '@/components/common/SheetHandle';
 import {
   MIN_TOUCH_TARGET,
   RADIUS,
-  SCREEN_MARGIN,
   SPACING,
 } from '@/constants/theme';
 import {
