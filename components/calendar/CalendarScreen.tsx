@@ -1,3 +1,4 @@
+import {useRouter} from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -13,6 +14,7 @@ import {useCalendar} from '@/hooks/calendar/useCalendar';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 export function CalendarScreen(): ReactNode {
+  const router = useRouter();
   const calendar = useCalendar();
   const {size, onLayout} = useLayoutSize();
   const hasError = calendar.loadStatus === 'error';
@@ -35,6 +37,11 @@ export function CalendarScreen(): ReactNode {
             icon={CalendarDays}
             title="No photos yet"
             message="Photos and videos that you take or import appear here by date."
+            action={{
+              label: 'Import from a computer',
+              onPress: () =>
+                router.navigate('/settings/import', {withAnchor: true}),
+            }}
           />
         )}
         {hasPages && size && <LevelPager calendar={calendar} pageSize={size} />}

@@ -10,11 +10,7 @@ import {OnThisDayHeader} from '@/components/calendar/OnThisDayHeader';
 import {OnThisDayThumbnails} from '@/components/calendar/OnThisDayThumbnails';
 import {AppPressable} from '@/components/common/AppPressable';
 import {SheetHandle} from '@/components/common/SheetHandle';
-import {
-  MIN_TOUCH_TARGET,
-  RADIUS,
-  SPACING,
-} from '@/constants/theme';
+import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
 import {
   getCardWidth,
   MIN_SUMMARY_HEIGHT,

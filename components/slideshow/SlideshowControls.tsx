@@ -47,7 +47,7 @@ export function SlideshowControls({
         <AppText variant="bodyStrong" color="textOnMedia" isCentered>
           {formatDay(getDayKey(assets[assetIndex].timeMs), 'long', locale)}
         </AppText>
-        <AppText variant="caption" color="textOnMediaSecondary" isCentered>
+        <AppText variant="caption" color="textOnMedia" isCentered>
           {`${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`}
         </AppText>
       </View>

@@ -143,6 +143,16 @@ describe('states', () => {
     expect(getHeading('No photos yet')).toBeOnTheScreen();
   });
 
+  it('leads from an empty library to Read In', async () => {
+    await renderCalendar([]);
+
+    await pressButton('Import from a computer');
+
+    expect(
+      await screen.findByRole('heading', {name: 'Read In'}),
+    ).toBeOnTheScreen();
+  });
+
   it('loads on Retry after a failed listing', async () => {
     const {device} = await renderCalendar(['2026-06-26'], {
       failingCalls: ['listAssetPage'],
