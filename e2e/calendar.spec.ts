@@ -51,6 +51,19 @@ test('check 4: a swipe to the left changes Day to Month', async ({
   });
 });
 
+test('taps lead from a year to a month to a day', async ({page, openApp}) => {
+  await openApp('/', {library: createLibrary('2019-02-03T12:00:00Z')});
+  await page.getByRole('radio', {name: 'Year'}).tap();
+
+  for (const period of ['2019', 'February 2019', 'February 3, 2019']) {
+    await page
+      .getByRole('button', {name: `${period}, 1 item`, exact: true})
+      .tap();
+  }
+
+  await expect(page.getByTestId('thumbnail-a0')).toBeVisible();
+});
+
 test('a mouse drag that starts on a cell swipes and does not open it', async ({
   page,
   openApp,

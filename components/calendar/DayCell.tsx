@@ -5,7 +5,7 @@ import {PeriodCell} from '@/components/calendar/PeriodCell';
 import {AppText} from '@/components/common/AppText';
 import {RADIUS} from '@/constants/theme';
 import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
-import {type DayKey, getCalendarDate} from '@/domain/dayKey';
+import {getCalendarDate} from '@/domain/dayKey';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
@@ -15,7 +15,7 @@ type DayCellProps = {
   cell: CalendarCell;
   isToday: boolean;
   isLarge: boolean;
-  onOpen: (dayKey: DayKey) => void;
+  onOpen: (cell: CalendarCell) => void;
 };
 
 export function DayCell({
@@ -35,7 +35,7 @@ export function DayCell({
         cell={cell}
         label={formatDay(dayKey, 'long', locale)}
         peekTitle={formatDay(dayKey, 'weekdayMonthDay', locale)}
-        onOpen={() => onOpen(dayKey)}
+        onOpen={() => onOpen(cell)}
         style={styles.cell}
       >
         {hasCover(cell) && (

@@ -6,12 +6,12 @@ import {AppText} from '@/components/common/AppText';
 import {SPACING} from '@/constants/theme';
 import {
   buildCell,
+  type CalendarCell,
   type CalendarSource,
   listWeeks,
 } from '@/domain/calendar/calendarCells';
 import {getPeriod, isInPeriod} from '@/domain/calendar/period';
 import type {DayKey} from '@/domain/dayKey';
-import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useServices} from '@/hooks/useServices';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatDay} from '@/utils/dateFormat';
@@ -20,6 +20,7 @@ type DayGridProps = {
   source: CalendarSource;
   selectedDayKey: DayKey;
   todayKey: DayKey;
+  onOpen: (cell: CalendarCell) => void;
 };
 
 /** The days of the month that contains `selectedDayKey`. */
@@ -27,10 +28,10 @@ export function DayGrid({
   source,
   selectedDayKey,
   todayKey,
+  onOpen,
 }: DayGridProps): ReactNode {
   const {firstWeekday, locale} = useServices().deviceInfo;
   const {isWide, isShort} = useWindowLayout();
-  const {openDay} = useAssetNavigation();
   const month = getPeriod(selectedDayKey, 'month');
   const weeks = listWeeks(month, firstWeekday);
 
@@ -63,7 +64,7 @@ export function DayGrid({
                 cell={buildCell(source, getPeriod(dayKey, 'day'))}
                 isToday={dayKey === todayKey}
                 isLarge={isWide && !isShort}
-                onOpen={openDay}
+                onOpen={onOpen}
               />
             ) : (
               <View key={dayKey} style={styles.column} />

@@ -24,7 +24,6 @@ export function LevelPage({
   const levelIndex = CALENDAR_LEVELS.indexOf(level);
   const isSelected = level === selectedLevel;
   const isVisible = visibleLevels.includes(level);
-  const isMoving = visibleLevels.length > 1;
   const gesture = usePanGesture(swipeConfig);
   const pageStyle = useAnimatedStyle(() => ({
     transform: [{translateX: `${(levelIndex - pageOffset.get()) * 100}%`}],
@@ -36,10 +35,7 @@ export function LevelPage({
       style={[StyleSheet.absoluteFill, styles.page, pageStyle]}
     >
       <GestureDetector gesture={gesture}>
-        <View
-          collapsable={false}
-          style={[styles.content, isMoving && styles.movingContent]}
-        >
+        <View collapsable={false} style={styles.content}>
           {isVisible && children}
         </View>
       </GestureDetector>
@@ -51,6 +47,4 @@ export function LevelPage({
 const styles = StyleSheet.create({
   page: {overflow: 'hidden'},
   content: {flex: 1},
-  // The second tap of a double tap must not open a cell of the incoming page.
-  movingContent: {pointerEvents: 'box-only'},
 });

@@ -8,11 +8,17 @@ import {MonthGrid} from '@/components/calendar/MonthGrid';
 import {OnThisDayPanel} from '@/components/calendar/OnThisDayPanel';
 import {OnThisDaySheet} from '@/components/calendar/OnThisDaySheet';
 import {YearList} from '@/components/calendar/YearList';
+import type {CalendarCell} from '@/domain/calendar/calendarCells';
 import {getDayPageLayout} from '@/domain/calendar/calendarLayout';
+import {CALENDAR_LEVELS, type CalendarLevel} from '@/domain/calendarLevel';
 import type {Size} from '@/domain/geometry';
 import type {Calendar} from '@/hooks/calendar/useCalendar';
 import {useLevelSwipe} from '@/hooks/calendar/useLevelSwipe';
 import {useOnThisDay} from '@/hooks/calendar/useOnThisDay';
+import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+
+/** In pages. The rest of the spring is too slow to see. */
+const MAX_SETTLED_OFFSET = 0.02;
 
 type LevelPagerProps = {calendar: Calendar; pageSize: Size};
 
@@ -21,9 +27,24 @@ export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
   const {source, level, selectedDayKey, todayKey, selectLevel, openCell} =
     calendar;
   const swipe = useLevelSwipe(level, pageSize.width, selectLevel);
+  const {pageOffset} = swipe;
+  const {openDay} = useAssetNavigation();
   const onThisDay = useOnThisDay(source, todayKey);
   const {panelWidth, sheetHeight} = getDayPageLayout(pageSize);
   const gridProps = {source, selectedDayKey, pageSize};
+
+  function drillDown(cell: CalendarCell, cellLevel: CalendarLevel): void {
+    const levelIndex = CALENDAR_LEVELS.indexOf(cellLevel);
+    // The second tap of a double tap lands on the page that is moving in.
+    if (Math.abs(pageOffset.get() - levelIndex) > MAX_SETTLED_OFFSET) {
+      return;
+    }
+    if (cellLevel === 'day') {
+      openDay(cell.firstDayKey);
+    } else {
+      openCell(cell, CALENDAR_LEVELS[levelIndex - 1]);
+    }
+  }
 
   return (
     <>
@@ -52,15 +73,16 @@ export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
             source={source}
             selectedDayKey={selectedDayKey}
             todayKey={todayKey}
+            onOpen={cell => drillDown(cell, 'day')}
           />
           <EmptyMonthNotice calendar={calendar} />
         </View>
       </LevelPage>
       <LevelPage level="month" swipe={swipe}>
-        <MonthGrid {...gridProps} onOpen={cell => openCell(cell, 'day')} />
+        <MonthGrid {...gridProps} onOpen={cell => drillDown(cell, 'month')} />
       </LevelPage>
       <LevelPage level="year" swipe={swipe}>
-        <YearList {...gridProps} onOpen={cell => openCell(cell, 'month')} />
+        <YearList {...gridProps} onOpen={cell => drillDown(cell, 'year')} />
       </LevelPage>
     </>
   );
