@@ -64,6 +64,25 @@ test('taps lead from a year to a month to a day', async ({page, openApp}) => {
   await expect(page.getByTestId('thumbnail-a0')).toBeVisible();
 });
 
+test('a press on a page that is still moving in opens nothing', async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/', {library: createLibrary('2019-02-03T12:00:00Z')});
+  await page.getByRole('radio', {name: 'Year'}).tap();
+  const yearCard = page.getByRole('button', {name: /^2019, /});
+  await expect(yearCard).toBeInViewport({ratio: 1});
+  await yearCard.tap({trial: true});
+
+  await yearCard.evaluate(async element => {
+    element.click();
+    await Promise.resolve();
+    document.querySelector('[aria-label^="February 2019"]').click();
+  });
+
+  await expect(page.getByRole('radio', {name: 'Month'})).toBeChecked();
+});
+
 test('a mouse drag that starts on a cell swipes and does not open it', async ({
   page,
   openApp,
