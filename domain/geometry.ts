@@ -7,13 +7,19 @@ export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
+/** Android lists some dimensions as 0. */
+export function isKnownSize({width, height}: Size): boolean {
+  'worklet';
+  return width > 0 && height > 0;
+}
+
 /**
  * The largest size with the aspect ratio of `content` that fits `container`;
  * the container's size if the content's is unknown.
  */
 export function fitSize(content: Size, container: Size): Size {
   'worklet';
-  if (content.width <= 0 || content.height <= 0) {
+  if (!isKnownSize(content)) {
     return {width: container.width, height: container.height};
   }
   const scale = Math.min(

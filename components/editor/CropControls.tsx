@@ -11,7 +11,8 @@ import {CropStepButtons} from '@/components/editor/CropStepButtons';
 import type {EditControlProps} from '@/components/editor/editControlProps';
 import {SPACING} from '@/constants/theme';
 import {isCropChangedBy, isPortraitCrop} from '@/domain/editor/imageEdit';
-import {getOutputSize, isKnownSize} from '@/domain/editor/outputSize';
+import {getOutputSize} from '@/domain/editor/outputSize';
+import {isKnownSize} from '@/domain/geometry';
 import {formatDimensions} from '@/utils/photoFormat';
 
 export function CropControls(props: EditControlProps): ReactNode {

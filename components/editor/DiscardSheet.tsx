@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 
-import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {Sheet} from '@/components/common/Sheet';
 import {useGoBack} from '@/hooks/useGoBack';
@@ -14,12 +13,10 @@ export function DiscardSheet({isOpen, onClose}: DiscardSheetProps): ReactNode {
     <Sheet
       isOpen={isOpen}
       title="Discard this edit?"
+      subtitle="Your changes haven't been saved."
       hasCloseButton={false}
       onClose={onClose}
     >
-      <AppText color="textSecondary" isCentered>
-        Your changes haven't been saved.
-      </AppText>
       <Button
         label="Discard"
         variant="destructive"

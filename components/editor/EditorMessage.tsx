@@ -4,7 +4,7 @@ import {EmptyState} from '@/components/common/EmptyState';
 import {EditorHeader} from '@/components/editor/EditorHeader';
 import {useGoBack} from '@/hooks/useGoBack';
 
-/** Takes the place of the editor when there is nothing that it can edit. */
+/** Replaces the editor when there is nothing that it can edit. */
 export function EditorMessage(
   props: ComponentProps<typeof EmptyState>,
 ): ReactNode {

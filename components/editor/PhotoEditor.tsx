@@ -8,7 +8,7 @@ import {EditorPlaceholder} from '@/components/editor/EditorPlaceholder';
 import {EditorWorkspace} from '@/components/editor/EditorWorkspace';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
-import {isKnownSize} from '@/domain/editor/outputSize';
+import {isKnownSize} from '@/domain/geometry';
 import {useOriginalRead} from '@/hooks/useOriginalRead';
 import {useServices} from '@/hooks/useServices';
 

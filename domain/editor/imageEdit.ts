@@ -80,7 +80,7 @@ function roundCropRect({cropRect, sourceSize}: ImageEdit): Rect {
   return getPixelRect(cropRect, sourceSize, sourceSize);
 }
 
-/** As seen on screen. A square crop takes after the image. */
+/** As seen on screen. For a square crop, the image's proportions decide. */
 export function isPortraitCrop(edit: ImageEdit): boolean {
   const cropRect = roundCropRect(edit);
   const {width, height} = getOrientedSize(

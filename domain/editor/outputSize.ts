@@ -7,10 +7,6 @@ export const MAX_MEGAPIXEL_COUNT = 50;
 /** A bitmap of this size takes 200 MB, and each operation draws another. */
 export const MAX_PIXEL_COUNT = MAX_MEGAPIXEL_COUNT * 1_000_000;
 
-export function isKnownSize({width, height}: Size): boolean {
-  return width > 0 && height > 0;
-}
-
 export function isOverPixelLimit({width, height}: Size): boolean {
   return width * height > MAX_PIXEL_COUNT;
 }

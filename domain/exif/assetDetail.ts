@@ -5,7 +5,7 @@ import {
   findText,
   listExifTags,
 } from '@/domain/exif/exifTags';
-import type {Size} from '@/domain/geometry';
+import {isKnownSize, type Size} from '@/domain/geometry';
 
 /** What only the file reveals. A field is null if the file does not record it. */
 export type AssetDetail = {
@@ -61,12 +61,10 @@ export function createAssetDetail(
   };
 }
 
-/** Android lists some dimensions as 0; EXIF is the fallback for those. */
+/** Falls back to EXIF if `listedSize` is unknown. */
 export function getPixelSize(
   listedSize: Size,
   detail: AssetDetail,
 ): Size | null {
-  return listedSize.width > 0 && listedSize.height > 0
-    ? listedSize
-    : detail.pixelSize;
+  return isKnownSize(listedSize) ? listedSize : detail.pixelSize;
 }

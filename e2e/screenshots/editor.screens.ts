@@ -1,4 +1,5 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {dragCrop, tapButtons} from '@/e2e/support/editorPage';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 
@@ -8,13 +9,6 @@ const HORSE = createLibraryAsset('horse', '2025-08-15T14:18:00Z', {
   width: 4032,
   height: 3024,
 });
-
-function setDeviceState(page, state) {
-  return page.evaluate(
-    nextState => window.fakeDevice.state.setState(nextState),
-    state,
-  );
-}
 
 function openHorse(openApp, assetFields, parameters) {
   const library = {assets: [{...HORSE, ...assetFields}]};

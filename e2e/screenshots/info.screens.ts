@@ -1,4 +1,5 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 
 const CASTLE = createLibraryAsset('castle', '2025-08-15T14:18:00Z', {
@@ -40,14 +41,10 @@ test('info', async ({page, openApp, captureScreen}) => {
   );
   await captureScreen('info-loading');
 
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({stalledCalls: []}),
-  );
+  await setDeviceState(page, {stalledCalls: []});
   await captureScreen('info-failed');
 
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({failingCalls: []}),
-  );
+  await setDeviceState(page, {failingCalls: []});
   await page.getByRole('button', {name: 'Retry'}).tap();
   await page.getByText('Apple iPhone 15 Pro').waitFor();
   await captureScreen('info');

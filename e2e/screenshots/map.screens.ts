@@ -1,17 +1,11 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
 async function waitForMap(page) {
   await page.getByTestId('map-outlines').waitFor();
   await page.getByTestId('cluster-pin').first().waitFor();
-}
-
-function setDeviceState(page, state) {
-  return page.evaluate(
-    values => window.fakeDevice.state.setState(values),
-    state,
-  );
 }
 
 test('map', async ({page, openApp, captureScreen}) => {
@@ -72,7 +66,7 @@ test('map while Android indexes', async ({page, openApp, captureScreen}) => {
   await captureScreen('map-index-interrupted');
 });
 
-test('map peek', async ({page, openApp, captureScreen, touchscreen}) => {
+test('map peek', async ({page, openApp, touchscreen, captureScreen}) => {
   await openApp('/map');
   await waitForMap(page);
   await touchscreen.startTouch(

@@ -2,7 +2,6 @@ import {withTimeout} from 'es-toolkit/promise';
 import {
   ImageManipulator,
   type ImageManipulatorContext,
-  type ImageRef,
   SaveFormat,
 } from 'expo-image-manipulator';
 
@@ -13,12 +12,9 @@ import {
   type ImageOperation,
 } from '@/domain/editor/imageOperations';
 import {getOutputFile} from '@/domain/editor/outputFile';
-import {
-  isKnownSize,
-  MAX_PIXEL_COUNT,
-  scaleToPixelCount,
-} from '@/domain/editor/outputSize';
-import {fitSize, type Size} from '@/domain/geometry';
+import {MAX_PIXEL_COUNT, scaleToPixelCount} from '@/domain/editor/outputSize';
+import {fitSize, isKnownSize, type Size} from '@/domain/geometry';
+import {renderImage} from '@/services/device/renderImage';
 import type {ImageEditor} from '@/services/imageEditor';
 
 /** Resolves to the file's new URI. */
@@ -43,21 +39,8 @@ function loadImage(uri: string, bounds: Size): ImageManipulatorContext {
   });
 }
 
-/** Frees the native bitmaps afterwards; garbage collection would be too late. */
-async function renderContext<Result>(
-  context: ImageManipulatorContext,
-  consumeImage: (image: ImageRef) => Result | Promise<Result>,
-): Promise<Result> {
-  const image = await context.renderAsync().finally(() => context.release());
-  try {
-    return await consumeImage(image);
-  } finally {
-    image.release();
-  }
-}
-
 function decodeSize(uri: string, bounds: Size): Promise<Size> {
-  return renderContext(loadImage(uri, bounds), ({width, height}) => ({
+  return renderImage(loadImage(uri, bounds), ({width, height}) => ({
     width,
     height,
   }));
@@ -107,12 +90,12 @@ async function renderEdit(
 
   // The library does not check that a crop ends inside the image, so the source
   // is decoded first and the crop is computed from its actual size.
-  const {uri} = await renderContext(loadImage(asset.uri, bounds), source => {
+  const {uri} = await renderImage(loadImage(asset.uri, bounds), source => {
     const context = ImageManipulator.manipulate(source);
     for (const operation of getImageOperations(edit, source)) {
       applyOperation(context, operation);
     }
-    return renderContext(context, copy => copy.saveAsync(SAVE_OPTIONS[format]));
+    return renderImage(context, copy => copy.saveAsync(SAVE_OPTIONS[format]));
   });
   return renameFile(uri, filename);
 }

@@ -57,7 +57,7 @@ describe('dragCropRect', () => {
     );
   });
 
-  it('keeps the opposite corner in place in any corner drag', () => {
+  it('keeps the opposite corner fixed in any corner drag', () => {
     fc.assert(
       fc.property(editArbitrary, dragArbitrary, (edit, {translation}) => {
         const {x, y, height} = edit.cropRect;

@@ -27,7 +27,7 @@ describe('aspect presets', () => {
     expect(edit.cropRect).toEqual({x: 200, y: 0, width: 800, height: 800});
   });
 
-  it('stays around an existing crop', () => {
+  it('centers the ratio on an existing crop', () => {
     const edit = applyActions(
       SOURCE_SIZE,
       {type: 'setCrop', cropRect: {x: 800, y: 300, width: 300, height: 200}},
@@ -43,7 +43,7 @@ describe('aspect presets', () => {
     expect(hasChanges(applyActions(SOURCE_SIZE, ...actions))).toBe(false);
   });
 
-  it('keeps the crop when the ratio is freed', () => {
+  it('keeps the crop when the ratio is unlocked', () => {
     const actions = ['square', 'free'].map(selectAspect);
 
     const edit = applyActions(SOURCE_SIZE, ...actions);
