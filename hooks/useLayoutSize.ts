@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit/predicate';
 import {useState} from 'react';
 import type {LayoutChangeEvent} from 'react-native';
 
@@ -12,8 +13,9 @@ export function useLayoutSize(): {
 
   function onLayout(event: LayoutChangeEvent): void {
     const {width, height} = event.nativeEvent.layout;
-    if (width > 0 && (width !== size?.width || height !== size.height)) {
-      setSize({width, height});
+    if (width > 0) {
+      const nextSize = {width, height};
+      setSize(current => (isEqual(current, nextSize) ? current : nextSize));
     }
   }
 

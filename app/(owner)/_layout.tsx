@@ -7,6 +7,7 @@ import {PermissionGate} from '@/components/permission/PermissionGate';
 import {OwnerScreenLayout} from '@/components/root/OwnerScreenLayout';
 import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
+import {useToastLifecycle} from '@/hooks/useToastLifecycle';
 
 export const unstable_settings = {anchor: '(tabs)'};
 
@@ -17,6 +18,7 @@ export default function OwnerLayout(): ReactNode {
     permissionStore,
     state => state.permissionStatus === 'undetermined',
   );
+  useToastLifecycle();
 
   if (isUndetermined) {
     return <PermissionGate />;

@@ -6,6 +6,7 @@ import {AppText} from '@/components/common/AppText';
 import {Button, type ButtonVariant} from '@/components/common/Button';
 import {IconBadge} from '@/components/common/IconBadge';
 import {SPACING} from '@/constants/theme';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type EmptyStateProps = {
   icon: LucideIcon;
@@ -21,12 +22,14 @@ export function EmptyState({
   message,
   action,
 }: EmptyStateProps): ReactNode {
+  const {isShort} = useWindowLayout();
+
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isShort && styles.shortContent]}
     >
-      <IconBadge icon={icon} diameter={72} />
+      <IconBadge icon={icon} diameter={isShort ? 56 : 72} />
       <AppText
         role="heading"
         variant="heading"
@@ -35,7 +38,11 @@ export function EmptyState({
       >
         {title}
       </AppText>
-      <AppText color="textSecondary" isCentered style={styles.message}>
+      <AppText
+        color="textSecondary"
+        isCentered
+        style={isShort ? styles.shortMessage : styles.message}
+      >
         {message}
       </AppText>
       {action && <Button variant="tinted" {...action} style={styles.spaced} />}
@@ -51,6 +58,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  shortContent: {paddingVertical: SPACING.sm},
   spaced: {marginTop: SPACING.sm},
   message: {maxWidth: 320},
+  shortMessage: {maxWidth: 480},
 });

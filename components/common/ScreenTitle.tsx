@@ -5,7 +5,7 @@ import {AppText} from '@/components/common/AppText';
 import {TYPOGRAPHY} from '@/constants/theme';
 import {clampNumber} from '@/domain/geometry';
 
-/** The mean advance of Inter ExtraBold in a title, as a share of its size. */
+/** The mean glyph advance of Inter ExtraBold in a title. */
 const CHARACTER_WIDTH_EM = 0.59;
 const MIN_FONT_SIZE = 16;
 

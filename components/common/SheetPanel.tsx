@@ -16,6 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {IconButton} from '@/components/common/IconButton';
 import {SheetHeader} from '@/components/common/SheetHeader';
 import {DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
@@ -48,6 +49,9 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const {height: windowHeight, isWide, isShort} = useWindowLayout();
   const isCentered = isWide && !isShort;
+  const bottomPadding = {
+    paddingBottom: Math.max(isCentered ? 0 : insets.bottom, SCREEN_MARGIN),
+  };
   const {dragGesture, dragOffset} = useSheetDrag(onClose);
   const openProgress = useSharedValue(0);
 
@@ -102,10 +106,7 @@ export function SheetPanel({
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            {
-              backgroundColor: colors.sheetBackground,
-              paddingBottom: Math.max(insets.bottom, SCREEN_MARGIN),
-            },
+            {backgroundColor: colors.sheetBackground},
             isCentered && styles.centeredPanel,
             panelStyle,
           ]}
@@ -125,21 +126,25 @@ export function SheetPanel({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[styles.content, !footer && bottomPadding]}
           >
             {children}
           </ScrollView>
           {footer && (
-            <View style={[styles.content, styles.footer]}>{footer}</View>
+            <View style={[styles.content, styles.footer, bottomPadding]}>
+              {footer}
+            </View>
           )}
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  closing: {pointerEvents: 'none'},
+  // The second tap of a double tap must not reach the screen below.
+  closing: {pointerEvents: 'box-only'},
   container: {
     flex: 1,
     alignItems: 'center',
@@ -156,7 +161,6 @@ const styles = StyleSheet.create({
   },
   centeredPanel: {
     marginBottom: SPACING.xl,
-    paddingBottom: SCREEN_MARGIN,
     borderRadius: RADIUS.sheet,
   },
   content: {gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN},

@@ -3,7 +3,7 @@ import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {useTheme} from '@/hooks/useTheme';
 
-/** Stands in for loading content; its tint differs from an empty cell's grey. */
+/** A loading placeholder. Its tint differs from an empty cell's grey. */
 export function Skeleton({style}: {style: StyleProp<ViewStyle>}): ReactNode {
   const {colors} = useTheme();
 

@@ -45,7 +45,6 @@ export function StepperRow({
           />
           <AppText
             variant="bodyStrong"
-
             maxFontSizeMultiplier={1.4}
             isCentered
             style={styles.value}

@@ -8,7 +8,7 @@ import {useServices} from '@/hooks/useServices';
 import {useTheme} from '@/hooks/useTheme';
 
 const THUMB_SIZE = 24;
-const THUMB_TRAVEL = 20;
+const MAX_THUMB_OFFSET = 20;
 
 type SwitchRowProps = Pick<ListRowProps, 'label' | 'icon' | 'isDisabled'> & {
   /** Says what the current position does. */
@@ -27,7 +27,7 @@ export function SwitchRow({
   const {colors} = useTheme();
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
-      {translateX: withSpring(isOn ? THUMB_TRAVEL : 0, SPRING_CONFIG)},
+      {translateX: withSpring(isOn ? MAX_THUMB_OFFSET : 0, SPRING_CONFIG)},
     ],
   }));
 
@@ -65,7 +65,7 @@ export function SwitchRow({
 const styles = StyleSheet.create({
   track: {
     padding: 2,
-    paddingRight: THUMB_TRAVEL + 2,
+    paddingRight: MAX_THUMB_OFFSET + 2,
     borderRadius: RADIUS.round,
   },
   thumb: {

@@ -3,9 +3,10 @@ import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {FONT_FAMILY, RADIUS, SPACING} from '@/constants/theme';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useTheme} from '@/hooks/useTheme';
 
-type TextFieldProps = TextInputProps & {
+type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   label: string;
   errorMessage?: string | null;
 };
@@ -19,6 +20,7 @@ export function TextField({
   const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.cardBackground;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.field}>

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import {type ReactNode, useEffect} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
@@ -18,23 +18,14 @@ import {
 import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
 
-const TOAST_DURATION_MS = 4_000;
 /** Keeps the toast above a toolbar. */
 const BOTTOM_OFFSET = 72;
 
 export function Toast(): ReactNode {
   const {toastStore} = useStores();
-  const {toast, dismissToast} = useStore(toastStore);
+  const toast = useStore(toastStore, state => state.toast);
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.message);
-      const timeoutId = setTimeout(dismissToast, TOAST_DURATION_MS);
-      return () => clearTimeout(timeoutId);
-    }
-  }, [toast, dismissToast]);
 
   if (!toast) {
     return null;

@@ -1,0 +1,63 @@
+import {screen} from 'expo-router/testing-library';
+import {AccessibilityInfo} from 'react-native';
+
+import {createRawAssetsAt, MUNICH} from '@/test/support/mapFixtures';
+import {
+  advanceTime,
+  pressButton,
+  pressSystemBack,
+} from '@/test/support/renderApp';
+import {renderMap} from '@/test/support/renderMap';
+
+const TOAST_MESSAGE = "You're still offline";
+
+/** This screen has both a sheet and an action that shows a toast. */
+function renderOfflineMap() {
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  return renderMap({assets: createRawAssetsAt([MUNICH]), isOnline: false});
+}
+
+function getAnnouncements() {
+  return AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+}
+
+describe('Toast', () => {
+  it('disappears after 4 s, also if another screen opens meanwhile', async () => {
+    await renderOfflineMap();
+    await pressButton('Try again');
+    await advanceTime(3_000);
+
+    await pressButton('Show all');
+    await advanceTime(1_000);
+
+    expect(screen.queryByText(TOAST_MESSAGE)).not.toBeOnTheScreen();
+  });
+
+  it('is announced once, also if another screen opens meanwhile', async () => {
+    await renderOfflineMap();
+    await pressButton('Try again');
+
+    await pressButton('Show all');
+
+    expect(getAnnouncements()).toEqual([TOAST_MESSAGE]);
+  });
+});
+
+describe('Sheet', () => {
+  it('announces its title when it opens', async () => {
+    await renderOfflineMap();
+
+    await pressButton('All years');
+
+    expect(getAnnouncements()).toEqual(['Year']);
+  });
+
+  it('closes on Android back', async () => {
+    const {device} = await renderOfflineMap();
+    await pressButton('All years');
+
+    await pressSystemBack(device);
+
+    expect(screen.queryByRole('heading', {name: 'Year'})).not.toBeOnTheScreen();
+  });
+});
