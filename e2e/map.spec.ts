@@ -26,7 +26,7 @@ function getThumbnailIds(page) {
     .evaluateAll(elements => elements.map(element => element.dataset.testid));
 }
 
-test('check 5: ten photos at one place are one cluster that zooming in splits', async ({
+test('check 5: ten photos at one location are one cluster that zooming in splits', async ({
   page,
   openApp,
   touchscreen,
@@ -129,7 +129,7 @@ for (const devicePlatform of ['ios', 'android']) {
 
     await page.getByRole('button', {name: 'Info'}).tap();
 
-    await expect(page.getByText('48.137° N, 11.575° E')).toBeVisible();
+    await expect(page.getByText('48.1370° N, 11.5750° E')).toBeVisible();
     await expect(page.getByTestId('map-outlines')).toBeVisible();
   });
 }

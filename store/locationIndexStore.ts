@@ -18,7 +18,7 @@ export type LocationIndexStore = StoreApi<{
   /** Null on iOS. A new object whenever more locations are published. */
   locationIndex: LocationIndex | null;
   indexStatus: IndexStatus;
-  /** The indexed share of the library, from 0 to 1. */
+  /** The indexed fraction of the library, from 0 to 1. */
   indexProgress: number;
   /** Reads the assets that the cache lacks, newest first. */
   updateIndex: () => Promise<void>;

@@ -28,7 +28,12 @@ export function formatCoordinate(
   locale: string,
 ): string {
   const [latitudeText, longitudeText] = [latitude, longitude].map(degrees =>
-    formatNumber(Math.abs(degrees), locale, DEGREE_FRACTION_DIGITS),
+    formatNumber(
+      Math.abs(degrees),
+      locale,
+      DEGREE_FRACTION_DIGITS,
+      DEGREE_FRACTION_DIGITS,
+    ),
   );
   return `${latitudeText}° ${latitude < 0 ? 'S' : 'N'}, ${longitudeText}° ${longitude < 0 ? 'W' : 'E'}`;
 }

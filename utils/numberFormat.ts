@@ -1,16 +1,28 @@
 import {weakMapMemoize} from 'reselect';
 
 const getNumberFormat = weakMapMemoize(
-  (locale: string, maximumFractionDigits: number) =>
-    new Intl.NumberFormat(locale, {maximumFractionDigits}),
+  (
+    locale: string,
+    maximumFractionDigits: number,
+    minimumFractionDigits: number,
+  ) =>
+    new Intl.NumberFormat(locale, {
+      maximumFractionDigits,
+      minimumFractionDigits,
+    }),
 );
 
 export function formatNumber(
   value: number,
   locale: string,
   maximumFractionDigits = 0,
+  minimumFractionDigits = 0,
 ): string {
-  return getNumberFormat(locale, maximumFractionDigits).format(value);
+  return getNumberFormat(
+    locale,
+    maximumFractionDigits,
+    minimumFractionDigits,
+  ).format(value);
 }
 
 /** `noun` is singular and has a regular plural: "1 item", "1,204 items". */

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AssetImage} from '@/components/common/AssetImage';
+import {createAssetPeekTarget} from '@/components/peek/createAssetPeekTarget';
 import {PeekArea} from '@/components/peek/PeekArea';
 import {PeekPressable} from '@/components/peek/PeekPressable';
 import {RADIUS, SPACING} from '@/constants/theme';
@@ -10,11 +11,9 @@ import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatAssetLabel} from '@/utils/assetLabels';
-import {formatTime} from '@/utils/dateFormat';
-import {formatDateRange} from '@/utils/mapLabels';
 
-const TARGET_CELL_SIZE = 96;
-const GAP = SPACING.xs;
+export const TARGET_CELL_SIZE = 96;
+const CELL_GAP = SPACING.xs;
 
 type AreaThumbnailsProps = {
   listNewestAssets: (maxCount: number) => readonly Asset[];
@@ -24,7 +23,10 @@ type AreaThumbnailsProps = {
 /** Divides `length` into cells of about `TARGET_CELL_SIZE`. */
 function divideLength(length: number): {cellCount: number; cellLength: number} {
   const cellCount = Math.round(length / TARGET_CELL_SIZE);
-  return {cellCount, cellLength: Math.floor((length + GAP) / cellCount) - GAP};
+  return {
+    cellCount,
+    cellLength: Math.floor((length + CELL_GAP) / cellCount) - CELL_GAP,
+  };
 }
 
 /** As many thumbnails as fill the sheet, and at least one row. */
@@ -53,12 +55,9 @@ export function AreaThumbnails({
         {assets.map(asset => (
           <PeekArea
             key={asset.id}
-            getTarget={() => ({
-              assets: [asset],
-              title: formatDateRange([asset], locale),
-              subtitle: formatTime(asset.timeMs, locale),
-              onOpen: () => onOpen(asset),
-            })}
+            getTarget={() =>
+              createAssetPeekTarget(asset, locale, () => onOpen(asset))
+            }
           >
             <PeekPressable
               aria-label={formatAssetLabel(asset, locale)}
@@ -75,5 +74,5 @@ export function AreaThumbnails({
 
 const styles = StyleSheet.create({
   area: {flexGrow: 1, minHeight: TARGET_CELL_SIZE, marginTop: SPACING.xs},
-  cells: {flexDirection: 'row', flexWrap: 'wrap', gap: GAP},
+  cells: {flexDirection: 'row', flexWrap: 'wrap', gap: CELL_GAP},
 });

@@ -2,10 +2,10 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
+import {PinPressable} from '@/components/map/PinPressable';
 import {PinThumbnail} from '@/components/map/PinThumbnail';
 import {PinTransition} from '@/components/map/PinTransition';
 import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
-import {PeekPressable} from '@/components/peek/PeekPressable';
 import {RADIUS, SPACING} from '@/constants/theme';
 import {getMapScope, getPinAssets} from '@/domain/map/mapScope';
 import type {Pin, PinLayout} from '@/domain/map/pinLayout';
@@ -41,10 +41,10 @@ export function ClusterPin({pin, layout}: ClusterPinProps): ReactNode {
   return (
     <PinTransition isMerged={pin.isMerged} parentOffset={pin.parentOffset}>
       <PeekArea isEnabled={!pin.isMerged} getTarget={getPeekTarget}>
-        <PeekPressable
+        <PinPressable
           testID={pin.isMerged ? undefined : 'cluster-pin'}
           aria-label={countLabel}
-          onPress={pin.isMerged ? undefined : openPin}
+          onPress={openPin}
         >
           <PinThumbnail asset={pin.newestAsset} />
           {assetCount > 1 && (
@@ -61,7 +61,7 @@ export function ClusterPin({pin, layout}: ClusterPinProps): ReactNode {
               </AppText>
             </View>
           )}
-        </PeekPressable>
+        </PinPressable>
       </PeekArea>
     </PinTransition>
   );

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {RADIUS, SHADOW} from '@/constants/theme';
 import {useTheme} from '@/hooks/useTheme';
 
-/** Sets `card` buttons off from a map that may have the same color. */
+/** Outlines `card` buttons, because the map may have the same color. */
 export function FloatingControl({children}: {children: ReactNode}): ReactNode {
   const {cardBackground, separator} = useTheme().colors;
 

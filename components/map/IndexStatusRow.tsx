@@ -6,7 +6,7 @@ import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {ProgressBar} from '@/components/common/ProgressBar';
 import {SPACING} from '@/constants/theme';
-import {useIndexProblem} from '@/hooks/map/useIndexProblem';
+import {useIndexFailure} from '@/hooks/map/useIndexFailure';
 import {useStores} from '@/hooks/useStores';
 
 const PROGRESS_LABEL = 'Finding where your photos were taken';
@@ -14,20 +14,20 @@ const PROGRESS_LABEL = 'Finding where your photos were taken';
 /** Renders nothing unless Android's location index is incomplete. */
 export function IndexStatusRow(): ReactNode {
   const {locationIndexStore} = useStores();
-  const indexProblem = useIndexProblem();
+  const indexFailure = useIndexFailure();
   const percentage = useStore(locationIndexStore, state =>
     state.indexStatus === 'indexing'
       ? Math.floor(state.indexProgress * 100)
       : null,
   );
 
-  if (indexProblem) {
+  if (indexFailure) {
     return (
       <View style={styles.row}>
         <AppText variant="captionStrong" style={styles.label}>
-          {indexProblem.title}
+          {indexFailure.title}
         </AppText>
-        <Button {...indexProblem.action} variant="card" size="small" />
+        <Button {...indexFailure.action} variant="card" size="small" />
       </View>
     );
   }

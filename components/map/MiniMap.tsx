@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
+import {Skeleton} from '@/components/common/Skeleton';
 import {UNAVAILABLE_NOTICES} from '@/components/map/MapPlaceholder';
 import {MapSurface} from '@/components/map/MapSurface';
 import {PinThumbnail} from '@/components/map/PinThumbnail';
@@ -14,7 +15,7 @@ import {useTheme} from '@/hooks/useTheme';
 import type {MapViewHandle} from '@/services/mapView';
 
 const MAP_HEIGHT = 124;
-const ZOOM = 5;
+const CAMERA_ZOOM = 5;
 const PIN_SIZE = 42;
 
 type MiniMapProps = {asset: Asset; coordinate: Coordinate};
@@ -30,7 +31,7 @@ export function MiniMap({asset, coordinate}: MiniMapProps): ReactNode {
   useEffect(() => {
     if (mapStatus === 'ready') {
       mapRef.current?.moveCamera(
-        {center: {latitude, longitude}, zoom: ZOOM},
+        {center: {latitude, longitude}, zoom: CAMERA_ZOOM},
         0,
       );
     }
@@ -41,7 +42,7 @@ export function MiniMap({asset, coordinate}: MiniMapProps): ReactNode {
       <MapSurface
         ref={mapRef}
         mapLoad={mapLoad}
-        initialCamera={{center: coordinate, zoom: ZOOM}}
+        initialCamera={{center: coordinate, zoom: CAMERA_ZOOM}}
         markers={[
           {
             key: asset.id,
@@ -60,7 +61,9 @@ export function MiniMap({asset, coordinate}: MiniMapProps): ReactNode {
             {backgroundColor: colors.cardBackground},
           ]}
         >
-          {mapStatus !== 'loading' && (
+          {mapStatus === 'loading' ? (
+            <Skeleton style={StyleSheet.absoluteFill} />
+          ) : (
             <>
               <Icon icon={UNAVAILABLE_NOTICES[mapStatus].icon} color="accent" />
               <AppText variant="captionStrong" color="textSecondary" isCentered>

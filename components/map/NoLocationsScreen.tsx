@@ -1,4 +1,3 @@
-import {useRouter} from 'expo-router';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
@@ -10,7 +9,8 @@ import {Screen} from '@/components/common/Screen';
 import {MapHeader} from '@/components/map/MapHeader';
 import {MapSkeleton} from '@/components/map/MapSkeleton';
 import type {MapSource} from '@/domain/map/mapSource';
-import {useIndexProblem} from '@/hooks/map/useIndexProblem';
+import {useIndexFailure} from '@/hooks/map/useIndexFailure';
+import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
 import {formatCount} from '@/utils/numberFormat';
@@ -23,17 +23,17 @@ export function NoLocationsScreen({source}: {source: MapSource}): ReactNode {
   const {assets, unlocatedCount} = source;
   const {libraryStore} = useStores();
   const locale = useLocale();
-  const router = useRouter();
+  const {openLibrary} = useAssetNavigation();
   const loadStatus = useStore(libraryStore, state => state.loadStatus);
-  const indexProblem = useIndexProblem();
-  const isIndexing = unlocatedCount < assets.length && !indexProblem;
+  const indexFailure = useIndexFailure();
+  const isIndexing = unlocatedCount < assets.length && !indexFailure;
 
   function renderState(): ReactNode {
     if (loadStatus === 'error') {
       return <LoadErrorState />;
     }
-    if (indexProblem) {
-      return <EmptyState icon={TriangleAlert} {...indexProblem} />;
+    if (indexFailure) {
+      return <EmptyState icon={TriangleAlert} {...indexFailure} />;
     }
     if (unlocatedCount === 0) {
       return (
@@ -49,10 +49,7 @@ export function NoLocationsScreen({source}: {source: MapSource}): ReactNode {
         icon={MapPinOff}
         title="No places yet"
         message={`You have ${formatCount(unlocatedCount, 'item', locale)} without location. ${EMPTY_MESSAGE}`}
-        action={{
-          label: 'Open Library',
-          onPress: () => router.navigate('/library'),
-        }}
+        action={{label: 'Open Library', onPress: openLibrary}}
       />
     );
   }

@@ -22,7 +22,7 @@ export type Cluster = {
 export type Clustering = {
   source: MapSource;
   zoom: number;
-  /** Only a cluster that was inside a viewport is sure to be complete. */
+  /** Only a cluster that was inside a viewport is guaranteed to be complete. */
   clusters: Cluster[];
   /** Per located asset, the index of its cluster plus 1; 0 if it has none. */
   clusterNumbers: Uint32Array;

@@ -14,11 +14,11 @@ import {createCamera, getMinZoom, type MapCamera} from '@/domain/map/viewport';
 const SAMPLE_COUNT = 200;
 /** A town and its surroundings. */
 const MAX_FIT_ZOOM = 10;
-/** As a share of the world's width: about 1,000 km in Europe. */
+/** As a fraction of the world's width: about 1,000 km in Europe. */
 const REGION_RADIUS = 0.04;
-/** The shares of the map that keep pins clear of its header and controls. */
-const FIT_WIDTH_SHARE = 0.75;
-const FIT_HEIGHT_SHARE = 0.5;
+/** The fractions of the map that keep pins clear of its header and controls. */
+const FIT_WIDTH_FRACTION = 0.75;
+const FIT_HEIGHT_FRACTION = 0.5;
 
 function samplePoints({locations, locatedCount}: MapSource): WorldPoint[] {
   const stride = Math.ceil(locatedCount / SAMPLE_COUNT);
@@ -51,8 +51,8 @@ function fitPoints(
 ): {center: WorldPoint; zoom: number} {
   const {left, right, top, bottom} = getWorldBounds(points);
   const worldSize = Math.min(
-    (size.width * FIT_WIDTH_SHARE) / (right - left),
-    (size.height * FIT_HEIGHT_SHARE) / (bottom - top),
+    (size.width * FIT_WIDTH_FRACTION) / (right - left),
+    (size.height * FIT_HEIGHT_FRACTION) / (bottom - top),
   );
   return {
     center: {x: (left + right) / 2, y: (top + bottom) / 2},

@@ -2,14 +2,22 @@ import {useIsFocused} from 'expo-router';
 import {useState} from 'react';
 import {useStore} from 'zustand';
 
+import type {Asset} from '@/domain/asset';
 import {createMapSource, type MapSource} from '@/domain/map/mapSource';
 import {useStores} from '@/hooks/useStores';
 
-/** The whole library. A hidden map keeps its source and does not recluster. */
+const NO_ASSETS: readonly Asset[] = [];
+
+/**
+ * The whole library, and no asset until it is listed. A hidden map keeps its
+ * source and does not recluster.
+ */
 export function useMapSource(): MapSource {
   const {libraryStore, locationIndexStore} = useStores();
   const isFocused = useIsFocused();
-  const assets = useStore(libraryStore, state => state.collection.assets);
+  const assets = useStore(libraryStore, state =>
+    state.loadStatus === 'complete' ? state.collection.assets : NO_ASSETS,
+  );
   const locationIndex = useStore(
     locationIndexStore,
     state => state.locationIndex,

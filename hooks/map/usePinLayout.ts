@@ -1,10 +1,11 @@
-import {useEffect, useState} from 'react';
+import {useState} from 'react';
 
 import {DURATION_MS} from '@/constants/theme';
 import type {Size} from '@/domain/geometry';
 import type {MapSource} from '@/domain/map/mapSource';
 import {buildPinLayout, type PinLayout} from '@/domain/map/pinLayout';
 import type {MapCamera} from '@/domain/map/viewport';
+import {useTimeout} from '@/hooks/useTimeout';
 
 /** Each layout continues from the previous one, so it is state and not derived. */
 export function usePinLayout(
@@ -21,15 +22,11 @@ export function usePinLayout(
     setLayout(buildPinLayout(source, {camera, size}, layout));
   }
 
-  useEffect(() => {
-    if (layout && layout.mergedPins.length > 0) {
-      const timeoutId = setTimeout(
-        () => setLayout({...layout, mergedPins: []}),
-        DURATION_MS.long,
-      );
-      return () => clearTimeout(timeoutId);
-    }
-  }, [layout]);
+  useTimeout(
+    () => setLayout(current => current && {...current, mergedPins: []}),
+    layout?.mergedPins.length ? DURATION_MS.long : null,
+    layout,
+  );
 
   return layout;
 }

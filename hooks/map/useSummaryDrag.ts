@@ -19,6 +19,7 @@ export function useSummaryDrag(
 ): {dragGesture: PanGesture; dragOffset: SharedValue<number>} {
   const dragOffset = useSharedValue(0);
   const dragGesture = usePanGesture({
+    testID: 'summary-drag',
     enabled: isEnabled,
     activeOffsetY: -8,
     onUpdate: event => {
@@ -26,7 +27,7 @@ export function useSummaryDrag(
     },
     onDeactivate: event => {
       dragOffset.set(withSpring(0, SPRING_CONFIG));
-      if (event.translationY < -EXPAND_DISTANCE) {
+      if (!event.canceled && event.translationY < -EXPAND_DISTANCE) {
         scheduleOnRN(onExpand);
       }
     },

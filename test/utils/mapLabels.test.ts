@@ -20,6 +20,7 @@ describe('map labels', () => {
   it.each([
     [47.55762, 10.74979, '47.5576° N, 10.7498° E'],
     [-22.9519, -43.2105, '22.9519° S, 43.2105° W'],
+    [47.558, 10.75, '47.5580° N, 10.7500° E'],
   ])('formats (%d, %d) as %s', (latitude, longitude, expected) => {
     expect(formatCoordinate({latitude, longitude}, 'en-US')).toBe(expected);
   });

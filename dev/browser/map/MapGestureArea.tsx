@@ -20,27 +20,30 @@ type MapGestureAreaProps = {browserCamera: BrowserCamera; children: ReactNode};
 
 /** Drag, pinch and wheel. The wheel emits no idle event, which Mapbox can omit. */
 export function MapGestureArea({
-  browserCamera: {panBy, zoomAt, emitIdle},
+  browserCamera: {panCamera, zoomCamera, emitIdle},
   children,
 }: MapGestureAreaProps): ReactNode {
   const [hasDragged, setHasDragged] = useState(false);
   const panGesture = usePanGesture({
     disableReanimated: true,
     onActivate: () => setHasDragged(true),
-    onUpdate: event => panBy({x: event.changeX, y: event.changeY}),
+    onUpdate: event => panCamera({x: event.changeX, y: event.changeY}),
     onDeactivate: () => emitIdle(),
   });
   const pinchGesture = usePinchGesture({
     disableReanimated: true,
     onUpdate: event =>
-      zoomAt({x: event.focalX, y: event.focalY}, Math.log2(event.scaleChange)),
+      zoomCamera(
+        {x: event.focalX, y: event.focalY},
+        Math.log2(event.scaleChange),
+      ),
     onDeactivate: () => emitIdle(),
   });
   const gesture = useSimultaneousGestures(panGesture, pinchGesture);
 
-  function zoomByWheel(event: WheelEvent): void {
+  function applyWheelZoom(event: WheelEvent): void {
     const {left, top} = event.currentTarget.getBoundingClientRect();
-    zoomAt(
+    zoomCamera(
       {x: event.clientX - left, y: event.clientY - top},
       -event.deltaY / WHEEL_PIXELS_PER_ZOOM_LEVEL,
     );
@@ -55,7 +58,7 @@ export function MapGestureArea({
 
   return (
     <div
-      onWheel={zoomByWheel}
+      onWheel={applyWheelZoom}
       onPointerDownCapture={() => setHasDragged(false)}
       onClickCapture={cancelClickAfterDrag}
       style={{position: 'absolute', inset: 0, cursor: 'grab'}}

@@ -12,9 +12,9 @@ import {useEffect, useRef, useState} from 'react';
 export type BrowserCamera = MapViewHandle & {
   camera: MapCamera;
   /** `offset` is in points. */
-  panBy: (offset: Point) => void;
+  panCamera: (offset: Point) => void;
   /** Keeps the location under `focus`, a point in the view, where it is. */
-  zoomAt: (focus: Point, zoomDelta: number) => void;
+  zoomCamera: (focus: Point, zoomDelta: number) => void;
   emitIdle: () => void;
 };
 
@@ -68,12 +68,12 @@ export function useBrowserCamera(
     );
   }
 
-  function panBy(offset: Point): void {
+  function panCamera(offset: Point): void {
     const {zoom} = cameraRef.current;
     shiftCamera(offset, -1 / getWorldSize(zoom), zoom);
   }
 
-  function zoomAt(focus: Point, zoomDelta: number): void {
+  function zoomCamera(focus: Point, zoomDelta: number): void {
     const {zoom} = cameraRef.current;
     const nextZoom = clampZoom(zoom + zoomDelta, size);
     shiftCamera(
@@ -103,5 +103,5 @@ export function useBrowserCamera(
     drawFrame();
   }
 
-  return {camera, panBy, zoomAt, emitIdle, moveCamera};
+  return {camera, panCamera, zoomCamera, emitIdle, moveCamera};
 }

@@ -1,4 +1,9 @@
 import {act, fireEvent, screen} from 'expo-router/testing-library';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
 
 import {createRawAsset} from '@/test/support/createAsset';
 import {createRawAssetsAt, MUNICH, ROME} from '@/test/support/mapFixtures';
@@ -67,6 +72,20 @@ describe('map pins', () => {
 
     expect(screen.getByText('No items in this area')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Show all'})).toBeDisabled();
+  });
+
+  it('opens nothing when the system cancels a drag of the sheet', async () => {
+    await renderMap({assets: NEIGHBORS});
+
+    await act(() =>
+      fireGestureHandler(getByGestureTestId('summary-drag'), [
+        {state: State.ACTIVE, translationY: -100},
+        {state: State.CANCELLED, translationY: -100},
+      ]),
+    );
+    await advanceTime(0);
+
+    expect(screen.queryByText('This area')).not.toBeOnTheScreen();
   });
 
   it('returns to the assets with a button', async () => {

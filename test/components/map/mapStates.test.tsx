@@ -1,3 +1,4 @@
+import {router} from 'expo-router';
 import {act, screen} from 'expo-router/testing-library';
 
 import {createRawAssetsAt, MUNICH, ROME} from '@/test/support/mapFixtures';
@@ -83,6 +84,20 @@ describe('map without known locations', () => {
 
     expect(screen.getByLabelText('Loading map')).toBeOnTheScreen();
     expect(screen.queryByText(/without location/)).not.toBeOnTheScreen();
+  });
+
+  it('withholds the counts of a partly listed library on Android', async () => {
+    const {device} = await renderMap({assets, platform: 'android'});
+    await screen.unmount();
+    device.state.setState({stalledCalls: ['listAssetPage']});
+    await renderApp({url: '/preview?assetId=a0', device});
+    await pressButton('Info');
+    await advanceTime(200);
+
+    await act(() => router.dismissTo('/map'));
+
+    expect(screen.getByLabelText('Loading map')).toBeOnTheScreen();
+    expect(screen.queryByText(/3 items/)).not.toBeOnTheScreen();
   });
 
   it('explains a library that has no locations', async () => {

@@ -46,7 +46,7 @@ function createOffsetArbitrary(maxDistance) {
   return fc.tuple(distance, distance);
 }
 
-/** Consecutive photos: at one spot, a few pixels apart or scattered. */
+/** Consecutive photos: at one coordinate, a few pixels apart or scattered. */
 const burstArbitrary = fc.record({
   origin: createOffsetArbitrary(400),
   offsets: fc.constantFrom(0, 12, 150).chain(spread =>

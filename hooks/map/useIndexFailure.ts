@@ -4,7 +4,7 @@ import {useAsyncAction} from '@/hooks/useAsyncAction';
 import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 import {useStores} from '@/hooks/useStores';
 
-type IndexProblem = {
+type IndexFailure = {
   title: string;
   message: string;
   action: {label: string; onPress: () => void};
@@ -13,7 +13,7 @@ type IndexProblem = {
 const READ_ERROR_TITLE = "Couldn't read locations";
 
 /** Why Android's location index is incomplete, and the next step; else null. */
-export function useIndexProblem(): IndexProblem | null {
+export function useIndexFailure(): IndexFailure | null {
   const {locationIndexStore} = useStores();
   const {openSystemSettings} = usePhotoAccess();
   const indexStatus = useStore(locationIndexStore, state => state.indexStatus);
