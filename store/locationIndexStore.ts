@@ -34,11 +34,11 @@ const CHECKPOINT_INTERVAL_MS = 2_000;
 export function createLocationIndexStore(
   services: Pick<
     Services,
-    'locationReader' | 'locationCacheStorage' | 'logger'
+    'appLifecycle' | 'locationReader' | 'locationCacheStorage' | 'logger'
   >,
   libraryStore: LibraryStore,
 ): LocationIndexStore {
-  const {locationReader, logger} = services;
+  const {appLifecycle, locationReader, logger} = services;
   const cache = createLocationCache(services);
   const restoreCache = once(cache.restoreEntries);
   /** These count as having no location, and the next update reads them again. */
@@ -172,23 +172,34 @@ export function createLocationIndexStore(
       }
     }
 
+    function startIndexSync(): () => void {
+      void updateIndex();
+      const unsubscribers = [
+        libraryStore.subscribe((state, previousState) => {
+          if (
+            state.collection !== previousState.collection ||
+            state.loadStatus !== previousState.loadStatus
+          ) {
+            void updateIndex();
+          }
+        }),
+        // No event reports a permission that is granted in Settings.
+        appLifecycle.subscribeToForeground(isForeground => {
+          if (isForeground && get().indexStatus === 'denied') {
+            void updateIndex();
+          }
+        }),
+      ];
+      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+    }
+
     return {
       locationIndex: locationReader.isRequired ? createLocationIndex() : null,
       indexStatus: locationReader.isRequired ? 'loading' : 'complete',
       indexProgress: 0,
       updateIndex,
       indexAsset,
-      startSync: () => {
-        if (!locationReader.isRequired) {
-          return noop;
-        }
-        void updateIndex();
-        return libraryStore.subscribe((state, previousState) => {
-          if (state.collection !== previousState.collection) {
-            void updateIndex();
-          }
-        });
-      },
+      startSync: () => (locationReader.isRequired ? startIndexSync() : noop),
     };
   });
 }

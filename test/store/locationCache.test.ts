@@ -3,7 +3,10 @@ import {
   createAndroidDevice,
   startLocationIndex,
 } from '@/test/support/startLocationIndex';
-import {flushDeviceEvents} from '@/test/support/startStores';
+import {
+  flushDeviceEvents,
+  returnToForeground,
+} from '@/test/support/startStores';
 
 jest.useFakeTimers();
 
@@ -64,7 +67,7 @@ describe('location cache', () => {
     const {getCachedIds} = await startLocationIndex(device);
 
     device.mediaStore.changeLimitedSelection(['a3', 'a4'], ['a0']);
-    await flushDeviceEvents();
+    await returnToForeground(device);
 
     expect(getCachedIds()).toEqual(['a1', 'a2', 'a3', 'a4']);
   });

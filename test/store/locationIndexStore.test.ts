@@ -5,7 +5,10 @@ import {
   createAndroidDevice,
   startLocationIndex,
 } from '@/test/support/startLocationIndex';
-import {flushDeviceEvents} from '@/test/support/startStores';
+import {
+  flushDeviceEvents,
+  returnToForeground,
+} from '@/test/support/startStores';
 
 jest.useFakeTimers();
 
@@ -92,6 +95,18 @@ describe('location index', () => {
     await flushDeviceEvents();
 
     expect(findLocation('a799')).toMatchObject({latitude: 48.137});
+  });
+
+  it('reads the files once access is granted in Settings', async () => {
+    const device = createAndroidDevice(1, {
+      parameters: {mediaLocationAccess: 'denied'},
+    });
+    const {getReadIds} = await startLocationIndex(device);
+
+    device.parameters.mediaLocationAccess = 'granted';
+    await returnToForeground(device);
+
+    expect(getReadIds()).toEqual(['a0']);
   });
 
   it('reports a failed read', async () => {
