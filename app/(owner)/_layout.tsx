@@ -37,8 +37,10 @@ export default function OwnerLayout(): ReactNode {
           headerShown: false,
           contentStyle: {backgroundColor: colors.screenBackground},
         }}
-        screenLayout={({children}) => (
-          <OwnerScreenLayout>{children}</OwnerScreenLayout>
+        screenLayout={({children, route}) => (
+          <OwnerScreenLayout routeName={route.name}>
+            {children}
+          </OwnerScreenLayout>
         )}
       >
         <Stack.Screen name="(tabs)" />

@@ -32,15 +32,18 @@ export function OverlayHost({
   return (
     <ModalRegistrationContext value={registerModal}>
       <SafeAreaProvider style={styles.container}>
-        <PortalProvider>
-          <View
-            aria-hidden={modalCount > 0}
-            collapsable={false}
-            style={styles.container}
-          >
-            {children}
-          </View>
-        </PortalProvider>
+        {/* A sheet hides its siblings from VoiceOver, so the toast is not one. */}
+        <View collapsable={false} style={styles.container}>
+          <PortalProvider>
+            <View
+              aria-hidden={modalCount > 0}
+              collapsable={false}
+              style={styles.container}
+            >
+              {children}
+            </View>
+          </PortalProvider>
+        </View>
         {toast}
       </SafeAreaProvider>
     </ModalRegistrationContext>

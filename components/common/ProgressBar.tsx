@@ -10,6 +10,8 @@ type ProgressBarProps = {label: string; progress: number};
 export function ProgressBar({label, progress}: ProgressBarProps): ReactNode {
   const {colors} = useTheme();
   const percentage = Math.round(progress * 100);
+  // Translucent, so that it shows on the page, on a card and on a sheet.
+  const trackColor = `${colors.accent}33`;
 
   return (
     <View
@@ -19,7 +21,7 @@ export function ProgressBar({label, progress}: ProgressBarProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.bar, {backgroundColor: colors.controlBackground}]}
+      style={[styles.bar, {backgroundColor: trackColor}]}
     >
       <View
         style={[

@@ -9,6 +9,7 @@ import {useStore} from 'zustand';
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {
+  COLORS,
   DURATION_MS,
   RADIUS,
   SCREEN_MARGIN,
@@ -16,39 +17,54 @@ import {
   SPACING,
 } from '@/constants/theme';
 import {useStores} from '@/hooks/useStores';
-import {useTheme} from '@/hooks/useTheme';
+import {ColorSchemeContext, useTheme} from '@/hooks/useTheme';
 
 /** Keeps the toast above a toolbar. */
 const BOTTOM_OFFSET = 72;
+/** Keeps the toast below a header. */
+const TOP_OFFSET = 64;
 
-export function Toast(): ReactNode {
+type ToastProps = {
+  /** An always-black screen, whose bottom edge holds several rows of controls. */
+  isOverMedia?: boolean;
+};
+
+export function Toast({isOverMedia = false}: ToastProps): ReactNode {
   const {toastStore} = useStores();
   const toast = useStore(toastStore, state => state.toast);
-  const {colors} = useTheme();
+  const theme = useTheme();
   const insets = useSafeAreaInsets();
 
   if (!toast) {
     return null;
   }
 
+  const colorScheme = isOverMedia ? 'dark' : theme.colorScheme;
+  const backgroundColor = COLORS[colorScheme].buttonBackground;
+  const positionStyle = isOverMedia
+    ? {top: insets.top + TOP_OFFSET}
+    : {bottom: insets.bottom + BOTTOM_OFFSET};
+
   return (
-    <View style={[styles.container, {bottom: insets.bottom + BOTTOM_OFFSET}]}>
-      <Animated.View
-        role="alert"
-        accessible
-        entering={FadeIn.duration(DURATION_MS.short)}
-        style={[styles.toast, {backgroundColor: colors.buttonBackground}]}
-      >
-        <Icon
-          icon={toast.tone === 'error' ? CircleAlert : CircleCheck}
-          size={18}
-          color="buttonLabel"
-        />
-        <AppText variant="control" color="buttonLabel" style={styles.message}>
-          {toast.message}
-        </AppText>
-      </Animated.View>
-    </View>
+    <ColorSchemeContext value={colorScheme}>
+      <View style={[styles.container, positionStyle]}>
+        <Animated.View
+          role="alert"
+          accessible
+          entering={FadeIn.duration(DURATION_MS.short)}
+          style={[styles.toast, {backgroundColor}]}
+        >
+          <Icon
+            icon={toast.tone === 'error' ? CircleAlert : CircleCheck}
+            size={18}
+            color="buttonLabel"
+          />
+          <AppText variant="control" color="buttonLabel" style={styles.message}>
+            {toast.message}
+          </AppText>
+        </Animated.View>
+      </View>
+    </ColorSchemeContext>
   );
 }
 
@@ -68,9 +84,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.sheet,
-    // Outlines the dark toast on the black screens.
-    borderWidth: 1,
-    borderColor: 'rgba(255, 255, 255, 0.25)',
     boxShadow: SHADOW.floating,
   },
   message: {flexShrink: 1},

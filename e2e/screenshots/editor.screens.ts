@@ -1,6 +1,6 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
 import {setDeviceState} from '@/e2e/support/deviceState';
-import {dragCrop, tapButtons} from '@/e2e/support/editorPage';
+import {dragCrop, saveCopy, tapButtons} from '@/e2e/support/editorPage';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 
 /** Its listed dimensions are in the file's proportions, so they are trusted. */
@@ -34,6 +34,10 @@ test('editor', async ({page, openApp, touchscreen, captureScreen}) => {
 
   await setDeviceState(page, {stalledCalls: [], failingCalls: ['renderEdit']});
   await captureScreen('editor-save-failed');
+
+  await setDeviceState(page, {failingCalls: []});
+  await saveCopy(page);
+  await captureScreen('editor-saved');
 });
 
 test('editor states', async ({page, openApp, captureScreen}) => {
