@@ -10,31 +10,18 @@ export type RemovalListener = (
   findCurrentAsset: (asset: Asset) => Asset | undefined,
 ) => void;
 
-const LISTING_RETRY_INTERVAL_MS = 10_000;
 const MIN_ALBUM_POLL_INTERVAL_MS = 30_000;
 const ALBUM_POLL_INTERVAL_MS_PER_ASSET = 10;
 
-/** Also retries a failed listing, because no owner is there to press Retry. */
 export function observeLibraryRemovals(
   libraryStore: LibraryStore,
   listener: RemovalListener,
 ): () => void {
-  const unsubscribe = libraryStore.subscribe(({collection, loadStatus}) => {
+  return libraryStore.subscribe(({collection, loadStatus}) => {
     if (loadStatus === 'complete') {
       listener(asset => collection.assetsById.get(asset.id));
     }
   });
-  const intervalId = setInterval(() => {
-    const {loadStatus, loadAssets} = libraryStore.getState();
-    if (loadStatus === 'error') {
-      void loadAssets();
-    }
-  }, LISTING_RETRY_INTERVAL_MS);
-
-  return () => {
-    unsubscribe();
-    clearInterval(intervalId);
-  };
 }
 
 /**
