@@ -4,9 +4,10 @@ import {Inter_600SemiBold} from '@expo-google-fonts/inter/600SemiBold';
 import {Inter_800ExtraBold} from '@expo-google-fonts/inter/800ExtraBold';
 import {useFonts} from 'expo-font';
 import {useEffect, useState} from 'react';
+import {weakMapMemoize} from 'reselect';
 
 import type {Services} from '@/services/services';
-import type {Stores} from '@/store/createStores';
+import {createStores, type Stores} from '@/store/createStores';
 import {restoreStores, startStoreSync} from '@/store/storeLifecycle';
 
 const FONTS = {
@@ -16,25 +17,34 @@ const FONTS = {
   Inter_800ExtraBold,
 };
 
-/** Returns true, and hides the splash screen, once the app can render. */
-export function useAppStartup(services: Services, stores: Stores): boolean {
+/**
+ * The stores live as long as `services`, not in React state: Android mounts the
+ * root component again when it recreates the activity, which must not end a lock.
+ */
+const getStores = weakMapMemoize(createStores);
+
+const startStoresOnce = weakMapMemoize(async (services: Services) => {
+  const stores = getStores(services);
+  try {
+    await restoreStores(stores);
+  } catch (error) {
+    services.logger.logError('Failed to restore stored state', error);
+  }
+  startStoreSync(stores);
+});
+
+/** Hides the splash screen once the app `isReady` to render. */
+export function useAppStartup(services: Services): {
+  stores: Stores;
+  isReady: boolean;
+} {
   const [hasLoadedFonts, fontError] = useFonts(FONTS);
   const [isRestored, setIsRestored] = useState(false);
   const isReady = isRestored && (hasLoadedFonts || fontError !== null);
 
   useEffect(() => {
-    restoreStores(stores)
-      .catch((error: unknown) =>
-        services.logger.logError('Failed to restore stored state', error),
-      )
-      .finally(() => setIsRestored(true));
-  }, [services, stores]);
-
-  useEffect(() => {
-    if (isRestored) {
-      return startStoreSync(stores);
-    }
-  }, [isRestored, stores]);
+    void startStoresOnce(services).finally(() => setIsRestored(true));
+  }, [services]);
 
   useEffect(() => {
     if (isReady) {
@@ -42,5 +52,5 @@ export function useAppStartup(services: Services, stores: Stores): boolean {
     }
   }, [isReady, services]);
 
-  return isReady;
+  return {stores: getStores(services), isReady};
 }

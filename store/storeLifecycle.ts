@@ -1,9 +1,9 @@
-/** Optional members of a store's state that the app calls at launch. */
-export type StoreLifecycle = {
+/** Optional members of a store's state that the app calls once, at launch. */
+type StoreLifecycle = {
   /** Reads stored state. The splash screen stays until it resolves. */
   restoreState?: () => Promise<void>;
-  /** Subscribes to device events and returns the function that unsubscribes. */
-  startSync?: () => () => void;
+  /** Subscribes to device events until the process ends. */
+  startSync?: () => void;
 };
 
 type StoreMap = Record<string, {getState: () => StoreLifecycle & object}>;
@@ -14,9 +14,6 @@ export async function restoreStores(stores: StoreMap): Promise<void> {
   );
 }
 
-export function startStoreSync(stores: StoreMap): () => void {
-  const unsubscribers = Object.values(stores).map(store =>
-    store.getState().startSync?.(),
-  );
-  return () => unsubscribers.forEach(unsubscribe => unsubscribe?.());
+export function startStoreSync(stores: StoreMap): void {
+  Object.values(stores).forEach(store => store.getState().startSync?.());
 }

@@ -1,5 +1,5 @@
 import {StatusBar} from 'expo-status-bar';
-import {type ReactNode, useState} from 'react';
+import type {ReactNode} from 'react';
 import {useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 
@@ -9,7 +9,6 @@ import {ServicesContext} from '@/hooks/useServices';
 import {StoresContext} from '@/hooks/useStores';
 import {ColorSchemeContext} from '@/hooks/useTheme';
 import type {Services} from '@/services/services';
-import {createStores} from '@/store/createStores';
 
 type AppProvidersProps = {services: Services; children: ReactNode};
 
@@ -17,8 +16,7 @@ export function AppProviders({
   services,
   children,
 }: AppProvidersProps): ReactNode {
-  const [stores] = useState(() => createStores(services));
-  const isReady = useAppStartup(services, stores);
+  const {stores, isReady} = useAppStartup(services);
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   return (

@@ -1,4 +1,8 @@
-import {type NavigationState, useNavigationContainerRef} from 'expo-router';
+import {
+  type NavigationState,
+  useNavigationContainerRef,
+  useRouter,
+} from 'expo-router';
 import {useEffect} from 'react';
 
 import {useStores} from '@/hooks/useStores';
@@ -10,18 +14,23 @@ import {useStores} from '@/hooks/useStores';
 export function useOwnerRouteRestoration(): void {
   const {lockSessionStore} = useStores();
   const navigation = useNavigationContainerRef();
+  const router = useRouter();
 
   useEffect(() => {
     let ownerState: NavigationState | null = null;
 
-    return lockSessionStore.subscribe(({session}) => {
-      const isLocked = session.mode !== 'off';
-      if (isLocked && !ownerState) {
+    return lockSessionStore.subscribe(({session}, previousState) => {
+      if (session.mode === previousState.session.mode) {
+        return;
+      }
+      if (session.mode !== 'off') {
         ownerState = navigation.getRootState();
-      } else if (!isLocked && ownerState) {
+      } else if (ownerState) {
         navigation.reset(ownerState);
-        ownerState = null;
+      } else {
+        // The lock started before Android recreated the activity.
+        router.replace('/settings');
       }
     });
-  }, [lockSessionStore, navigation]);
+  }, [lockSessionStore, navigation, router]);
 }

@@ -10,10 +10,15 @@ export function createKeepAwake(logger: Logger): KeepAwake {
         logger.logError(`Failed to change wake lock tag=${tag}`, error);
       }
 
-      activateKeepAwakeAsync(tag).catch(logFailure);
-      return () => {
+      function releaseWakeLock(): void {
         deactivateKeepAwake(tag).catch(logFailure);
-      };
+      }
+
+      // Android rejects a release while it recreates the activity, and does not
+      // flag the new window as long as that tag is still held.
+      releaseWakeLock();
+      activateKeepAwakeAsync(tag).catch(logFailure);
+      return releaseWakeLock;
     },
   };
 }

@@ -8,7 +8,7 @@ export type BiometricsStore = StoreApi<
     /** Resolves to false after any failure, and while a prompt is open. */
     authenticateOwner: (promptMessage: string) => Promise<boolean>;
     cancelAuthentication: () => void;
-    startSync: () => () => void;
+    startSync: () => void;
   }
 >;
 
@@ -57,7 +57,7 @@ export function createBiometricsStore({
       startSync: () => {
         void refreshSupport();
         // Enrollment changes in the system's settings.
-        return appLifecycle.subscribeToForeground(isForeground => {
+        appLifecycle.subscribeToForeground(isForeground => {
           if (isForeground) {
             void refreshSupport();
           }

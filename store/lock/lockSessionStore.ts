@@ -29,7 +29,6 @@ export type LockSessionStore = StoreApi<{
   /** Synchronous, so attempts cannot overlap. Returns whether it unlocked. */
   submitPasscode: (passcode: string) => boolean;
   submitBiometrics: () => Promise<void>;
-  startSync: () => () => void;
 }>;
 
 type LockSessionDependencies = {
@@ -53,20 +52,6 @@ export function createLockSessionStore({
   return createStore((set, get) => {
     let tickTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
-    function releaseResources(): void {
-      clearTimeout(tickTimeoutId);
-      releaseAssets();
-    }
-
-    /** Counts from the last event, so that a timeout falls on a tick. */
-    function scheduleTick(): void {
-      clearTimeout(tickTimeoutId);
-      tickTimeoutId = setTimeout(
-        () => dispatchAction({type: 'clockTicked'}),
-        TICK_INTERVAL_MS,
-      );
-    }
-
     function dispatchAction(action: LockAction): void {
       const timeMs = Date.now();
       const previousSession = get().session;
@@ -76,11 +61,16 @@ export function createLockSessionStore({
       if (previousSession.isUnlockRequested && !session.isUnlockRequested) {
         cancelAuthentication();
       }
+      clearTimeout(tickTimeoutId);
       if (session.mode === 'off') {
-        releaseResources();
-      } else {
-        scheduleTick();
+        releaseAssets();
+        return;
       }
+      // Counts from the last event, so that each timeout falls on a tick.
+      tickTimeoutId = setTimeout(
+        () => dispatchAction({type: 'clockTicked'}),
+        TICK_INTERVAL_MS,
+      );
     }
 
     function startLock(mode: LockMode, scope: AssetScope): void {
@@ -130,7 +120,6 @@ export function createLockSessionStore({
         void submitBiometrics();
       },
       cancelUnlock: () => dispatchAction({type: 'unlockCancelled'}),
-      startSync: () => releaseResources,
     };
   });
 }

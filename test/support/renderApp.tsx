@@ -13,6 +13,18 @@ export async function advanceTime(durationMs) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Mounts the root component. Mounting it again keeps the stores of `services`. */
+export async function mountApp(services, url = '/') {
+  const app = await renderRouter('./app', {
+    initialUrl: url,
+    wrapper: ({children}) => (
+      <AppProviders services={services}>{children}</AppProviders>
+    ),
+  });
+  await advanceTime(0);
+  return app;
+}
+
 /**
  * Renders the app on fake timers. Other options go to `createTestDevice`; pass
  * an earlier `device` instead to relaunch on it.
@@ -27,13 +39,7 @@ export async function renderApp({
   jest.useFakeTimers({now: new Date(now)});
   const device = existingDevice ?? createTestDevice(deviceOptions);
   const services = {...createTestServices(device), ...serviceOverrides};
-  const app = await renderRouter('./app', {
-    initialUrl: url,
-    wrapper: ({children}) => (
-      <AppProviders services={services}>{children}</AppProviders>
-    ),
-  });
-  await advanceTime(0);
+  const app = await mountApp(services, url);
   return {app, device, services};
 }
 

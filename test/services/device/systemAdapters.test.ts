@@ -1,5 +1,5 @@
 import {performAndroidHapticsAsync, selectionAsync} from 'expo-haptics';
-import {deactivateKeepAwake} from 'expo-keep-awake';
+import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {getCalendars} from 'expo-localization';
 import {composeAsync} from 'expo-mail-composer';
 import {getNetworkStateAsync} from 'expo-network';
@@ -96,10 +96,25 @@ describe('createKeepAwake', () => {
     const {acquireWakeLock} = createKeepAwake({});
     acquireWakeLock('lock');
     const releaseWakeLock = acquireWakeLock('slideshow');
+    deactivateKeepAwake.mockClear();
 
     releaseWakeLock();
 
     expect(deactivateKeepAwake.mock.calls).toEqual([['slideshow']]);
+  });
+
+  it('releases the tag of a destroyed activity before it activates', () => {
+    const callNames = [];
+    deactivateKeepAwake.mockImplementationOnce(async () =>
+      callNames.push('deactivate'),
+    );
+    activateKeepAwakeAsync.mockImplementationOnce(async () =>
+      callNames.push('activate'),
+    );
+
+    createKeepAwake({}).acquireWakeLock('lock');
+
+    expect(callNames).toEqual(['deactivate', 'activate']);
   });
 });
 
