@@ -19,7 +19,7 @@ export function StartLockButton({
   mode,
   selectedIds,
 }: StartLockButtonProps): ReactNode {
-  const {libraryStore, lockSessionStore, toastStore} = useStores();
+  const {albumStore, libraryStore, lockSessionStore, toastStore} = useStores();
   const scope = useLockScope(mode, selectedIds);
   const status = useLockScopeStatus(scope);
   const {runAction: startLock, isPending} = useAsyncAction(async () => {
@@ -30,15 +30,13 @@ export function StartLockButton({
     lockSessionStore.getState().startLock(mode, scope);
   }, `Couldn't start ${LOCK_MODE_LABELS[mode]}`);
 
+  function reloadScope(): void {
+    void libraryStore.getState().reloadAssets();
+    void albumStore.getState().refreshAlbums();
+  }
+
   if (status === 'error') {
-    // A new listing also refreshes the membership of an album.
-    return (
-      <Button
-        label="Retry"
-        size="large"
-        onPress={() => void libraryStore.getState().reloadAssets()}
-      />
-    );
+    return <Button label="Retry" size="large" onPress={reloadScope} />;
   }
 
   return (
