@@ -5,84 +5,125 @@ import {
   type CloudStateStore,
 } from '@/store/cloudStateStore';
 import {createDeviceStore, type DeviceStore} from '@/store/deviceStore';
-import {createEditorStores, type EditorStores} from '@/store/features/editor';
-import {createGridStores, type GridStores} from '@/store/features/grid';
-import {createImportStores, type ImportStores} from '@/store/features/import';
-import {createLockStores, type LockStores} from '@/store/features/lock';
-import {createMapStores, type MapStores} from '@/store/features/map';
 import {
-  createOrganizeStores,
-  type OrganizeStores,
-} from '@/store/features/organize';
+  createFeedbackDraftStore,
+  type FeedbackDraftStore,
+} from '@/store/feedbackDraftStore';
 import {
-  createPreviewStores,
-  type PreviewStores,
-} from '@/store/features/preview';
-import {createWidgetStores, type WidgetStores} from '@/store/features/widget';
+  createImportJobStore,
+  type ImportJobStore,
+} from '@/store/import/importJobStore';
+import {
+  createImportListingStore,
+  type ImportListingStore,
+} from '@/store/import/importListingStore';
+import {
+  createImportSettingsStore,
+  type ImportSettingsStore,
+} from '@/store/import/importSettingsStore';
 import {createLibraryStore, type LibraryStore} from '@/store/libraryStore';
+import {
+  createLocationIndexStore,
+  type LocationIndexStore,
+} from '@/store/locationIndexStore';
+import {
+  createBiometricsStore,
+  type BiometricsStore,
+} from '@/store/lock/biometricsStore';
+import {
+  createLockedAssetsStore,
+  type LockedAssetsStore,
+} from '@/store/lock/lockedAssetsStore';
+import {
+  createLockSessionStore,
+  type LockSessionStore,
+} from '@/store/lock/lockSessionStore';
+import {
+  createLockSettingsStore,
+  type LockSettingsStore,
+} from '@/store/lock/lockSettingsStore';
+import {
+  createPasscodeStore,
+  type PasscodeStore,
+} from '@/store/lock/passcodeStore';
 import {
   createPermissionStore,
   type PermissionStore,
 } from '@/store/permissionStore';
 import {createScopeStore, type ScopeStore} from '@/store/scopeStore';
 import {
+  createSlideshowSettingsStore,
+  type SlideshowSettingsStore,
+} from '@/store/slideshowSettingsStore';
+import {
   createThumbnailLocatorStore,
   type ThumbnailLocatorStore,
 } from '@/store/thumbnailLocatorStore';
 import {createToastStore, type ToastStore} from '@/store/toastStore';
 import {
+  createVideoSoundStore,
+  type VideoSoundStore,
+} from '@/store/videoSoundStore';
+import {
   createViewPrefsStore,
   type ViewPrefsStore,
 } from '@/store/viewPrefsStore';
+import {createWidgetStore, type WidgetStore} from '@/store/widgetStore';
 
-export type CoreStores = {
+export type Stores = {
   albumStore: AlbumStore;
+  biometricsStore: BiometricsStore;
   cloudStateStore: CloudStateStore;
   deviceStore: DeviceStore;
+  feedbackDraftStore: FeedbackDraftStore;
+  importJobStore: ImportJobStore;
+  importListingStore: ImportListingStore;
+  importSettingsStore: ImportSettingsStore;
   libraryStore: LibraryStore;
+  locationIndexStore: LocationIndexStore;
+  lockedAssetsStore: LockedAssetsStore;
+  lockSessionStore: LockSessionStore;
+  lockSettingsStore: LockSettingsStore;
+  passcodeStore: PasscodeStore;
   permissionStore: PermissionStore;
   scopeStore: ScopeStore;
+  slideshowSettingsStore: SlideshowSettingsStore;
   thumbnailLocatorStore: ThumbnailLocatorStore;
   toastStore: ToastStore;
+  videoSoundStore: VideoSoundStore;
   viewPrefsStore: ViewPrefsStore;
+  widgetStore: WidgetStore;
 };
-
-export type Stores = CoreStores &
-  GridStores &
-  PreviewStores &
-  EditorStores &
-  MapStores &
-  LockStores &
-  ImportStores &
-  WidgetStores &
-  OrganizeStores;
 
 export function createStores(services: Services): Stores {
   const toastStore = createToastStore();
-  const deviceStore = createDeviceStore(services);
   const permissionStore = createPermissionStore(services);
   const libraryStore = createLibraryStore(services, permissionStore);
-  const core: CoreStores = {
-    toastStore,
-    deviceStore,
-    permissionStore,
-    libraryStore,
-    albumStore: createAlbumStore(services, permissionStore, libraryStore),
-    cloudStateStore: createCloudStateStore(services),
-    scopeStore: createScopeStore(),
-    thumbnailLocatorStore: createThumbnailLocatorStore(),
-    viewPrefsStore: createViewPrefsStore(services, toastStore),
+  const albumStore = createAlbumStore(services, permissionStore, libraryStore);
+  const sharedStores = {toastStore, permissionStore, libraryStore, albumStore};
+  const lockStores = {
+    biometricsStore: createBiometricsStore(services),
+    lockedAssetsStore: createLockedAssetsStore(libraryStore, albumStore),
+    lockSettingsStore: createLockSettingsStore(services, toastStore),
+    passcodeStore: createPasscodeStore(services),
   };
 
   return {
-    ...core,
-    ...createGridStores(services, core),
-    ...createPreviewStores(services, core),
-    ...createEditorStores(services, core),
-    ...createMapStores(services, core),
-    ...createLockStores(services, core),
-    ...createImportStores(services, core),
-    ...createWidgetStores(services, core),
-    ...createOrganizeStores(services, core),
+    ...sharedStores,
+    ...lockStores,
+    cloudStateStore: createCloudStateStore(services),
+    deviceStore: createDeviceStore(services),
+    feedbackDraftStore: createFeedbackDraftStore(services, toastStore),
+    importJobStore: createImportJobStore(services, sharedStores),
+    importListingStore: createImportListingStore(services),
+    importSettingsStore: createImportSettingsStore(services, toastStore),
+    locationIndexStore: createLocationIndexStore(services, libraryStore),
+    lockSessionStore: createLockSessionStore(lockStores),
+    scopeStore: createScopeStore(),
+    slideshowSettingsStore: createSlideshowSettingsStore(services, toastStore),
+    thumbnailLocatorStore: createThumbnailLocatorStore(),
+    videoSoundStore: createVideoSoundStore(),
+    viewPrefsStore: createViewPrefsStore(services, toastStore),
+    widgetStore: createWidgetStore(services, libraryStore),
   };
 }

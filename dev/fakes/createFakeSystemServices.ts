@@ -1,16 +1,26 @@
-import type {CoreServices} from '@/services/services';
 import {noop} from 'es-toolkit/function';
 
 import {createFakeAlbumLibrary} from '@/dev/fakes/createFakeAlbumLibrary';
 import {createFakeAssetReader} from '@/dev/fakes/createFakeAssetReader';
+import {createFakeAssetVerifier} from '@/dev/fakes/createFakeAssetVerifier';
+import {createFakeBiometrics} from '@/dev/fakes/createFakeBiometrics';
+import {createFakeFileSharing} from '@/dev/fakes/createFakeFileSharing';
+import {createFakeImportDirectory} from '@/dev/fakes/createFakeImportDirectory';
+import {createFakeLocationReader} from '@/dev/fakes/createFakeLocationReader';
+import {createFakeMailComposer} from '@/dev/fakes/createFakeMailComposer';
 import {createFakePhotoLibrary} from '@/dev/fakes/createFakePhotoLibrary';
 import {createFakePhotoPermission} from '@/dev/fakes/createFakePhotoPermission';
+import {createFakeSecureRandom} from '@/dev/fakes/createFakeSecureRandom';
+import {createFakeSecureStorage} from '@/dev/fakes/createFakeSecureStorage';
+import {createFakeSystemBars} from '@/dev/fakes/createFakeSystemBars';
+import {createFakeWidgetPublisher} from '@/dev/fakes/createFakeWidgetPublisher';
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {Services} from '@/services/services';
 
 /** The fakes that need no browser, which the dev entry and Jest share. */
 export function createFakeSystemServices(
   device: FakeDevice,
-): Omit<CoreServices, 'logger' | 'VideoView'> {
+): Omit<Services, 'imageEditor' | 'logger' | 'MapView' | 'VideoView'> {
   const {state, wakeLockTags, backListeners} = device;
 
   function subscribeToFlag(
@@ -27,10 +37,21 @@ export function createFakeSystemServices(
   return {
     albumLibrary: createFakeAlbumLibrary(device),
     assetReader: createFakeAssetReader(device),
+    assetVerifier: createFakeAssetVerifier(device),
+    biometrics: createFakeBiometrics(device),
+    fileSharing: createFakeFileSharing(device),
+    importDirectory: createFakeImportDirectory(device),
+    locationReader: createFakeLocationReader(device),
+    mailComposer: createFakeMailComposer(device),
     photoLibrary: createFakePhotoLibrary(device),
     photoPermission: createFakePhotoPermission(device),
+    secureRandom: createFakeSecureRandom(),
+    secureStorage: createFakeSecureStorage(device),
+    systemBars: createFakeSystemBars(),
+    widgetPublisher: createFakeWidgetPublisher(device),
     deviceInfo: device.info,
     keyValueStorage: device.storage,
+    locationCacheStorage: device.storage,
     haptics: {playHaptic: noop},
     appLifecycle: {
       subscribeToForeground: listener =>

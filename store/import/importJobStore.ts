@@ -3,7 +3,7 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {ImportProgress, ImportResult} from '@/domain/import/importJob';
 import type {ImportPlan} from '@/domain/import/importPlan';
 import type {Services} from '@/services/services';
-import type {CoreStores} from '@/store/createStores';
+import type {Stores} from '@/store/createStores';
 import type {ImportJobServices} from '@/store/import/importJobServices';
 import {runImportJob} from '@/store/import/runImportJob';
 import {formatImportSummary} from '@/utils/importLabels';
@@ -41,7 +41,7 @@ export function createImportJobStore(
     permissionStore,
     toastStore,
   }: Pick<
-    CoreStores,
+    Stores,
     'albumStore' | 'libraryStore' | 'permissionStore' | 'toastStore'
   >,
 ): ImportJobStore {

@@ -9,13 +9,13 @@ import {createIosPhotoLibrary} from '@/services/device/mediaLibrary/createIosPho
 import {createPhotoPermission} from '@/services/device/mediaLibrary/createPhotoPermission';
 import type {KeyValueStorage} from '@/services/keyValueStorage';
 import type {Logger} from '@/services/logger';
-import type {CoreServices} from '@/services/services';
+import type {Services} from '@/services/services';
 
 export function createMediaLibraryServices(
   keyValueStorage: KeyValueStorage,
   logger: Logger,
 ): Pick<
-  CoreServices,
+  Services,
   'albumLibrary' | 'assetReader' | 'photoLibrary' | 'photoPermission'
 > {
   if (Platform.OS === 'android') {

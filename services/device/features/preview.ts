@@ -1,8 +1,0 @@
-import type {PreviewServices} from '@/services/features/preview';
-import type {CoreServices} from '@/services/services';
-
-export function createDevicePreviewServices(
-  _core: CoreServices,
-): PreviewServices {
-  return {};
-}

@@ -1,3 +1,0 @@
-import type {ImageEditor} from '@/services/imageEditor';
-
-export type EditorServices = {imageEditor: ImageEditor};

@@ -1,7 +1,0 @@
-import type {AssetVerifier} from '@/services/assetVerifier';
-import type {ImportDirectory} from '@/services/importDirectory';
-
-export type ImportServices = {
-  assetVerifier: AssetVerifier;
-  importDirectory: ImportDirectory;
-};

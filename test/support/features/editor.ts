@@ -1,5 +1,0 @@
-import {createTestImageEditor} from '@/test/support/createTestImageEditor';
-
-export function createTestEditorServices(device) {
-  return {imageEditor: createTestImageEditor(device)};
-}

@@ -1,1 +1,0 @@
-export {createFakeOrganizeServices as createTestOrganizeServices} from '@/dev/features/organize';

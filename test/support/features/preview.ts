@@ -1,3 +1,0 @@
-export function createTestPreviewServices(_device) {
-  return {};
-}
