@@ -14,13 +14,14 @@ import {useSharedValue} from 'react-native-reanimated';
 
 import {DateIndex} from '@/components/library/DateIndex';
 import {DayHeader} from '@/components/library/DayHeader';
+import {DeferredRow} from '@/components/library/DeferredRow';
 import {SkeletonSection} from '@/components/library/GridSkeleton';
 import {
   PinchableRow,
   PinchTransformContext,
 } from '@/components/library/PinchableRow';
 import {ThumbnailRow} from '@/components/library/ThumbnailRow';
-import {SPACING} from '@/constants/theme';
+import {GRID_GAP, SPACING} from '@/constants/theme';
 import type {AssetScope} from '@/domain/assetScope';
 import {getDayKey} from '@/domain/dayKey';
 import {buildGridLayout, getRowAssets} from '@/domain/grid/gridLayout';
@@ -66,7 +67,8 @@ export function AssetGrid({
   const {listRef, getViewport} = useGridViewport(layout);
   const {
     rows,
-    endHeaderMeasurement,
+    isResizing,
+    reportLayoutCommit,
     anchorFirstRow,
     anchorPoint,
     jumpToSection,
@@ -107,12 +109,14 @@ export function AssetGrid({
         isPartial={isLoading && row.endIndex === assets.length}
       />
     ) : (
-      <ThumbnailRow
-        assets={getRowAssets(layout, row)}
-        cellSize={cellSize}
-        selectionStore={selectionStore}
-        onOpen={openAsset}
-      />
+      <DeferredRow height={cellSize.height + GRID_GAP} isDeferred={isResizing}>
+        <ThumbnailRow
+          assets={getRowAssets(layout, row)}
+          cellSize={cellSize}
+          selectionStore={selectionStore}
+          onOpen={openAsset}
+        />
+      </DeferredRow>
     );
   }
 
@@ -141,7 +145,7 @@ export function AssetGrid({
               showsVerticalScrollIndicator={false}
               contentContainerStyle={{paddingBottom: bottomInset + SPACING.sm}}
               onScroll={trackScroll}
-              onCommitLayoutEffect={endHeaderMeasurement}
+              onCommitLayoutEffect={reportLayoutCommit}
             />
           </GestureDetector>
         </PinchTransformContext>

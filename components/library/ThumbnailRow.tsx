@@ -57,5 +57,5 @@ export function ThumbnailRow({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: GRID_GAP, paddingBottom: GRID_GAP},
+  row: {flexDirection: 'row', gap: GRID_GAP},
 });

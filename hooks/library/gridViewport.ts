@@ -97,7 +97,7 @@ export function getSectionAnchor(
 }
 
 /** The signed distance that the list can scroll towards `anchor`. */
-export function getAnchorDistance(
+function getAnchorDistance(
   viewport: GridViewport,
   {asset, cellFraction, viewportY}: GridAnchor,
 ): number {
@@ -105,6 +105,13 @@ export function getAnchorDistance(
   const offset = viewport.list.getAbsoluteLastScrollOffset();
   const anchorOffset = offset + y + cellFraction * height - viewportY;
   return clampScrollOffset(viewport.list, anchorOffset) - offset;
+}
+
+export function isAtAnchor(
+  viewport: GridViewport,
+  anchor: GridAnchor,
+): boolean {
+  return Math.abs(getAnchorDistance(viewport, anchor)) < 1;
 }
 
 /** Scrolls by row index, because `scrollToOffset` leaves blank frames. */

@@ -6,13 +6,14 @@ import type {GridLayout} from '@/domain/grid/gridLayout';
 import type {GridRow} from '@/domain/grid/gridRows';
 import {
   getAnchorAt,
-  getAnchorDistance,
   getFirstRowAnchor,
   getSectionAnchor,
   type GridAnchor,
   hasMeasuredHeader,
+  isAtAnchor,
   scrollToAnchor,
 } from '@/hooks/library/gridViewport';
+import {useCellResize} from '@/hooks/library/useCellResize';
 import type {ViewportGetter} from '@/hooks/library/useGridViewport';
 
 type GridAnchorControls = {
@@ -22,8 +23,10 @@ type GridAnchorControls = {
    * FlashList derives every offset from their heights, so none shifts later.
    */
   rows: readonly GridRow[];
-  /** To be called whenever the list has committed a layout. */
-  endHeaderMeasurement: () => void;
+  /** The cell size has changed and the list has not reached its anchor yet. */
+  isResizing: boolean;
+  /** The list's `onCommitLayoutEffect`. */
+  reportLayoutCommit: () => void;
   /** Anchors the first visible row. Null means that the list is at its top. */
   anchorFirstRow: () => GridAnchor | null;
   /** Anchors the asset at `point` for the layout change that follows. */
@@ -44,6 +47,7 @@ export function useGridAnchor(
   const previousRef = useRef({layout, dayKey});
   const frameIdRef = useRef(0);
   const [isMeasuringHeader, setIsMeasuringHeader] = useState(true);
+  const {isResizing, endResize} = useCellResize(layout.cellSize);
 
   function scrollNow(anchor: GridAnchor): void {
     const viewport = getViewport();
@@ -66,6 +70,15 @@ export function useGridAnchor(
     return anchorRef.current;
   }
 
+  function reportLayoutCommit(): void {
+    const viewport = getViewport();
+    const anchor = anchorRef.current;
+    setIsMeasuringHeader(false);
+    if (!viewport || !anchor || isAtAnchor(viewport, anchor)) {
+      endResize();
+    }
+  }
+
   const restoreAnchor = useEffectEvent(() => {
     const anchor = anchorRef.current;
     if (anchor) {
@@ -83,10 +96,10 @@ export function useGridAnchor(
     }
     if (!hasMeasuredHeader(viewport)) {
       setIsMeasuringHeader(true);
-    } else if (Math.abs(getAnchorDistance(viewport, anchor)) >= 1) {
-      restoreAnchor();
-    } else {
+    } else if (isAtAnchor(viewport, anchor)) {
       anchorFirstRow();
+    } else {
+      restoreAnchor();
     }
   });
 
@@ -111,7 +124,8 @@ export function useGridAnchor(
 
   return {
     rows: isMeasuringHeader ? layout.rows.slice(0, 2) : layout.rows,
-    endHeaderMeasurement: () => setIsMeasuringHeader(false),
+    isResizing,
+    reportLayoutCommit,
     anchorFirstRow,
     anchorPoint: point => {
       const viewport = getViewport();

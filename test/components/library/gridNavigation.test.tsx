@@ -120,6 +120,17 @@ describe('the grid route', () => {
   });
 });
 
+describe('the current set', () => {
+  it('follows the filter of the Library', async () => {
+    await renderApp({url: '/library', assets: ASSETS});
+
+    await pressButton('Videos');
+    await pressTab('Settings');
+
+    expect(screen.getByText('On display in Kiosk')).toBeOnTheScreen();
+  });
+});
+
 describe('an empty grid', () => {
   it('leads from an album to the Library', async () => {
     const album = {id: 'trip', title: 'Trip', kind: 'user', assetIds: []};
