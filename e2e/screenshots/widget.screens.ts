@@ -1,13 +1,12 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 
 test('widget help', async ({page, openApp, captureScreen}) => {
   await openApp('/settings/widget', {stalledCalls: 'listAssetPage'});
   await page.getByText('Add the widget').waitFor();
   await captureScreen('widget-loading');
 
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({stalledCalls: []}),
-  );
+  await setDeviceState(page, {stalledCalls: []});
   await page
     .getByRole('button', {name: /Photo, /})
     .first()

@@ -1,15 +1,12 @@
 import {ExtensionStorage} from '@bacons/apple-targets';
 import {Directory, File, Paths} from 'expo-file-system';
-import {
-  ImageManipulator,
-  type ImageRef,
-  SaveFormat,
-} from 'expo-image-manipulator';
+import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 
 import {
   SNAPSHOT_KEY,
   THUMBNAIL_DIRECTORY_PATH,
 } from '@/domain/widget/widgetSnapshot';
+import {renderImage} from '@/services/device/renderImage';
 import type {WidgetStorage} from '@/services/widgetStorage';
 
 /**
@@ -22,18 +19,10 @@ async function renderJpeg(assetId: string, maxSizePx: number): Promise<File> {
     maxWidth: maxSizePx,
     maxHeight: maxSizePx,
   });
-  let image: ImageRef | undefined;
-  try {
-    image = await context.renderAsync();
-    const {uri} = await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: 0.8,
-    });
-    return new File(uri);
-  } finally {
-    image?.release();
-    context.release();
-  }
+  const {uri} = await renderImage(context, image =>
+    image.saveAsync({format: SaveFormat.JPEG, compress: 0.8}),
+  );
+  return new File(uri);
 }
 
 /** Returns null on Android, which has no app group and no widget. */
