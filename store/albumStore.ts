@@ -38,7 +38,7 @@ export type AlbumStore = StoreApi<{
     albumId: string,
     assetIds: readonly string[],
   ) => Promise<AlbumAddition | null>;
-  startSync: () => () => void;
+  startSync: () => void;
 }>;
 
 /**
@@ -152,27 +152,16 @@ export function createAlbumStore(
       },
       observeMembership,
       startSync: () => {
-        const unsubscribeFromLibrary = libraryStore.subscribe(
-          (state, previousState) => {
-            if (state.collection !== previousState.collection) {
-              handleCollectionChange(
-                state.collection,
-                previousState.collection,
-              );
-            }
-          },
-        );
-        const unsubscribeFromLifecycle = appLifecycle.subscribeToForeground(
-          isForeground => {
-            if (isForeground) {
-              void refreshAlbums();
-            }
-          },
-        );
-        return () => {
-          unsubscribeFromLibrary();
-          unsubscribeFromLifecycle();
-        };
+        libraryStore.subscribe((state, previousState) => {
+          if (state.collection !== previousState.collection) {
+            handleCollectionChange(state.collection, previousState.collection);
+          }
+        });
+        appLifecycle.subscribeToForeground(isForeground => {
+          if (isForeground) {
+            void refreshAlbums();
+          }
+        });
       },
     };
   });

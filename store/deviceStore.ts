@@ -9,7 +9,7 @@ export type DeviceStore = StoreApi<{
   todayKey: DayKey;
   refreshNetworkState: () => Promise<void>;
   restoreState: () => Promise<void>;
-  startSync: () => () => void;
+  startSync: () => void;
 }>;
 
 /** Polling also follows a clock that is changed while the app is open. */
@@ -49,17 +49,9 @@ export function createDeviceStore({
       refreshNetworkState,
       restoreState: refreshNetworkState,
       startSync: () => {
-        const intervalId = setInterval(refreshToday, DATE_POLL_INTERVAL_MS);
-        const unsubscribeFromNetwork = network.subscribeToState(isOnline =>
-          set({isOnline}),
-        );
-        const unsubscribeFromLifecycle =
-          appLifecycle.subscribeToForeground(setForeground);
-        return () => {
-          clearInterval(intervalId);
-          unsubscribeFromNetwork();
-          unsubscribeFromLifecycle();
-        };
+        setInterval(refreshToday, DATE_POLL_INTERVAL_MS);
+        network.subscribeToState(isOnline => set({isOnline}));
+        appLifecycle.subscribeToForeground(setForeground);
       },
     };
   });

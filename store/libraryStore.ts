@@ -38,7 +38,7 @@ export type LibraryState = {
   deleteAssets: (assetIds: readonly string[]) => Promise<string[]>;
   /** Resolves to the new id once the collection holds the asset. */
   createAsset: (fileUri: string) => Promise<string>;
-  startSync: () => () => void;
+  startSync: () => void;
 };
 
 export type LibraryStore = StoreApi<LibraryState>;

@@ -7,15 +7,12 @@ import type {PermissionStore} from '@/store/permissionStore';
 /** Above this many changed ids, a listing takes fewer device calls. */
 const MAX_INCREMENTAL_ID_COUNT = 500;
 
-/**
- * Keeps `libraryStore` current with the permission and the device's library.
- * Returns the function that unsubscribes.
- */
+/** Keeps `libraryStore` current with the permission and the device's library. */
 export function startLibrarySync(
   {photoLibrary, appLifecycle}: LibraryServices,
   permissionStore: PermissionStore,
   libraryStore: LibraryStore,
-): () => void {
+): void {
   const {loadAssets, reloadAssets, clearAssets, refreshAssets, removeAssets} =
     libraryStore.getState();
   const pendingIds = new Set<string>();
@@ -91,23 +88,16 @@ export function startLibrarySync(
   }
 
   applyPermissionStatus();
-  const unsubscribers = [
-    libraryStore.subscribe(readPendingChanges),
-    permissionStore.subscribe((state, previousState) => {
-      if (state.permissionStatus !== previousState.permissionStatus) {
-        applyPermissionStatus();
-      }
-    }),
-    appLifecycle.subscribeToForeground(isForeground => {
-      if (isForeground) {
-        applyTimeZone();
-        reloadUnreportedChanges();
-      }
-    }),
-  ];
-
-  return () => {
-    unsubscribeFromChanges?.();
-    unsubscribers.forEach(unsubscribe => unsubscribe());
-  };
+  libraryStore.subscribe(readPendingChanges);
+  permissionStore.subscribe((state, previousState) => {
+    if (state.permissionStatus !== previousState.permissionStatus) {
+      applyPermissionStatus();
+    }
+  });
+  appLifecycle.subscribeToForeground(isForeground => {
+    if (isForeground) {
+      applyTimeZone();
+      reloadUnreportedChanges();
+    }
+  });
 }

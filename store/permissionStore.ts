@@ -8,7 +8,7 @@ export type PermissionStore = StoreApi<{
   requestAccess: () => Promise<void>;
   refreshStatus: () => Promise<void>;
   restoreState: () => Promise<void>;
-  startSync: () => () => void;
+  startSync: () => void;
 }>;
 
 export function createPermissionStore({
