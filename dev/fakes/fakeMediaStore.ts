@@ -80,6 +80,7 @@ export function createFakeMediaStore(
       emitChange({
         changedIds: addedIds,
         deletedIds: revokedIds,
+        isUnreportedOnAndroid: true,
       });
     },
     subscribeToChanges: listener => {
