@@ -4,7 +4,7 @@ import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 import {formatCount} from '@/utils/numberFormat';
 
-/** `onDeleted` is not called if the user refuses to delete any of the assets. */
+/** `onDeleted` is called only if every asset was deleted. */
 export function useDeleteAssets(
   onDeleted?: () => void,
 ): AsyncAction<[assetIds: readonly string[]]> {

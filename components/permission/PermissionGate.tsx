@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {IconBadge} from '@/components/common/IconBadge';
+import {OverlayHost} from '@/components/common/OverlayHost';
 import {Toast} from '@/components/common/Toast';
 import {GateCollage} from '@/components/permission/GateCollage';
 import {SPACING} from '@/constants/theme';
@@ -33,7 +34,7 @@ const FEATURES = [
   },
 ];
 
-export function PermissionGate(): ReactNode {
+function GateContent(): ReactNode {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {width, height, isNarrow, isWide} = useWindowLayout();
@@ -92,8 +93,15 @@ export function PermissionGate(): ReactNode {
           />
         </View>
       </ScrollView>
-      <Toast />
     </View>
+  );
+}
+
+export function PermissionGate(): ReactNode {
+  return (
+    <OverlayHost toast={<Toast />}>
+      <GateContent />
+    </OverlayHost>
   );
 }
 

@@ -25,6 +25,7 @@ const STATES = [
   ['error', {failingCalls: 'listAlbums'}],
   ['empty', {assetCount: 0}],
   ['limited', {permissionStatus: 'limited'}],
+  ['limited-android', {permissionStatus: 'limited', devicePlatform: 'android'}],
 ];
 
 for (const [stateName, parameters] of STATES) {

@@ -1,4 +1,5 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 
 const ROUTE = '/settings/import';
 
@@ -26,13 +27,6 @@ const MIXED_FILES = [
 
 function tapButton(page, name) {
   return page.getByRole('button', {name, exact: true}).tap();
-}
-
-function setDeviceState(page, state) {
-  return page.evaluate(
-    nextState => window.fakeDevice.state.setState(nextState),
-    state,
-  );
 }
 
 async function replaceFiles(page, files) {

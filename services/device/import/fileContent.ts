@@ -8,6 +8,7 @@ import {
   VIDEO_HEADER_BYTE_COUNT,
 } from '@/domain/import/importFile';
 import type {FileDefect} from '@/domain/import/importJob';
+import {renderImage} from '@/services/device/renderImage';
 
 const DECODE_BOUNDS = {maxWidth: 64, maxHeight: 64};
 
@@ -15,12 +16,9 @@ export function computeDigest(file: File): Promise<string> {
   return file.digest('SHA-256');
 }
 
-async function isDecodablePhoto(file: File): Promise<boolean> {
+function isDecodablePhoto(file: File): Promise<boolean> {
   const context = ImageManipulator.manipulate(file.uri, DECODE_BOUNDS);
-  const image = await context.renderAsync().catch(() => null);
-  image?.release();
-  context.release();
-  return image !== null;
+  return renderImage(context, () => true).catch(() => false);
 }
 
 async function hasVideoHeader(file: File): Promise<boolean> {
