@@ -1,3 +1,4 @@
+import {debounce} from 'es-toolkit/function';
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {Asset} from '@/domain/asset';
@@ -26,7 +27,7 @@ type DeviceRead = {laterChanges: Map<string, Asset | null>};
 
 /** A listing fails if its cursor asset is deleted meanwhile. */
 const MAX_LISTING_ATTEMPT_COUNT = 3;
-const RELOAD_RETRY_DELAY_MS = 10_000;
+const RETRY_DELAY_MS = 10_000;
 
 /** Publishes overlapping device reads to `store`, so that the newest wins. */
 export function createLibraryReader(
@@ -37,7 +38,7 @@ export function createLibraryReader(
   let activeReads: DeviceRead[] = [];
   let activeListing: DeviceRead | null = null;
   let isReloadRequested = false;
-  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
+  const scheduleRetry = debounce(() => void reloadAssets(), RETRY_DELAY_MS);
 
   function beginRead(): DeviceRead {
     const read: DeviceRead = {laterChanges: new Map()};
@@ -52,7 +53,7 @@ export function createLibraryReader(
   function resetAssets(loadStatus: LoadStatus): void {
     activeReads = [];
     activeListing = null;
-    clearTimeout(retryTimeoutId);
+    scheduleRetry.cancel();
     store.setState({collection: createEmptyCollection(), loadStatus});
   }
 
@@ -101,10 +102,7 @@ export function createLibraryReader(
 
   function handleListingFailure(): void {
     if (store.getState().loadStatus === 'complete') {
-      retryTimeoutId = setTimeout(
-        () => void reloadAssets(),
-        RELOAD_RETRY_DELAY_MS,
-      );
+      scheduleRetry();
     } else {
       resetAssets('error');
     }
@@ -114,7 +112,7 @@ export function createLibraryReader(
     const listing = beginRead();
     activeListing = listing;
     isReloadRequested = false;
-    clearTimeout(retryTimeoutId);
+    scheduleRetry.cancel();
     try {
       await publishListing(listing);
     } catch (error) {
