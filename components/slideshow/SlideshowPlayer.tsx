@@ -1,3 +1,4 @@
+import {useIsFocused} from 'expo-router';
 import {type ReactNode, useState} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 
@@ -25,6 +26,7 @@ export function SlideshowPlayer({
   onAssetChange,
   onClose,
 }: SlideshowPlayerProps): ReactNode {
+  const isFocused = useIsFocused();
   const [isPaused, setIsPaused] = useState(false);
   const [hasControls, setHasControls] = useState(false);
 
@@ -53,7 +55,8 @@ export function SlideshowPlayer({
       <Slideshow
         assets={assets}
         initialAssetIndex={assetIndex}
-        isPaused={isPaused}
+        // A link, such as a widget tap, opens its screen above this one.
+        isPaused={isPaused || !isFocused}
         isMuted={false}
         isLooping={isLooping}
         onAssetChange={onAssetChange}

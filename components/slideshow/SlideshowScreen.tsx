@@ -1,4 +1,4 @@
-import {useNavigation, useRouter} from 'expo-router';
+import {useIsFocused, useNavigation, useRouter} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {type ReactNode, useState} from 'react';
@@ -26,6 +26,7 @@ export function SlideshowScreen({
 }: SlideshowScreenProps): ReactNode {
   const router = useRouter();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const goBack = useGoBack();
   const {slideshowSettingsStore} = useStores();
   const {isLooping} = useStore(slideshowSettingsStore).values;
@@ -48,7 +49,7 @@ export function SlideshowScreen({
     }
   }
 
-  useSystemBack(true, closeSlideshow);
+  useSystemBack(isFocused, closeSlideshow);
 
   return (
     <ColorSchemeContext value="dark">

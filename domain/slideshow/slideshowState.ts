@@ -96,6 +96,12 @@ function addFailure(state: SlideshowState, slide: Slide): SlideshowState {
   return {...state, failedIds: new Set(state.failedIds).add(slide.asset.id)};
 }
 
+/** If the failures left no asset to queue, one is available again. */
+function clearFailures(state: SlideshowState): SlideshowState {
+  const nextState: SlideshowState = {...state, failedIds: new Set()};
+  return nextState.nextSlide ? nextState : queueNextSlide(nextState);
+}
+
 function applyStatus(
   state: SlideshowState,
   key: number,
@@ -113,7 +119,7 @@ function applyStatus(
   }
   const nextState = {...state, currentSlide: {...currentSlide, status}};
   if (status === 'finished') {
-    return {...nextState, failedIds: new Set(), hasFinishedSlide: true};
+    return clearFailures({...nextState, hasFinishedSlide: true});
   }
   return status === 'failed' ? addFailure(nextState, currentSlide) : nextState;
 }

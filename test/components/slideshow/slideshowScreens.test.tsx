@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {router} from 'expo-router';
 
 import {
   advanceTime,
@@ -37,6 +38,16 @@ describe('Slideshow screen', () => {
 
     await pressButton('Pause');
     await playFor(10_000);
+
+    expect(getCurrentAssetId()).toBe('b');
+  });
+
+  it('does not advance while a linked Preview covers it', async () => {
+    await openSlideshow();
+    await act(() => router.push('/preview?assetId=a'));
+
+    await playFor(5_000);
+    await act(() => router.back());
 
     expect(getCurrentAssetId()).toBe('b');
   });

@@ -34,6 +34,15 @@ describe('failures', () => {
     expect(playSlides(state, 5)).toBe('acabc');
   });
 
+  it('keeps looping after its only asset fails once', () => {
+    const state = setCurrentStatus(startSlideshow('a'), 'failed');
+    const retryState = setNextStatus(state, 'ready');
+
+    const nextState = setCurrentStatus(retryState, 'finished');
+
+    expect(getPlaybackStatus(nextState)).toBe('playing');
+  });
+
   it('is unavailable once every asset has failed', () => {
     const state = setCurrentStatus(startSlideshow('ab'), 'failed');
 
