@@ -4,9 +4,11 @@ import {
   getButton,
   holdCorner,
   PASSCODE,
+  pressDigits,
   startLock,
   storeLockSettings,
 } from '@/e2e/support/lock';
+import {getCenter} from '@/e2e/support/touchscreen';
 
 const CENTER = {x: 195, y: 420};
 const SWIPE_POINTS = [
@@ -175,6 +177,27 @@ test('history navigation does not leave the lock', async ({page, openApp}) => {
   await expect(page.getByTestId(/-z$/)).toHaveCount(0);
 });
 
+test('a double tap on Unlock does not press the tab below it', async ({
+  page,
+  openApp,
+  touchscreen,
+}) => {
+  await page.clock.install();
+  await openApp('/settings', parameters);
+  await startLock(page, 'Start Kiosk');
+  await holdCorner(page, touchscreen);
+  await pressDigits(page, PASSCODE);
+  const {x, y} = await getCenter(getButton(page, 'Unlock'));
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+
+  await page.touchscreen.tap(x, y);
+  await getButton(page, 'Change passcode').waitFor();
+  await page.touchscreen.tap(x, y);
+  await page.clock.runFor(1_000);
+
+  await expect(page.getByRole('tab', {selected: true})).toHaveText('Settings');
+});
+
 test('a restart ends the lock', async ({page, openApp}) => {
   await openApp('/settings', parameters);
   await startLock(page, 'Start Kiosk');
@@ -201,6 +224,15 @@ test.describe('Kiosk on a selection in an album', () => {
     await expect(page.getByText('2 of 2')).toBeVisible();
     await expect(page.getByTestId('page-c')).toBeInViewport();
     await expect(page.getByTestId(/-[bz]$/)).toHaveCount(0);
+  });
+
+  test('pages for a swipe that starts in an unlock corner', async ({
+    page,
+    touchscreen,
+  }) => {
+    await touchscreen.swipeBetween({x: 350, y: 800}, {x: 80, y: 790});
+
+    await expect(page.getByText('2 of 2')).toBeVisible();
   });
 
   test('unlocks to the album, with Albums still behind it', async ({

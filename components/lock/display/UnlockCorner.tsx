@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   GestureDetector,
+  useExclusiveGestures,
   useLongPressGesture,
 } from 'react-native-gesture-handler';
 import Animated, {
@@ -19,6 +20,7 @@ import {scheduleOnRN} from 'react-native-worklets';
 import {IconBadge} from '@/components/common/IconBadge';
 import {MIN_TOUCH_TARGET} from '@/constants/theme';
 import {UNLOCK_PRESS_DURATION_MS} from '@/domain/lock/lockSession';
+import {usePageSwipe} from '@/hooks/lock/usePageSwipe';
 
 /** Measured from the safe area, to reach past the system's edge gestures. */
 const CORNER_SIZE = 88;
@@ -55,13 +57,15 @@ export function UnlockCorner({
       pressProgress.set(0);
     },
   });
+  // A corner covers the pager where a thumb often starts its swipe.
+  const gesture = useExclusiveGestures(longPressGesture, usePageSwipe());
   // Hidden for the first second, so that a stray touch does not reveal it.
   const badgeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(pressProgress.get(), [0, 1 / 3, 1], [0, 0, 1]),
   }));
 
   return (
-    <GestureDetector gesture={longPressGesture}>
+    <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
         style={{
