@@ -8,6 +8,6 @@ export const TRANSITION_LABELS: Record<SlideTransition, string> = {
   zoom: 'Zoom',
 };
 
-export function formatInterval(intervalSec: number, locale: string): string {
-  return `${formatNumber(intervalSec, locale)} s`;
+export function formatSeconds(durationSec: number, locale: string): string {
+  return `${formatNumber(durationSec, locale)} s`;
 }

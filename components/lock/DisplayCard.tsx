@@ -11,7 +11,10 @@ import {RADIUS, SPACING} from '@/constants/theme';
 import type {LockMode} from '@/domain/lock/lockSession';
 import {isWholeLibrary} from '@/domain/lock/lockSource';
 import {useLockScope} from '@/hooks/lock/useLockScope';
-import {useLockScopeStatus} from '@/hooks/lock/useLockScopeStatus';
+import {
+  isStartDisabled,
+  useLockScopeStatus,
+} from '@/hooks/lock/useLockScopeStatus';
 import {useTheme} from '@/hooks/useTheme';
 
 /** Shows what is on display, with the buttons that start each lock mode. */
@@ -58,7 +61,7 @@ export function DisplayCard(): ReactNode {
           label="Start Kiosk"
           icon={Lock}
           variant="card"
-          isDisabled={kioskStatus === 'empty'}
+          isDisabled={isStartDisabled(kioskStatus)}
           onPress={() => openSheet('kiosk')}
           style={styles.button}
         />
@@ -66,7 +69,7 @@ export function DisplayCard(): ReactNode {
           label="Start Exhibition"
           icon={Play}
           isIconFilled
-          isDisabled={exhibitionStatus === 'empty'}
+          isDisabled={isStartDisabled(exhibitionStatus)}
           onPress={() => openSheet('exhibition')}
           style={styles.button}
         />

@@ -16,6 +16,7 @@ import {
   DISPLAY_ORDER_LABELS,
   formatSchedule,
 } from '@/utils/lockLabels';
+import {formatSeconds} from '@/utils/slideshowLabels';
 
 export function ExhibitionSettingsGroup(): ReactNode {
   const router = useRouter();
@@ -30,7 +31,7 @@ export function ExhibitionSettingsGroup(): ReactNode {
       <ListRow
         icon={Hourglass}
         label="Idle time"
-        value={`${settings.idleSec} s`}
+        value={formatSeconds(settings.idleSec, locale)}
         onPress={() => router.navigate('/settings/idle-timeout')}
       />
       <ListRow

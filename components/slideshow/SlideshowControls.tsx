@@ -14,7 +14,7 @@ import type {Asset} from '@/domain/asset';
 import {getDayKey} from '@/domain/dayKey';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay} from '@/utils/dateFormat';
-import {formatNumber} from '@/utils/numberFormat';
+import {formatPosition} from '@/utils/positionFormat';
 
 const SCRIM_HEIGHT = 160;
 
@@ -48,7 +48,7 @@ export function SlideshowControls({
           {formatDay(getDayKey(assets[assetIndex].timeMs), 'long', locale)}
         </AppText>
         <AppText variant="caption" color="textOnMedia" isCentered>
-          {`${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`}
+          {formatPosition(assetIndex, assets.length, locale)}
         </AppText>
       </View>
       <View style={[styles.buttons, {marginBottom: insets.bottom}]}>

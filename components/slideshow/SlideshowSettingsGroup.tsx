@@ -11,7 +11,7 @@ import {ListRow} from '@/components/common/ListRow';
 import {SwitchRow} from '@/components/common/SwitchRow';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
-import {formatInterval, TRANSITION_LABELS} from '@/utils/slideshowLabels';
+import {formatSeconds, TRANSITION_LABELS} from '@/utils/slideshowLabels';
 
 export function SlideshowSettingsGroup(): ReactNode {
   const router = useRouter();
@@ -23,7 +23,7 @@ export function SlideshowSettingsGroup(): ReactNode {
       <ListRow
         label="Interval"
         icon={Timer}
-        value={formatInterval(values.intervalSec, locale)}
+        value={formatSeconds(values.intervalSec, locale)}
         onPress={() => router.navigate('/settings/slideshow-interval')}
       />
       <ListRow

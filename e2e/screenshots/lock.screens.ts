@@ -1,4 +1,5 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 import {
   enterPasscode,
@@ -118,14 +119,27 @@ test('exhibition', async ({page, openApp, touchscreen, captureScreen}) => {
   await captureScreen('lock-empty');
 });
 
-test('unusable source', async ({page, openApp, captureScreen}) => {
+test('empty source', async ({page, openApp, captureScreen}) => {
+  await openApp('/settings', {assetCount: 0});
+  await page.getByText('Album is empty').waitFor();
+  await captureScreen('lock-source-empty');
+
+  await page.getByRole('button', {name: 'Captions'}).tap();
+  await captureScreen('lock-captions-empty');
+});
+
+test('source album with limited access', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
   await storeLockSettings(page, CATALOG_SETTINGS);
   await openApp('/settings', {
     permissionStatus: 'limited',
     biometricMethod: 'none',
   });
-  await page.getByText('Album is empty').waitFor();
-  await captureScreen('lock-source-empty');
+  await page.getByText('Albums need full photo access').waitFor();
+  await captureScreen('lock-settings-limited');
 
   await page.getByRole('button', {name: 'On display'}).tap();
   await captureScreen('lock-source-limited');
@@ -157,9 +171,7 @@ test('source that is not loaded', async ({page, openApp, captureScreen}) => {
   await getButton(page, 'Start Kiosk').tap();
   await captureScreen('lock-start-loading');
 
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({stalledCalls: []}),
-  );
+  await setDeviceState(page, {stalledCalls: []});
   await getButton(page, 'Retry').waitFor();
   await captureScreen('lock-start-error');
 });

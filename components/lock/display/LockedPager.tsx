@@ -8,7 +8,7 @@ import {AssetPager} from '@/components/pager/AssetPager';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
-import {formatNumber} from '@/utils/numberFormat';
+import {formatPosition} from '@/utils/positionFormat';
 
 export function LockedPager(): ReactNode {
   const {lockedAssetsStore, lockSessionStore} = useStores();
@@ -19,7 +19,7 @@ export function LockedPager(): ReactNode {
   const [isZoomed, setIsZoomed] = useState(false);
   const asset = assets[assetIndex];
   const hasSeveralAssets = assets.length > 1;
-  const positionLabel = `${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`;
+  const positionLabel = formatPosition(assetIndex, assets.length, locale);
 
   function showAsset(nextAssetIndex: number): void {
     // A screen reader pages without sending a touch.

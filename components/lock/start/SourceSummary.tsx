@@ -22,6 +22,7 @@ const STATUS_MESSAGES: Record<Exclude<LockScopeStatus, 'ready'>, string> = {
   loading: 'Counting items…',
   error: "Couldn't load these items",
   empty: 'Album is empty',
+  inaccessible: 'Albums need full photo access',
 };
 
 function formatVisibleCount(
@@ -53,7 +54,7 @@ export function SourceSummary({
   const {assets} = useScopeAssets(scope);
   const status = useLockScopeStatus(scope);
   const title = useLockScopeTitle(scope);
-  const isUnusable = status === 'empty' || status === 'error';
+  const isUnusable = status !== 'ready' && status !== 'loading';
   const description =
     status === 'ready'
       ? formatVisibleCount(scope, assets.length, locale)

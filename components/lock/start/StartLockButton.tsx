@@ -5,7 +5,10 @@ import type {ReactNode} from 'react';
 import {Button} from '@/components/common/Button';
 import type {LockMode} from '@/domain/lock/lockSession';
 import {useLockScope} from '@/hooks/lock/useLockScope';
-import {useLockScopeStatus} from '@/hooks/lock/useLockScopeStatus';
+import {
+  isStartDisabled,
+  useLockScopeStatus,
+} from '@/hooks/lock/useLockScopeStatus';
 import {useAsyncAction} from '@/hooks/useAsyncAction';
 import {useStores} from '@/hooks/useStores';
 import {LOCK_MODE_LABELS} from '@/utils/lockLabels';
@@ -44,7 +47,7 @@ export function StartLockButton({
       label="Start"
       icon={Lock}
       size="large"
-      isDisabled={status === 'empty'}
+      isDisabled={isStartDisabled(status)}
       isPending={isPending || status === 'loading'}
       onPress={startLock}
     />

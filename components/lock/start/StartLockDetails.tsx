@@ -15,6 +15,7 @@ import {useLockSettings} from '@/hooks/lock/useLockSettings';
 import {useUnlockBiometricMethod} from '@/hooks/lock/useUnlockBiometricMethod';
 import {useServices} from '@/hooks/useServices';
 import {formatSchedule} from '@/utils/lockLabels';
+import {formatSeconds} from '@/utils/slideshowLabels';
 
 type StartLockDetailsProps = {
   mode: LockMode;
@@ -47,7 +48,7 @@ export function StartLockDetails({
         {mode === 'exhibition' && (
           <ListRow
             icon={Hourglass}
-            label={`Plays after ${settings.idleSec} s without a touch`}
+            label={`Plays after ${formatSeconds(settings.idleSec, locale)} without a touch`}
             description={
               settings.isScheduleEnabled
                 ? `Opening hours: ${formatSchedule(settings.schedule, locale)}`

@@ -138,6 +138,13 @@ describe('Start', () => {
     },
   );
 
+  it('asks for full access if limited access hides the source album', async () => {
+    await renderSettings({permissionStatus: 'limited'});
+
+    expect(screen.getByText('Albums need full photo access')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Start Kiosk'})).toBeDisabled();
+  });
+
   it.each([
     ['empty', [{id: 'shop', title: 'Shop', kind: 'user', assetIds: []}]],
     ['deleted', []],
