@@ -8,13 +8,15 @@ export type BiometricSupport = {
   isEnrolled: boolean;
 };
 
+export type BiometricPrompt = {promptMessage: string; cancelLabel: string};
+
 export type Biometrics = {
   getBiometricSupport: () => Promise<BiometricSupport>;
   /**
    * Shows the system prompt, which never accepts the device's own passcode.
    * Resolves to false after a failure or a cancellation.
    */
-  authenticateOwner: (promptMessage: string) => Promise<boolean>;
+  authenticateOwner: (prompt: BiometricPrompt) => Promise<boolean>;
   /** Closes the prompt on Android. iOS offers no way to. */
   cancelAuthentication: () => Promise<void>;
 };

@@ -23,7 +23,7 @@ export function createFakeBiometrics(device: FakeDevice): Biometrics {
       await device.beginCall('getBiometricSupport');
       return {method, isEnrolled};
     },
-    authenticateOwner: async promptMessage => {
+    authenticateOwner: async ({promptMessage, cancelLabel}) => {
       await device.beginCall('authenticateOwner');
       if (!isEnrolled) {
         return false;
@@ -31,7 +31,7 @@ export function createFakeBiometrics(device: FakeDevice): Biometrics {
       const choice = await device.showPrompt({
         title: 'Biometric sensor',
         message: promptMessage,
-        choices: ['Match', 'No Match', 'Use passcode'],
+        choices: ['Match', 'No Match', cancelLabel],
       });
       return choice === 'Match';
     },

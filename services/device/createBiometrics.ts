@@ -37,10 +37,9 @@ export function createBiometrics(): Biometrics {
       method: await getMethod(),
       isEnrolled: await isEnrolled(),
     }),
-    authenticateOwner: async promptMessage => {
+    authenticateOwner: async prompt => {
       const result = await authenticateAsync({
-        promptMessage,
-        cancelLabel: 'Use passcode',
+        ...prompt,
         // An empty label hides iOS's second button, which would do the same.
         fallbackLabel: '',
         disableDeviceFallback: true,

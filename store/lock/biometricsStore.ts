@@ -1,12 +1,12 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
-import type {BiometricSupport} from '@/services/biometrics';
+import type {BiometricPrompt, BiometricSupport} from '@/services/biometrics';
 import type {Services} from '@/services/services';
 
 export type BiometricsStore = StoreApi<
   BiometricSupport & {
     /** Resolves to false after any failure, and while a prompt is open. */
-    authenticateOwner: (promptMessage: string) => Promise<boolean>;
+    authenticateOwner: (prompt: BiometricPrompt) => Promise<boolean>;
     cancelAuthentication: () => void;
     startSync: () => void;
   }
@@ -31,18 +31,20 @@ export function createBiometricsStore({
     return {
       method: null,
       isEnrolled: false,
-      authenticateOwner: async promptMessage => {
+      authenticateOwner: async prompt => {
         if (isPromptOpen) {
           return false;
         }
         isPromptOpen = true;
         try {
-          return await biometrics.authenticateOwner(promptMessage);
+          return await biometrics.authenticateOwner(prompt);
         } catch (error) {
           logger.logError('Failed to show the biometric prompt', error);
           return false;
         } finally {
           isPromptOpen = false;
+          // The owner may just have refused the Face ID permission.
+          void refreshSupport();
         }
       },
       cancelAuthentication: () => {

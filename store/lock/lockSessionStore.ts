@@ -39,6 +39,10 @@ type LockSessionDependencies = {
 };
 
 const TICK_INTERVAL_MS = 1_000;
+const UNLOCK_PROMPT = {
+  promptMessage: 'Unlock Vitrine',
+  cancelLabel: 'Use passcode',
+};
 
 export function createLockSessionStore({
   biometricsStore,
@@ -103,7 +107,7 @@ export function createLockSessionStore({
         lockSettingsStore.getState().values.isBiometricsEnabled &&
         biometricsStore.getState().isEnrolled &&
         !isLockedOut(get().session, Date.now());
-      if (isAvailable && (await authenticateOwner('Unlock Vitrine'))) {
+      if (isAvailable && (await authenticateOwner(UNLOCK_PROMPT))) {
         dispatchAction({type: 'biometricsAccepted'});
       }
     }

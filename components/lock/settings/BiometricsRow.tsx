@@ -10,7 +10,7 @@ import {useStores} from '@/hooks/useStores';
 
 export function BiometricsRow(): ReactNode {
   const {biometricsStore} = useStores();
-  const {method, isEnrolled} = useStore(biometricsStore);
+  const {method, isEnrolled, authenticateOwner} = useStore(biometricsStore);
   const {settings, updateSettings} = useLockSettings();
 
   if (!method) {
@@ -25,6 +25,17 @@ export function BiometricsRow(): ReactNode {
 
   const {name, icon} = BIOMETRIC_APPEARANCE[method];
   const label = `Unlock with ${name}`;
+
+  /** iOS asks for permission at the first prompt, which a visitor must not answer. */
+  async function updateEnabled(isRequested: boolean): Promise<void> {
+    const isBiometricsEnabled =
+      isRequested &&
+      (await authenticateOwner({
+        promptMessage: `Turn on ${name}`,
+        cancelLabel: 'Cancel',
+      }));
+    updateSettings({isBiometricsEnabled});
+  }
 
   if (!isEnrolled) {
     return (
@@ -46,7 +57,7 @@ export function BiometricsRow(): ReactNode {
           : 'Only your passcode unlocks'
       }
       isOn={settings.isBiometricsEnabled}
-      onChange={isBiometricsEnabled => updateSettings({isBiometricsEnabled})}
+      onChange={isOn => void updateEnabled(isOn)}
     />
   );
 }

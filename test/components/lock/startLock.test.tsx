@@ -169,6 +169,25 @@ describe('settings', () => {
   });
 
   it.each([
+    ['Match', true],
+    ['Cancel', false],
+  ])(
+    'after the prompt ends with %s, biometrics are on: %s',
+    async (choice, isOn) => {
+      const {device} = await renderSettings();
+      device.showPrompt.mockResolvedValue(choice);
+      const name = 'Unlock with Face ID';
+
+      await fireEvent.press(screen.getByRole('switch', {name}));
+      await advanceTime(0);
+
+      expect(
+        screen.getByRole('switch', {name, checked: isOn}),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
     [{biometricMethod: 'none'}, /no face or fingerprint sensor/],
     [{biometricStatus: 'notEnrolled'}, /Set up or allow Face ID/],
   ])(

@@ -16,6 +16,8 @@ const {FINGERPRINT, FACIAL_RECOGNITION, IRIS} =
   LocalAuthentication.AuthenticationType;
 const {BIOMETRIC_WEAK, BIOMETRIC_STRONG} = LocalAuthentication.SecurityLevel;
 
+const PROMPT = {promptMessage: 'Unlock', cancelLabel: 'Cancel'};
+
 afterEach(() => {
   jest.restoreAllMocks();
   jest.clearAllMocks();
@@ -62,7 +64,7 @@ it.each([
 it("accepts neither the device's passcode nor weak biometrics", async () => {
   LocalAuthentication.authenticateAsync.mockResolvedValueOnce({success: true});
 
-  await createBiometrics().authenticateOwner('Unlock');
+  await createBiometrics().authenticateOwner(PROMPT);
 
   expect(LocalAuthentication.authenticateAsync).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -78,7 +80,7 @@ it.each([
 ])('maps result=%j to %s', async (result, isAuthenticated) => {
   LocalAuthentication.authenticateAsync.mockResolvedValueOnce(result);
 
-  expect(await createBiometrics().authenticateOwner('Unlock')).toBe(
+  expect(await createBiometrics().authenticateOwner(PROMPT)).toBe(
     isAuthenticated,
   );
 });
