@@ -162,6 +162,7 @@ const styles = StyleSheet.create({
   centeredPanel: {
     marginBottom: SPACING.xl,
     borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
   },
   content: {gap: SPACING.md, paddingHorizontal: SCREEN_MARGIN},
   footer: {paddingTop: SPACING.md},
