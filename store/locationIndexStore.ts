@@ -1,5 +1,5 @@
 import {chunk} from 'es-toolkit/array';
-import {noop, once} from 'es-toolkit/function';
+import {once} from 'es-toolkit/function';
 import {limitAsync} from 'es-toolkit/promise';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
@@ -24,7 +24,7 @@ export type LocationIndexStore = StoreApi<{
   updateIndex: () => Promise<void>;
   /** Reads `asset` ahead of the others, unless it is indexed. */
   indexAsset: (asset: Asset) => Promise<void>;
-  startSync: () => () => void;
+  startSync: () => void;
 }>;
 
 const BATCH_ASSET_COUNT = 200;
@@ -172,25 +172,25 @@ export function createLocationIndexStore(
       }
     }
 
-    function startIndexSync(): () => void {
+    function startSync(): void {
+      if (!locationReader.isRequired) {
+        return;
+      }
       void updateIndex();
-      const unsubscribers = [
-        libraryStore.subscribe((state, previousState) => {
-          if (
-            state.collection !== previousState.collection ||
-            state.loadStatus !== previousState.loadStatus
-          ) {
-            void updateIndex();
-          }
-        }),
-        // No event reports a permission that is granted in Settings.
-        appLifecycle.subscribeToForeground(isForeground => {
-          if (isForeground && get().indexStatus === 'denied') {
-            void updateIndex();
-          }
-        }),
-      ];
-      return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+      libraryStore.subscribe((state, previousState) => {
+        if (
+          state.collection !== previousState.collection ||
+          state.loadStatus !== previousState.loadStatus
+        ) {
+          void updateIndex();
+        }
+      });
+      // No event reports a permission that is granted in Settings.
+      appLifecycle.subscribeToForeground(isForeground => {
+        if (isForeground && get().indexStatus === 'denied') {
+          void updateIndex();
+        }
+      });
     }
 
     return {
@@ -199,7 +199,7 @@ export function createLocationIndexStore(
       indexProgress: 0,
       updateIndex,
       indexAsset,
-      startSync: () => (locationReader.isRequired ? startIndexSync() : noop),
+      startSync,
     };
   });
 }
