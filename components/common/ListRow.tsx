@@ -10,6 +10,7 @@ import {
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {SPACING} from '@/constants/theme';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 
 export type ListRowProps = Pick<AppPressableProps, 'role' | 'aria-checked'> & {
   label: string;
@@ -35,19 +36,23 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
       {icon && <Icon icon={icon} color="accent" strokeWidth={1.75} />}
       <View style={styles.texts}>
         <AppText>{label}</AppText>
+        {value !== undefined && hasLargeText && (
+          <AppText color="textSecondary">{value}</AppText>
+        )}
         {description !== undefined && (
           <AppText variant="caption" color="textSecondary">
             {description}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !hasLargeText && (
         <AppText color="textSecondary" style={styles.value}>
           {value}
         </AppText>

@@ -62,6 +62,7 @@ export function ToolbarButton({
           variant={isWide ? 'captionStrong' : 'label'}
           color={color}
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
         >
           {label}

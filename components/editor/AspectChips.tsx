@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
   },
 });

@@ -40,7 +40,13 @@ export function EditorHeader({
           onPress={goBack}
         />
       </View>
-      <AppText role="heading" variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+      <AppText
+        role="heading"
+        variant="bodyStrong"
+        maxFontSizeMultiplier={1.4}
+        isCentered
+        style={styles.title}
+      >
         Edit
       </AppText>
       <View style={styles.trailing}>{children}</View>
@@ -55,6 +61,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
   },
-  leading: {flex: 1, alignItems: 'flex-start'},
-  trailing: {flex: 1, alignItems: 'flex-end'},
+  title: {flex: 1},
+  // Equal sides center the title until large text widens a button.
+  leading: {minWidth: '37%', alignItems: 'flex-start'},
+  trailing: {minWidth: '37%', alignItems: 'flex-end'},
 });

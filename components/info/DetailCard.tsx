@@ -54,7 +54,7 @@ export function DetailCard({
         <ListRow
           icon={isVideo ? Video : ImageIcon}
           label={fileTexts[0]}
-          value={fileTexts.slice(1).join(' · ')}
+          value={fileTexts.slice(1).join(' · ') || undefined}
         />
       )}
     </ListGroup>

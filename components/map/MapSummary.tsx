@@ -17,6 +17,7 @@ import {
 import type {MapSource} from '@/domain/map/mapSource';
 import type {PinLayout} from '@/domain/map/pinLayout';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatCount} from '@/utils/numberFormat';
@@ -30,6 +31,7 @@ type MapSummaryProps = {
 export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
   const locale = useLocale();
   const {isWide} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   const {openGrid, openPreview} = useAssetNavigation();
   const assetCount = layout ? layout.assetCount : source.locatedCount;
   const hasAssets = assetCount > 0;
@@ -56,10 +58,15 @@ export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
 
   return (
     <MapSheet onExpand={hasAssets ? openAllAssets : undefined}>
-      <View style={styles.row}>
+      <View style={hasLargeText ? styles.column : styles.row}>
         <View accessible aria-live="polite" style={styles.texts}>
           {/* A second line would resize the map, which can change the count again. */}
-          <AppText variant="subheading" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="subheading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.6}
+          >
             {`${countLabel} ${layout ? 'in this area' : 'with location'}`}
           </AppText>
           {source.unlocatedCount > 0 && (
@@ -88,5 +95,6 @@ export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  texts: {flex: 1, gap: 2},
+  column: {gap: SPACING.xs},
+  texts: {flexGrow: 1, flexShrink: 1, gap: 2},
 });
