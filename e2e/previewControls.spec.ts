@@ -1,6 +1,7 @@
 import {expect, test} from '@/e2e/support/fixtures';
 import {
   CENTER,
+  CLOUD_VIDEO,
   expectCurrentAsset,
   expectFrame,
   getFrame,
@@ -65,6 +66,25 @@ test('dragging the seek bar seeks the video', async ({
   await expect
     .poll(() => page.locator('video').evaluate(video => video.currentTime))
     .toBeCloseTo(4, 0);
+});
+
+test('a cloud-only video plays after a failed download is retried', async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/preview', {
+    assetId: CLOUD_VIDEO.id,
+    library: {assets: [CLOUD_VIDEO]},
+    failingCalls: 'getFileUri',
+  });
+  await page.getByText("Couldn't download").waitFor();
+  await page.evaluate(() =>
+    window.fakeDevice.state.setState({failingCalls: []}),
+  );
+
+  await page.getByRole('button', {name: 'Retry'}).tap();
+
+  await expect(page.locator('video')).toHaveJSProperty('paused', false);
 });
 
 test('a Live Photo plays while it is pressed', async ({

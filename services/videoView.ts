@@ -18,6 +18,8 @@ export type VideoViewProps = {
   onDurationLoad?: (durationMs: number) => void;
   /** Fires several times a second while playback advances. */
   onProgress?: (positionMs: number) => void;
+  /** The system paused playback, for example for a call. It does not resume. */
+  onInterruption?: () => void;
   onEnd?: () => void;
   onError?: () => void;
 };

@@ -23,6 +23,7 @@ export function LivePhotoLayer({
           uri={videoUri}
           isPlaying
           isMuted={false}
+          onInterruption={stopPlayback}
           onEnd={stopPlayback}
           onError={reportFailure}
         />

@@ -6,21 +6,35 @@ import {VideoPlayer} from '@/components/pager/VideoPlayer';
 import type {Asset} from '@/domain/asset';
 import {useIsCloudOnly} from '@/hooks/useIsCloudOnly';
 import {useStores} from '@/hooks/useStores';
-import type {LoadStatus} from '@/store/libraryStore';
+import {useTimeout} from '@/hooks/useTimeout';
 
 type VideoLayerProps = {asset: Asset; isLocked: boolean};
+
+type LoadStatus = 'idle' | 'loading' | 'complete' | 'error';
+
+/** Scrubbing past a video must not create a player, which starts a download. */
+const LOAD_DELAY_MS = 200;
+/** A download or a slow-motion export reports no progress and may never end. */
+const LOAD_TIMEOUT_MS = 120_000;
 
 /** The player, which also downloads a cloud-only video, or why there is none. */
 export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
   const {cloudStateStore, deviceStore} = useStores();
   const isOnline = useStore(deviceStore, state => state.isOnline);
+  const isForeground = useStore(deviceStore, state => state.isForeground);
   const isCloudOnly = useIsCloudOnly(asset.id);
-  const [loadStatus, setLoadStatus] = useState<LoadStatus>('loading');
+  // A locked display has no filmstrip to scrub.
+  const [loadStatus, setLoadStatus] = useState<LoadStatus>(
+    isLocked ? 'loading' : 'idle',
+  );
   const isDownloadPending = isCloudOnly && loadStatus !== 'complete';
 
-  // A download that failed offline is tried again once the network is back.
-  if (loadStatus === 'error' && isCloudOnly && !isOnline) {
+  function startLoad(): void {
     setLoadStatus('loading');
+  }
+
+  function failLoad(): void {
+    setLoadStatus('error');
   }
 
   function completeLoad(): void {
@@ -30,7 +44,21 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
     }
   }
 
-  if (isDownloadPending && !isOnline) {
+  // A download that failed offline is retried when the network returns.
+  if (loadStatus === 'error' && isCloudOnly && !isOnline) {
+    startLoad();
+  }
+
+  const isAwaitingNetwork = isDownloadPending && !isOnline;
+  const isLoading = loadStatus === 'loading' && !isAwaitingNetwork;
+  useTimeout(startLoad, loadStatus === 'idle' ? LOAD_DELAY_MS : null);
+  useTimeout(failLoad, isLoading && isForeground ? LOAD_TIMEOUT_MS : null);
+
+  if (loadStatus === 'idle') {
+    return null;
+  }
+
+  if (isAwaitingNetwork) {
     return <MediaStatus status="offline" isLocked={isLocked} />;
   }
 
@@ -39,7 +67,7 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
       <MediaStatus
         status={isCloudOnly ? 'downloadFailed' : 'playbackFailed'}
         isLocked={isLocked}
-        onRetry={() => setLoadStatus('loading')}
+        onRetry={startLoad}
       />
     );
   }
@@ -51,7 +79,7 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
         isLocked={isLocked}
         hasControls={!isLocked && !isDownloadPending}
         onReady={completeLoad}
-        onError={() => setLoadStatus('error')}
+        onError={failLoad}
       />
       {isDownloadPending && (
         <MediaStatus status="downloading" isLocked={isLocked} />

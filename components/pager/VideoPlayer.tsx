@@ -79,7 +79,8 @@ export function VideoPlayer({
         onReady={onReady}
         onDurationLoad={setDurationMs}
         onProgress={setPositionMs}
-        onEnd={isLocked ? undefined : endPlayback}
+        onInterruption={isLocked ? undefined : () => setPlaybackState('paused')}
+        onEnd={endPlayback}
         onError={onError}
       />
       {hasControls && (

@@ -1,3 +1,4 @@
+import type {AssetReader} from '@/services/assetReader';
 import type {VideoView, VideoViewProps} from '@/services/videoView';
 import {
   type ReactNode,
@@ -12,15 +13,22 @@ import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 
 const MS_PER_SECOND = 1000;
 
-/** A record's `uri` is a still image; its `videoUri` is the movie. */
+/**
+ * A record's `uri` is a still image; its `videoUri` is the movie. Like PhotoKit,
+ * this downloads a cloud-only movie first and rejects while offline.
+ */
 async function resolveVideoUri(
   device: FakeDevice,
+  assetReader: AssetReader,
   uri: string,
 ): Promise<string> {
   await device.beginCall('loadVideo');
   const record = device.mediaStore
     .listRecords()
     .find(other => other.mediaType === 'video' && other.uri === uri);
+  if (record && (await assetReader.isCloudOnly(record.id))) {
+    return assetReader.getFileUri(record.id);
+  }
   return record?.videoUri ?? uri;
 }
 
@@ -37,6 +45,7 @@ async function startPlayback(video: HTMLVideoElement): Promise<void> {
 
 function HtmlVideoView({
   device,
+  assetReader,
   uri,
   isPlaying,
   isMuted,
@@ -45,9 +54,10 @@ function HtmlVideoView({
   onReady,
   onDurationLoad,
   onProgress,
+  onInterruption,
   onEnd,
   onError,
-}: VideoViewProps & {device: FakeDevice}): ReactNode {
+}: VideoViewProps & {device: FakeDevice; assetReader: AssetReader}): ReactNode {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [videoUri, setVideoUri] = useState<string>();
   const reportError = useEffectEvent(() => onError?.());
@@ -61,8 +71,10 @@ function HtmlVideoView({
   }));
 
   useEffect(() => {
-    resolveVideoUri(device, uri).then(setVideoUri, () => reportError());
-  }, [device, uri]);
+    resolveVideoUri(device, assetReader, uri).then(setVideoUri, () =>
+      reportError(),
+    );
+  }, [device, assetReader, uri]);
 
   useEffect(() => {
     const video = videoRef.current;
@@ -89,6 +101,11 @@ function HtmlVideoView({
       onTimeUpdate={event =>
         onProgress?.(event.currentTarget.currentTime * MS_PER_SECOND)
       }
+      onPause={({currentTarget: video}) => {
+        if (isPlaying && video.paused && !video.ended) {
+          onInterruption?.();
+        }
+      }}
       onEnded={() => onEnd?.()}
       onError={() => onError?.()}
       style={{position: 'absolute', inset: 0, width: '100%', height: '100%'}}
@@ -96,8 +113,13 @@ function HtmlVideoView({
   );
 }
 
-export function createBrowserVideoView(device: FakeDevice): VideoView {
+export function createBrowserVideoView(
+  device: FakeDevice,
+  assetReader: AssetReader,
+): VideoView {
   return function BrowserVideoView(props) {
-    return <HtmlVideoView {...props} device={device} />;
+    return (
+      <HtmlVideoView {...props} device={device} assetReader={assetReader} />
+    );
   };
 }

@@ -1,6 +1,14 @@
-import {expect} from '@/e2e/support/fixtures';
+import {createLibraryAsset, expect} from '@/e2e/support/fixtures';
 
 export const CENTER = {x: 195, y: 422};
+
+export const CLOUD_VIDEO = createLibraryAsset('video', '2026-06-26T07:42:00Z', {
+  mediaType: 'video',
+  uri: '/photos/otters.jpg',
+  videoUri: '/clips/otters.mp4',
+  duration: 8,
+  isCloudOnly: true,
+});
 
 /** Rounded to whole points. Adding 0 turns -0 into 0. */
 export async function getFrame(locator) {
@@ -22,7 +30,7 @@ export function expectFrame(locator, expectedFrame) {
 
 /** Waits until the asset is at rest in the pager and centered in the filmstrip. */
 export async function expectCurrentAsset(page, assetId) {
-  await page.getByRole('button', {name: 'Info'}).waitFor();
+  await page.getByRole('button', {name: 'Info'}).tap({trial: true});
   await expectFrame(page.getByTestId(`page-${assetId}`), {
     left: 0,
     top: 0,

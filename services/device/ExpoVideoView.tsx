@@ -6,6 +6,7 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useRef,
+  useState,
 } from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -15,6 +16,8 @@ import {
 } from '@/services/videoView';
 
 const MS_PER_SECOND = 1000;
+/** A seek and the restart of a loop also stop the player, but only briefly. */
+const MIN_INTERRUPTION_DURATION_MS = 500;
 
 function configurePlayer(player: VideoPlayer): void {
   player.allowsExternalPlayback = false;
@@ -42,11 +45,13 @@ export function ExpoVideoView({
   onReady,
   onDurationLoad,
   onProgress,
+  onInterruption,
   onEnd,
   onError,
 }: VideoViewProps): ReactNode {
   const player = useVideoPlayer(uri, configurePlayer);
   const reportedSecondsRef = useRef(0);
+  const [hasStopped, setHasStopped] = useState(false);
 
   useImperativeHandle(ref, () => ({
     seekTo: positionMs => setPosition(player, positionMs),
@@ -78,6 +83,26 @@ export function ExpoVideoView({
     );
     return () => subscription.remove();
   }, [player]);
+
+  // No event names the cause of a stop. Buffering sets the status to `loading`.
+  useEventListener(player, 'playingChange', event =>
+    setHasStopped(!event.isPlaying),
+  );
+  const reportInterruption = useEffectEvent(() => {
+    if (player.status === 'readyToPlay') {
+      onInterruption?.();
+    }
+  });
+
+  useEffect(() => {
+    if (isPlaying && hasStopped) {
+      const timeoutId = setTimeout(
+        () => reportInterruption(),
+        MIN_INTERRUPTION_DURATION_MS,
+      );
+      return () => clearTimeout(timeoutId);
+    }
+  }, [isPlaying, hasStopped]);
 
   useEventListener(player, 'timeUpdate', ({currentTime}) => {
     // Android emits this on a timer, also while paused or stalled.

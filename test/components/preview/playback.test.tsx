@@ -22,7 +22,7 @@ function getPlayerUris() {
 }
 
 describe('a video', () => {
-  it('starts by itself, muted', async () => {
+  it('autoplays muted', async () => {
     await renderPreview('A', {assets});
 
     expect(screen.getByTestId('video').props).toMatchObject({
@@ -43,6 +43,14 @@ describe('a video', () => {
     await pressButton('Pause');
 
     expect(screen.getByTestId('video')).toHaveProp('isPlaying', false);
+  });
+
+  it('offers Play after the system interrupts it', async () => {
+    await renderPreview('A', {assets});
+
+    await fireEvent(screen.getByTestId('video'), 'interruption');
+
+    expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
   });
 
   it('keeps the sound on for the next video', async () => {

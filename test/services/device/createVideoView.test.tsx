@@ -113,6 +113,40 @@ describe('playback', () => {
   });
 });
 
+describe('a player that stops', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  async function stopPlayer(status) {
+    getNativeProps().player.status = status;
+    await emitPlayerEvent('playingChange', {isPlaying: false});
+  }
+
+  it.each([
+    ['is interrupted if the system paused it', true, 'readyToPlay', 1],
+    ['is not interrupted while it buffers', true, 'loading', 0],
+    ['is not interrupted if the app paused it', false, 'readyToPlay', 0],
+  ])('%s', async (_description, isPlaying, status, expectedCallCount) => {
+    const onInterruption = jest.fn();
+    await renderVideo({isPlaying, onInterruption});
+
+    await stopPlayer(status);
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(onInterruption).toHaveBeenCalledTimes(expectedCallCount);
+  });
+
+  it('is not interrupted if it resumes after a seek', async () => {
+    const onInterruption = jest.fn();
+    await renderVideo({onInterruption});
+
+    await stopPlayer('readyToPlay');
+    await emitPlayerEvent('playingChange', {isPlaying: true});
+    await act(() => jest.advanceTimersByTimeAsync(1_000));
+
+    expect(onInterruption).not.toHaveBeenCalled();
+  });
+});
+
 describe('load failure', () => {
   it('plays slow motion from its exported file', async () => {
     const onError = jest.fn();
