@@ -12,6 +12,7 @@ import type {Page} from '@/domain/preview/paging';
 import type {PageActionProps} from '@/hooks/preview/usePageActions';
 import type {ZoomValues} from '@/hooks/preview/useZoom';
 import {useLocale} from '@/hooks/useLocale';
+import {useTimeout} from '@/hooks/useTimeout';
 import {formatAssetLabel} from '@/utils/assetLabels';
 
 type AssetPageProps = Page & {
@@ -29,7 +30,7 @@ type AssetPageProps = Page & {
   children: ReactNode;
 };
 
-/** An image that never loads must not hold back the transitions. */
+/** An image that never loads must not block the opening transition. */
 const READY_TIMEOUT_MS = 200;
 
 export function AssetPage({
@@ -51,12 +52,7 @@ export function AssetPage({
   const assetId = asset.id;
   const contentSize = fitSize(asset, viewportSize);
 
-  useEffect(() => {
-    if (!isReady) {
-      const timeoutId = setTimeout(() => setIsReady(true), READY_TIMEOUT_MS);
-      return () => clearTimeout(timeoutId);
-    }
-  }, [isReady]);
+  useTimeout(() => setIsReady(true), isReady ? null : READY_TIMEOUT_MS);
 
   useEffect(() => {
     if (isCurrent && isReady) {

@@ -4,6 +4,7 @@ import {PixelRatio, StyleSheet} from 'react-native';
 
 import {AssetImage} from '@/components/common/AssetImage';
 import {MediaStatus} from '@/components/pager/MediaStatus';
+import {MissingImage} from '@/components/pager/MissingImage';
 import {ResampledImage} from '@/components/pager/ResampledImage';
 import type {Asset} from '@/domain/asset';
 import type {Size} from '@/domain/geometry';
@@ -49,13 +50,19 @@ export function ImageLayer({
   const [isDisplayed, setIsDisplayed] = useState(false);
   const [hasError, setHasError] = useState(false);
   const [progress, setProgress] = useState<number | null>(null);
+  const [requestCount, setRequestCount] = useState(1);
 
   // A failed request stays blank until the image is mounted again.
-  const [requestKey, setRequestKey] = useState(downloadStatus);
-  if (!isDisplayed && requestKey !== downloadStatus) {
-    setRequestKey(downloadStatus);
+  function reloadImage(): void {
+    setRequestCount(requestCount + 1);
     setHasError(false);
     setProgress(null);
+  }
+
+  const [previousStatus, setPreviousStatus] = useState(downloadStatus);
+  if (!isDisplayed && downloadStatus !== previousStatus) {
+    setPreviousStatus(downloadStatus);
+    reloadImage();
   }
 
   const pixelRatio = PixelRatio.get();
@@ -65,6 +72,7 @@ export function ImageLayer({
 
   return (
     <>
+      {hasError && !isDisplayed && <MissingImage />}
       {!isDisplayed && (
         <ResampledImage
           asset={asset}
@@ -74,7 +82,7 @@ export function ImageLayer({
         />
       )}
       <AssetImage
-        key={requestKey}
+        key={requestCount}
         asset={asset}
         contentFit="contain"
         onDisplay={() => {
@@ -98,7 +106,7 @@ export function ImageLayer({
           status={status}
           progress={progress}
           isLocked={isLocked}
-          onRetry={retryDownload}
+          onRetry={downloadStatus ? retryDownload : reloadImage}
         />
       )}
     </>

@@ -27,7 +27,7 @@ const STATUS_CONTENT = {
   decodeFailed: {
     icon: ImageOff,
     message: "Couldn't open this photo",
-    isRetryable: false,
+    isRetryable: true,
   },
   playbackFailed: {
     icon: VideoOff,

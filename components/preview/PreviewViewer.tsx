@@ -79,8 +79,14 @@ export function PreviewViewer({
   const infoProgress = useDerivedValue(() =>
     withTiming(Number(isInfoOpen), TRANSITION_TIMING),
   );
-  const {phase, openProgress, thumbnailFrame, startOpening, startClosing} =
-    usePreviewTransition(asset.id, isInitiallyOpen, onClosed);
+  const {
+    phase,
+    isInteractive,
+    openProgress,
+    thumbnailFrame,
+    startOpening,
+    startClosing,
+  } = usePreviewTransition(asset.id, isInitiallyOpen, onClosed);
   const {dragHandlers, dragOffset, isDragging} = useVerticalSwipe({
     isDismissible: !isSheetOpen,
     onSwipeUp: openInfo,
@@ -97,7 +103,7 @@ export function PreviewViewer({
     <View
       onLayout={screen.onLayout}
       onAccessibilityEscape={closeTopLayer}
-      style={[styles.screen, phase === 'closing' && styles.closing]}
+      style={[styles.screen, !isInteractive && styles.inert]}
     >
       {isFocused && (
         <StatusBar style="light" hidden={isImmersive && isSettled} animated />
@@ -154,5 +160,5 @@ export function PreviewViewer({
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  closing: {pointerEvents: 'none'},
+  inert: {pointerEvents: 'none'},
 });

@@ -50,7 +50,7 @@ export function getSwipeSign(translation: number, velocity: number): number {
 /**
  * The current page and its neighbors. `displayedAsset` is the last current asset
  * that had an image. After a jump it stays behind the current page, so that the
- * screen is never blank, and the neighbors wait.
+ * screen is never blank, and no neighbor is mounted.
  */
 export function getMountedPages(
   assets: readonly Asset[],

@@ -1,4 +1,6 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {createLibraryAsset} from '@/e2e/support/fixtures';
+import {CLOUD_VIDEO} from '@/e2e/support/preview';
 
 function setDeviceState(page, state) {
   return page.evaluate(
@@ -69,6 +71,50 @@ test('cloud-only photo', async ({page, openApp, captureScreen}) => {
   await setDeviceState(page, {stalledCalls: [], failingCalls: ['getFileUri']});
   await page.getByText("Couldn't download").waitFor();
   await captureScreen('preview-download-failed');
+});
+
+test('cloud-only video', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {
+    assetId: CLOUD_VIDEO.id,
+    library: {assets: [CLOUD_VIDEO]},
+    stalledCalls: 'getFileUri',
+  });
+  await page.getByText('Downloading…').waitFor();
+  await captureScreen('preview-video-downloading');
+});
+
+test('playback error', async ({page, openApp, captureScreen}) => {
+  await openApp('/preview', {assetId: 'a3', failingCalls: 'loadVideo'});
+  await page.getByText("Couldn't play video").waitFor();
+  await captureScreen('preview-playback-failed');
+});
+
+test('decode error', async ({page, openApp, captureScreen}) => {
+  const asset = createLibraryAsset('corrupt', '2026-06-26T07:42:00Z', {
+    uri: 'data:image/jpeg;base64,AAAA',
+  });
+  await openApp('/preview', {assetId: asset.id, library: {assets: [asset]}});
+  await page.getByText("Couldn't open this photo").waitFor();
+  await captureScreen('preview-decode-failed');
+});
+
+test('link outside a limited selection', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/preview', {
+    assetId: 'a20',
+    permissionStatus: 'limited',
+    failingCalls: 'listAssetPage',
+  });
+  await page.getByRole('button', {name: 'Retry'}).waitFor();
+  await captureScreen('preview-load-failed');
+
+  await setDeviceState(page, {failingCalls: []});
+  await page.getByRole('button', {name: 'Retry'}).tap();
+  await page.getByText("This item isn't available").waitFor();
+  await captureScreen('preview-limited');
 });
 
 test('link without an asset', async ({page, openApp, captureScreen}) => {

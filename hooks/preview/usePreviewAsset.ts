@@ -27,7 +27,7 @@ type PreviewNavigation = {setParams: (params: {hasPaged: string}) => void};
 
 /**
  * The shown asset is local state, because a scrub changes it too often for the
- * navigation state. A deleted asset gives way to its neighbor in the scope.
+ * navigation state. A deleted asset is replaced by its neighbor in the scope.
  */
 export function usePreviewAsset(
   {assets, loadStatus}: ScopeAssets,

@@ -1,10 +1,10 @@
 import {withTimeout} from 'es-toolkit/promise';
 import {useIsFocused} from 'expo-router';
-import {useEffect, useEffectEvent} from 'react';
 
 import type {Rect} from '@/domain/geometry';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
+import {useTimeout} from '@/hooks/useTimeout';
 
 /** Long enough that paging and scrubbing do not scroll the grid on each step. */
 const GRID_SYNC_DELAY_MS = 600;
@@ -40,14 +40,11 @@ export function useThumbnailLocator(
     }
   }
 
-  const syncGrid = useEffectEvent(findThumbnailFrame);
-
-  useEffect(() => {
-    if (isFocused) {
-      const timeoutId = setTimeout(() => void syncGrid(), GRID_SYNC_DELAY_MS);
-      return () => clearTimeout(timeoutId);
-    }
-  }, [assetId, isFocused]);
+  useTimeout(
+    () => void findThumbnailFrame(),
+    isFocused ? GRID_SYNC_DELAY_MS : null,
+    assetId,
+  );
 
   return findThumbnailFrame;
 }

@@ -33,19 +33,19 @@ export function useVerticalSwipe({
   const dragOffset = useSharedValue({x: 0, y: 0});
   const [isDragging, setIsDragging] = useState(false);
 
-  function onStart(): void {
+  function startDrag(): void {
     'worklet';
     scheduleOnRN(setIsDragging, true);
   }
 
-  function onMove({x, y}: Point): void {
+  function moveDrag({x, y}: Point): void {
     'worklet';
     if (isDismissible) {
       dragOffset.set({x, y: y < 0 ? y * UPWARD_DRAG_FACTOR : y});
     }
   }
 
-  function onRelease(swipeSign: number): void {
+  function releaseDrag(swipeSign: number): void {
     'worklet';
     if (swipeSign !== 0) {
       scheduleOnRN(swipeSign > 0 ? onSwipeDown : onSwipeUp);
@@ -56,5 +56,13 @@ export function useVerticalSwipe({
     }
   }
 
-  return {dragHandlers: {onStart, onMove, onRelease}, dragOffset, isDragging};
+  return {
+    dragHandlers: {
+      onStart: startDrag,
+      onMove: moveDrag,
+      onRelease: releaseDrag,
+    },
+    dragOffset,
+    isDragging,
+  };
 }

@@ -2,6 +2,7 @@ import {act, fireEvent, screen} from 'expo-router/testing-library';
 
 import {
   createRecords,
+  getCurrentAssetId,
   renderPreview,
   runPageAction,
 } from '@/test/support/preview';
@@ -103,6 +104,35 @@ describe('a cloud-only video', () => {
     expect(screen.getByText("Couldn't download")).toBeOnTheScreen();
   });
 
+  it('reports a download that has not ended after two minutes', async () => {
+    await renderPreview('C', {assets});
+
+    await advanceTime(120_000);
+
+    expect(screen.getByText("Couldn't download")).toBeOnTheScreen();
+  });
+
+  it('has no timeout once it is downloaded', async () => {
+    await renderPreview('C', {assets});
+    await fireEvent(screen.getByTestId('video'), 'ready');
+
+    await advanceTime(120_000);
+
+    expect(screen.getByTestId('video')).toBeOnTheScreen();
+  });
+
+  it('starts no download when the user scrubs past it', async () => {
+    await renderPreview('B', {assets});
+
+    await fireEvent(screen.getByTestId('filmstrip'), 'accessibilityAction', {
+      nativeEvent: {actionName: 'increment'},
+    });
+    await advanceTime(100);
+
+    expect(getCurrentAssetId()).toBe('C');
+    expect(screen.queryByTestId('video')).toBeNull();
+  });
+
   it('has no player offline', async () => {
     await renderPreview('C', {assets, isOnline: false});
 
@@ -139,5 +169,16 @@ describe('a local photo', () => {
     });
 
     expect(screen.getByText("Couldn't open this photo")).toBeOnTheScreen();
+  });
+
+  it('requests a failed image again on Retry', async () => {
+    await renderPreview('B', {assets});
+    const failedImage = getPageImages()[1];
+    await fireEvent(failedImage, 'error', {nativeEvent: {error: 'No memory'}});
+
+    await pressButton('Retry');
+
+    expect(failedImage).not.toBeOnTheScreen();
+    expect(screen.queryByText("Couldn't open this photo")).toBeNull();
   });
 });

@@ -14,6 +14,7 @@ import {
   advanceTime,
   pressButton,
   pressSystemBack,
+  renderApp,
 } from '@/test/support/renderApp';
 
 describe('a link to an asset', () => {
@@ -69,6 +70,18 @@ describe('a link to an asset', () => {
     await act(() => router.navigate('/preview?assetId=B'));
 
     expect(getCurrentAssetId()).toBe('B');
+  });
+});
+
+describe('the opening transition', () => {
+  it('ignores the second tap of a double tap', async () => {
+    const {device} = await renderApp({assets: createRecords('AB')});
+    await act(() => router.navigate('/preview?assetId=B'));
+    await advanceTime(250);
+
+    await fireEvent.press(screen.getByRole('button', {name: 'Favorite'}));
+
+    expect(device.mediaStore.getRecord('B').isFavorite).toBe(false);
   });
 });
 
