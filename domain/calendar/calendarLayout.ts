@@ -28,10 +28,6 @@ const PANEL_WIDTH_RATIO = 0.44;
 const MONTH_COLUMN_COUNTS = [2, 3, 4, 6];
 const MAX_MONTH_CELL_ASPECT_RATIO = 1.35;
 
-/** How far ahead a released drag is extrapolated at its velocity. */
-const PROJECTION_DURATION_SECONDS = 0.15;
-const SNAP_DISTANCE = 56;
-
 export function getDayPageLayout({width, height}: Size): DayPageLayout {
   if (width >= MIN_TWO_PANE_WIDTH && width > height) {
     const panelWidth = Math.min(width * PANEL_WIDTH_RATIO, MAX_PANEL_WIDTH);
@@ -71,18 +67,4 @@ export function getMonthColumnCount({width, height}: Size): number {
     return width / count / cellHeight <= MAX_MONTH_CELL_ASPECT_RATIO;
   });
   return columnCount ?? Math.max(...MONTH_COLUMN_COUNTS);
-}
-
-/** The sign of a released drag that is long or fast enough; otherwise 0. */
-export function getSnapDirection(
-  translation: number,
-  velocityPerSecond: number,
-): number {
-  'worklet';
-  const distance =
-    translation + velocityPerSecond * PROJECTION_DURATION_SECONDS;
-  const isReversed = distance * translation < 0;
-  return isReversed || Math.abs(distance) < SNAP_DISTANCE
-    ? 0
-    : Math.sign(distance);
 }

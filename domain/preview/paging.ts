@@ -12,8 +12,6 @@ export type DragMode = 'page' | 'pan' | 'pinch' | 'vertical';
 export type Page = {asset: Asset; pageIndex: number};
 
 const EDGE_TOLERANCE = 1;
-const SWIPE_DISTANCE = 110;
-const SWIPE_VELOCITY_PER_SECOND = 350;
 
 /**
  * What a one-finger drag does, given its first `movement`. Zoomed content pans,
@@ -32,19 +30,6 @@ export function getDragMode(
   const remainingDistance =
     getMaxOffset(zoom.scale, layout).x - Math.sign(movement.x) * zoom.x;
   return isHorizontal && remainingDistance < EDGE_TOLERANCE ? 'page' : 'pan';
-}
-
-/**
- * The sign of a completed swipe along one axis; 0 if the drag was too short or
- * was flicked back.
- */
-export function getSwipeSign(translation: number, velocity: number): number {
-  'worklet';
-  const isComplete =
-    Math.abs(velocity) >= SWIPE_VELOCITY_PER_SECOND
-      ? velocity * translation > 0
-      : Math.abs(translation) >= SWIPE_DISTANCE;
-  return isComplete ? Math.sign(translation) : 0;
 }
 
 /**

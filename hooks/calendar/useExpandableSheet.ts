@@ -8,8 +8,8 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {SPRING_CONFIG} from '@/constants/theme';
-import {getSnapDirection} from '@/domain/calendar/calendarLayout';
 import {clampNumber} from '@/domain/geometry';
+import {getSwipeSign} from '@/domain/swipe';
 
 type SheetState = 'collapsed' | 'moving' | 'expanded';
 
@@ -21,6 +21,7 @@ type ExpandableSheet = {
   snapSheet: (shouldExpand: boolean) => void;
 };
 
+const MIN_SWIPE_DISTANCE = 56;
 const ACTIVATION_DISTANCE = 10;
 
 /** `travelDistance` is the height that the sheet gains when it expands. */
@@ -55,8 +56,10 @@ export function useExpandableSheet(travelDistance: number): ExpandableSheet {
       expansion.set(clampNumber(expansion.get() + change, 0, 1));
     },
     onDeactivate: event => {
-      const direction = getSnapDirection(event.translationY, event.velocityY);
-      snapSheet(direction === 0 ? isExpanded : direction < 0);
+      const swipeSign = event.canceled
+        ? 0
+        : getSwipeSign(event.translationY, event.velocityY, MIN_SWIPE_DISTANCE);
+      snapSheet(swipeSign === 0 ? isExpanded : swipeSign < 0);
     },
   });
 

@@ -9,9 +9,9 @@ import {
 import {scheduleOnRN} from 'react-native-worklets';
 
 import {SPRING_CONFIG} from '@/constants/theme';
-import {getSnapDirection} from '@/domain/calendar/calendarLayout';
 import {CALENDAR_LEVELS, type CalendarLevel} from '@/domain/calendarLevel';
 import {clampNumber} from '@/domain/geometry';
+import {getSwipeSign} from '@/domain/swipe';
 
 export type LevelSwipe = {
   selectedLevel: CalendarLevel;
@@ -23,6 +23,7 @@ export type LevelSwipe = {
 };
 
 const LAST_LEVEL_INDEX = CALENDAR_LEVELS.length - 1;
+const MIN_SWIPE_DISTANCE = 56;
 const ACTIVATION_DISTANCE = 14;
 const MAX_VERTICAL_DISTANCE = 20;
 
@@ -65,10 +66,10 @@ export function useLevelSwipe(
     },
     onDeactivate: event => {
       'worklet';
-      const direction = event.canceled
+      const swipeSign = event.canceled
         ? 0
-        : getSnapDirection(event.translationX, event.velocityX);
-      const index = clampNumber(levelIndex - direction, 0, LAST_LEVEL_INDEX);
+        : getSwipeSign(event.translationX, event.velocityX, MIN_SWIPE_DISTANCE);
+      const index = clampNumber(levelIndex - swipeSign, 0, LAST_LEVEL_INDEX);
       animateToIndex(index);
       scheduleOnRN(onLevelChange, CALENDAR_LEVELS[index]);
     },

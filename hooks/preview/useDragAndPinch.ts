@@ -8,12 +8,9 @@ import {useSharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
 import type {Point} from '@/domain/geometry';
-import {
-  type DragMode,
-  getDragMode,
-  getSwipeSign,
-} from '@/domain/preview/paging';
+import {type DragMode, getDragMode} from '@/domain/preview/paging';
 import {clampZoom, scaleZoom, type ZoomLayout} from '@/domain/preview/zoom';
+import {getSwipeSign} from '@/domain/swipe';
 import type {PagingController} from '@/hooks/preview/usePaging';
 import type {ZoomController} from '@/hooks/preview/useZoom';
 
@@ -28,6 +25,7 @@ export type VerticalDragHandlers = {
 type DragListeners = {verticalDrag?: VerticalDragHandlers; onDrag?: () => void};
 
 const ZERO_VECTOR: Point = {x: 0, y: 0};
+const MIN_SWIPE_DISTANCE = 110;
 const DRAG_REPORT_INTERVAL_MS = 1_000;
 
 export function useDragAndPinch(
@@ -69,7 +67,7 @@ export function useDragAndPinch(
     switch (dragMode.get()) {
       case 'page':
         return settlePages(
-          -getSwipeSign(translation.x, velocity.x),
+          -getSwipeSign(translation.x, velocity.x, MIN_SWIPE_DISTANCE),
           velocity.x,
         );
       case 'pan':
@@ -77,7 +75,9 @@ export function useDragAndPinch(
       case 'pinch':
         return settleZoom();
       case 'vertical':
-        return verticalDrag?.onRelease(getSwipeSign(translation.y, velocity.y));
+        return verticalDrag?.onRelease(
+          getSwipeSign(translation.y, velocity.y, MIN_SWIPE_DISTANCE),
+        );
     }
   }
 

@@ -2,7 +2,6 @@ import {
   getCardWidth,
   getDayPageLayout,
   getMonthColumnCount,
-  getSnapDirection,
 } from '@/domain/calendar/calendarLayout';
 
 describe('getDayPageLayout', () => {
@@ -46,16 +45,5 @@ describe('getMonthColumnCount', () => {
     [750, 264, 6],
   ])('gives a page of %i by %i %i columns', (width, height, expectedCount) => {
     expect(getMonthColumnCount({width, height})).toBe(expectedCount);
-  });
-});
-
-describe('getSnapDirection', () => {
-  it.each([
-    ['follows a long, slow drag', -120, 0, -1],
-    ['follows a short, fast drag', 20, 900, 1],
-    ['ignores a short, slow drag', -30, -50, 0],
-    ['ignores a drag that is flung back', -80, 1500, 0],
-  ])('%s', (_name, translation, velocity, expectedDirection) => {
-    expect(getSnapDirection(translation, velocity)).toBe(expectedDirection);
   });
 });

@@ -1,8 +1,4 @@
-import {
-  getDragMode,
-  getMountedPages,
-  getSwipeSign,
-} from '@/domain/preview/paging';
+import {getDragMode, getMountedPages} from '@/domain/preview/paging';
 import {createAsset} from '@/test/support/createAsset';
 
 describe('getDragMode', () => {
@@ -20,17 +16,6 @@ describe('getDragMode', () => {
     ['down on zoomed content', {x: 1, y: 9}, leftEdgeZoom, 'pan'],
   ])('classifies a drag %s', (_description, movement, zoom, expectedMode) => {
     expect(getDragMode(movement, zoom, layout)).toBe(expectedMode);
-  });
-});
-
-describe('getSwipeSign', () => {
-  it.each([
-    ['completes a long slow drag', -150, 0, -1],
-    ['completes a short flick', 20, 900, 1],
-    ['abandons a short slow drag', 60, 50, 0],
-    ['abandons a long drag that is flicked back', 200, -900, 0],
-  ])('%s', (_description, translation, velocity, expectedSign) => {
-    expect(getSwipeSign(translation, velocity)).toBe(expectedSign);
   });
 });
 
