@@ -1,3 +1,4 @@
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {expect, test} from '@/e2e/support/fixtures';
 import {
   CENTER,
@@ -54,9 +55,7 @@ test('dragging the seek bar seeks the video', async ({
 }) => {
   await openApp('/preview', {assetId: 'a3', stalledCalls: 'loadVideo'});
   await page.getByRole('button', {name: 'Pause'}).tap();
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({stalledCalls: []}),
-  );
+  await setDeviceState(page, {stalledCalls: []});
   const {x, y} = await getCenter(
     page.getByRole('slider', {name: 'Video position'}),
   );
@@ -78,9 +77,7 @@ test('a cloud-only video plays after a failed download is retried', async ({
     failingCalls: 'getFileUri',
   });
   await page.getByText("Couldn't download").waitFor();
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({failingCalls: []}),
-  );
+  await setDeviceState(page, {failingCalls: []});
 
   await page.getByRole('button', {name: 'Retry'}).tap();
 

@@ -1,4 +1,3 @@
-import {useRouter} from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -11,10 +10,11 @@ import {Screen} from '@/components/common/Screen';
 import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {LimitedAccessBanner} from '@/components/permission/LimitedAccessBanner';
 import {useCalendar} from '@/hooks/calendar/useCalendar';
+import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 export function CalendarScreen(): ReactNode {
-  const router = useRouter();
+  const {openImport} = useAssetNavigation();
   const calendar = useCalendar();
   const {size, onLayout} = useLayoutSize();
   const hasError = calendar.loadStatus === 'error';
@@ -37,11 +37,7 @@ export function CalendarScreen(): ReactNode {
             icon={CalendarDays}
             title="No photos yet"
             message="Photos and videos that you take or import appear here by date."
-            action={{
-              label: 'Import from a computer',
-              onPress: () =>
-                router.navigate('/settings/import', {withAnchor: true}),
-            }}
+            action={{label: 'Import files', onPress: openImport}}
           />
         )}
         {hasPages && size && <LevelPager calendar={calendar} pageSize={size} />}

@@ -35,6 +35,7 @@ export function DayCell({
         cell={cell}
         label={formatDay(dayKey, 'long', locale)}
         peekTitle={formatDay(dayKey, 'weekdayMonthDay', locale)}
+        isThumbnailSized={!isLarge}
         onOpen={() => onOpen(cell)}
         style={styles.cell}
       >

@@ -14,16 +14,14 @@ type LevelPageProps = {
   overlay?: ReactNode;
 };
 
-/** Moves with the swipe, and unmounts its content while out of view. */
 export function LevelPage({
   level,
-  swipe: {selectedLevel, visibleLevels, pageOffset, swipeConfig},
+  swipe: {selectedLevel, pageOffset, swipeConfig},
   children,
   overlay,
 }: LevelPageProps): ReactNode {
   const levelIndex = CALENDAR_LEVELS.indexOf(level);
   const isSelected = level === selectedLevel;
-  const isVisible = visibleLevels.includes(level);
   const gesture = usePanGesture(swipeConfig);
   const pageStyle = useAnimatedStyle(() => ({
     transform: [{translateX: `${(levelIndex - pageOffset.get()) * 100}%`}],
@@ -36,10 +34,10 @@ export function LevelPage({
     >
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.content}>
-          {isVisible && children}
+          {children}
         </View>
       </GestureDetector>
-      {isVisible && overlay}
+      {overlay}
     </Animated.View>
   );
 }

@@ -27,7 +27,7 @@ export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
   const {source, level, selectedDayKey, todayKey, selectLevel, openCell} =
     calendar;
   const swipe = useLevelSwipe(level, pageSize.width, selectLevel);
-  const {pageOffset} = swipe;
+  const {pageOffset, visibleLevels} = swipe;
   const {openDay} = useAssetNavigation();
   const onThisDay = useOnThisDay(source, todayKey);
   const {panelWidth, sheetHeight} = getDayPageLayout(pageSize);
@@ -48,42 +48,48 @@ export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
 
   return (
     <>
-      <LevelPage
-        level="day"
-        swipe={swipe}
-        overlay={
-          panelWidth > 0 ? (
-            <OnThisDayPanel content={onThisDay} width={panelWidth} />
-          ) : (
-            <OnThisDaySheet
-              content={onThisDay}
-              pageSize={pageSize}
-              collapsedHeight={sheetHeight}
-            />
-          )
-        }
-      >
-        <View
-          style={[
-            styles.fill,
-            {marginRight: panelWidth, marginBottom: sheetHeight},
-          ]}
+      {visibleLevels.includes('day') && (
+        <LevelPage
+          level="day"
+          swipe={swipe}
+          overlay={
+            panelWidth > 0 ? (
+              <OnThisDayPanel content={onThisDay} width={panelWidth} />
+            ) : (
+              <OnThisDaySheet
+                content={onThisDay}
+                pageSize={pageSize}
+                collapsedHeight={sheetHeight}
+              />
+            )
+          }
         >
-          <DayGrid
-            source={source}
-            selectedDayKey={selectedDayKey}
-            todayKey={todayKey}
-            onOpen={cell => drillDown(cell, 'day')}
-          />
-          <EmptyMonthNotice calendar={calendar} />
-        </View>
-      </LevelPage>
-      <LevelPage level="month" swipe={swipe}>
-        <MonthGrid {...gridProps} onOpen={cell => drillDown(cell, 'month')} />
-      </LevelPage>
-      <LevelPage level="year" swipe={swipe}>
-        <YearList {...gridProps} onOpen={cell => drillDown(cell, 'year')} />
-      </LevelPage>
+          <View
+            style={[
+              styles.fill,
+              {marginRight: panelWidth, marginBottom: sheetHeight},
+            ]}
+          >
+            <DayGrid
+              source={source}
+              selectedDayKey={selectedDayKey}
+              todayKey={todayKey}
+              onOpen={cell => drillDown(cell, 'day')}
+            />
+            <EmptyMonthNotice calendar={calendar} />
+          </View>
+        </LevelPage>
+      )}
+      {visibleLevels.includes('month') && (
+        <LevelPage level="month" swipe={swipe}>
+          <MonthGrid {...gridProps} onOpen={cell => drillDown(cell, 'month')} />
+        </LevelPage>
+      )}
+      {visibleLevels.includes('year') && (
+        <LevelPage level="year" swipe={swipe}>
+          <YearList {...gridProps} onOpen={cell => drillDown(cell, 'year')} />
+        </LevelPage>
+      )}
     </>
   );
 }

@@ -3,10 +3,10 @@ import {StyleSheet, View} from 'react-native';
 
 import {formatCellCount, PeriodCell} from '@/components/calendar/PeriodCell';
 import {AppText} from '@/components/common/AppText';
-import {Scrim} from '@/components/common/Scrim';
 import {RADIUS, SPACING, type TextVariant} from '@/constants/theme';
 import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
 import {useLocale} from '@/hooks/useLocale';
+import {useTheme} from '@/hooks/useTheme';
 
 const TITLE_VARIANTS = {
   compact: 'control',
@@ -14,8 +14,6 @@ const TITLE_VARIANTS = {
   medium: 'heading',
   large: 'title',
 } satisfies Record<string, TextVariant>;
-
-const SCRIM_HEIGHT = 110;
 
 export type PeriodCardSize = keyof typeof TITLE_VARIANTS;
 
@@ -39,6 +37,7 @@ export function PeriodCard({
   caption,
   onOpen,
 }: PeriodCardProps): ReactNode {
+  const {colors} = useTheme();
   const locale = useLocale();
   const textProps = {
     color: hasCover(cell) ? 'textOnMedia' : 'textSecondary',
@@ -49,7 +48,14 @@ export function PeriodCard({
 
   return (
     <PeriodCell cell={cell} label={label} onOpen={onOpen} style={styles.card}>
-      {hasCover(cell) && <Scrim edge="bottom" height={SCRIM_HEIGHT} />}
+      {hasCover(cell) && (
+        <View
+          style={[
+            styles.vignette,
+            {boxShadow: `0 0 36px 66px ${colors.mediaOverlay}`},
+          ]}
+        />
+      )}
       <View style={styles[size]}>
         <AppText variant={TITLE_VARIANTS[size]} {...textProps}>
           {title}
@@ -64,6 +70,8 @@ export function PeriodCard({
 
 const styles = StyleSheet.create({
   card: {justifyContent: 'flex-end', borderRadius: RADIUS.card},
+  // Only its shadow is inside the card. It gives the text 4.5:1 over white.
+  vignette: {position: 'absolute', left: 0, right: 0, bottom: -1, height: 1},
   compact: {paddingLeft: SPACING.sm, paddingBottom: SPACING.sm},
   small: {paddingLeft: 10, paddingBottom: SPACING.sm},
   medium: {paddingLeft: SPACING.md, paddingBottom: 10},

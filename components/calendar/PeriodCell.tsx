@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {AssetImage} from '@/components/common/AssetImage';
+import {CoverImage} from '@/components/common/CoverImage';
 import {Skeleton} from '@/components/common/Skeleton';
 import {PeekArea} from '@/components/peek/PeekArea';
 import {PeekPressable} from '@/components/peek/PeekPressable';
@@ -18,6 +19,7 @@ type PeriodCellProps = {
   /** Names the period for screen readers and, by default, in the peek. */
   label: string;
   peekTitle?: string;
+  isThumbnailSized?: boolean;
   onOpen: () => void;
   style: StyleProp<ViewStyle>;
   /** Drawn over the cover. */
@@ -42,6 +44,7 @@ export function PeriodCell({
   cell,
   label,
   peekTitle = label,
+  isThumbnailSized = false,
   onOpen,
   style,
   children,
@@ -70,6 +73,10 @@ export function PeriodCell({
 
   const [coverAsset] = cell.newestAssets;
   const isPortrait = coverAsset.height > coverAsset.width;
+  const coverProps = {
+    asset: coverAsset,
+    contentPosition: isPortrait ? PORTRAIT_POSITION : undefined,
+  };
 
   return (
     <PeekArea
@@ -86,11 +93,11 @@ export function PeriodCell({
         onPress={() => onOpen()}
         style={[styles.surface, {backgroundColor: colors.sheetHandle}, style]}
       >
-        <AssetImage
-          asset={coverAsset}
-          contentPosition={isPortrait ? PORTRAIT_POSITION : 'center'}
-          style={StyleSheet.absoluteFill}
-        />
+        {isThumbnailSized ? (
+          <AssetImage {...coverProps} style={StyleSheet.absoluteFill} />
+        ) : (
+          <CoverImage {...coverProps} />
+        )}
         {children}
       </PeekPressable>
     </PeekArea>

@@ -112,6 +112,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.round,
   },
-  message: {flexShrink: 1, fontVariant: ['tabular-nums']},
+  message: {
+    flexShrink: 1,
+    marginVertical: SPACING.sm,
+    fontVariant: ['tabular-nums'],
+  },
   retryButton: {marginLeft: SPACING.xs, marginRight: -SPACING.md},
 });

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '@/components/common/AppText';
 import {AssetImage} from '@/components/common/AssetImage';
+import {CoverImage} from '@/components/common/CoverImage';
 import {Icon} from '@/components/common/Icon';
 import {PeekProgress} from '@/components/peek/PeekProgress';
 import {GRID_GAP, RADIUS, SHADOW, SPACING} from '@/constants/theme';
@@ -45,11 +46,9 @@ export function PeekCard({target}: {target: PeekTarget}): ReactNode {
         {width: layout.width, backgroundColor: colors.cardBackground},
       ]}
     >
-      <AssetImage
-        asset={coverAsset}
-        priority="high"
-        style={[placeholderStyle, {height: layout.coverHeight}]}
-      />
+      <View style={[placeholderStyle, {height: layout.coverHeight}]}>
+        <CoverImage asset={coverAsset} />
+      </View>
       {otherAssets.length > 0 && (
         <View style={[styles.thumbnails, {height: layout.thumbnailHeight}]}>
           {otherAssets.map(asset => (

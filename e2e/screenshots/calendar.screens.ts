@@ -1,4 +1,5 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 
 test.beforeEach(async ({page}) => {
@@ -17,9 +18,11 @@ test('calendar levels', async ({page, openApp, captureScreen}) => {
   }
 
   await page.getByRole('radio', {name: 'Month'}).tap();
+  await page.getByText('On this day').waitFor({state: 'detached'});
   await captureScreen('calendar-month');
 
   await page.getByRole('radio', {name: 'Year'}).tap();
+  await page.getByText('January').waitFor({state: 'detached'});
   await captureScreen('calendar-year');
 });
 
@@ -35,9 +38,7 @@ test('calendar loading and error', async ({page, openApp, captureScreen}) => {
   await page.getByRole('radio', {name: 'Year'}).tap();
   await captureScreen('calendar-year-loading');
 
-  await page.evaluate(() =>
-    window.fakeDevice.state.setState({stalledCalls: []}),
-  );
+  await setDeviceState(page, {stalledCalls: []});
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen('calendar-error');
 });
@@ -55,6 +56,9 @@ test('calendar with limited access', async ({page, openApp, captureScreen}) => {
 
   await page.getByRole('button', {name: 'Go to August 2026'}).tap();
   await captureScreen('calendar-limited');
+
+  await page.getByRole('radio', {name: 'Month'}).tap();
+  await captureScreen('calendar-month-limited');
 });
 
 test('calendar without assets', async ({page, openApp, captureScreen}) => {

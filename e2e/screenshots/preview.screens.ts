@@ -1,13 +1,7 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 import {CLOUD_VIDEO} from '@/e2e/support/preview';
-
-function setDeviceState(page, state) {
-  return page.evaluate(
-    nextState => window.fakeDevice.state.setState(nextState),
-    state,
-  );
-}
 
 test('photo', async ({page, viewport, openApp, touchscreen, captureScreen}) => {
   const center = {x: viewport.width / 2, y: viewport.height / 2};

@@ -9,7 +9,6 @@ import {
 import type {DayKey} from '@/domain/dayKey';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
-import {useStores} from '@/hooks/useStores';
 import {formatDay} from '@/utils/dateFormat';
 import {formatCount} from '@/utils/numberFormat';
 
@@ -36,7 +35,6 @@ export function useOnThisDay(
   source: CalendarSource,
   todayKey: DayKey,
 ): OnThisDayContent {
-  const {thumbnailLocatorStore} = useStores();
   const {openGrid, openPreview, openSlideshow} = useAssetNavigation();
   const locale = useLocale();
   const libraryAssets = source.isComplete ? source.assets : [];
@@ -62,10 +60,6 @@ export function useOnThisDay(
       openGrid(createScope(title, listPeriodAssets(libraryAssets, [cell])));
     },
     openAsset: assetId => openPreview(scope, assetId),
-    playSlideshow: () => {
-      // The slideshow closes to a Preview that has no thumbnail to return to.
-      thumbnailLocatorStore.setState(thumbnailLocatorStore.getInitialState());
-      openSlideshow(scope, assets[0].id);
-    },
+    playSlideshow: () => openSlideshow(scope, assets[0].id),
   };
 }

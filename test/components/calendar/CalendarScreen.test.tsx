@@ -116,7 +116,7 @@ describe('states', () => {
     ).toHaveTextContent('26');
   });
 
-  it('calls nothing empty while loading', async () => {
+  it('shows no empty state while loading', async () => {
     await renderCalendar([], LOADING);
 
     expect(screen.queryAllByLabelText(/No items/)).toEqual([]);
@@ -132,7 +132,7 @@ describe('states', () => {
   it('leads from an empty library to Read In', async () => {
     await renderCalendar([]);
 
-    await pressButton('Import from a computer');
+    await pressButton('Import files');
 
     expect(
       await screen.findByRole('heading', {name: 'Read In'}),

@@ -9,7 +9,7 @@ import {
 import {getCurrentAssetId, playFor} from '@/test/support/slideshow';
 
 describe('On this day', () => {
-  it('moves on at midnight', async () => {
+  it('shows the next date after midnight', async () => {
     await renderCalendar(['2025-06-28', '2022-06-29', '2020-06-29'], {
       now: '2026-06-28T23:59:30',
     });

@@ -69,7 +69,7 @@ describe('a cloud-only photo', () => {
     expect(await services.assetReader.isCloudOnly('A')).toBe(true);
   });
 
-  it('says why it is a thumbnail offline', async () => {
+  it('shows the offline status', async () => {
     await renderPreview('A', {assets, isOnline: false});
 
     expect(screen.getByText('Go online to download')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {act, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
 
 import {
   createRecords,
@@ -41,7 +41,7 @@ describe('a link to an asset', () => {
     expect(screen.getByText(/^7:41\sAM$/)).toBeOnTheScreen();
   });
 
-  it('does not call an asset missing while the library loads', async () => {
+  it('shows the loading state until the library has loaded', async () => {
     await renderPreview('Z', {stalledCalls: ['listAssetPage']});
 
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
