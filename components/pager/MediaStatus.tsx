@@ -26,7 +26,7 @@ const STATUS_CONTENT = {
   },
   decodeFailed: {
     icon: ImageOff,
-    message: "Couldn't open this photo",
+    message: "Couldn't open photo",
     isRetryable: true,
   },
   playbackFailed: {

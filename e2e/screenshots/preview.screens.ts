@@ -88,7 +88,7 @@ test('decode error', async ({page, openApp, captureScreen}) => {
     uri: 'data:image/jpeg;base64,AAAA',
   });
   await openApp('/preview', {assetId: asset.id, library: {assets: [asset]}});
-  await page.getByText("Couldn't open this photo").waitFor();
+  await page.getByText("Couldn't open photo").waitFor();
   await captureScreen('preview-decode-failed');
 });
 

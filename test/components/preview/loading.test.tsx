@@ -168,7 +168,7 @@ describe('a local photo', () => {
       nativeEvent: {error: 'Invalid data'},
     });
 
-    expect(screen.getByText("Couldn't open this photo")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't open photo")).toBeOnTheScreen();
   });
 
   it('requests a failed image again on Retry', async () => {
@@ -179,6 +179,6 @@ describe('a local photo', () => {
     await pressButton('Retry');
 
     expect(failedImage).not.toBeOnTheScreen();
-    expect(screen.queryByText("Couldn't open this photo")).toBeNull();
+    expect(screen.queryByText("Couldn't open photo")).toBeNull();
   });
 });
