@@ -82,6 +82,15 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
     };
   }
 
+  /** Android lists a directory only through its accessible files. */
+  function isListed(album: AlbumRecord): boolean {
+    const isPending = album.assetIds.length === 0;
+    return (
+      (album.kind === 'user' && (isIos || isPending)) ||
+      listMemberIds(album).length > 0
+    );
+  }
+
   /** An Android file is in one directory, so a move leaves its other albums. */
   async function moveOutOfAlbums(
     assetIds: readonly string[],
@@ -118,9 +127,7 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
     createAssetInAlbum: isIos ? null : createAssetInAlbum,
     listAlbums: async () => {
       await beginAlbumCall('listAlbums');
-      return listAlbumRecords()
-        .map(describeAlbum)
-        .filter(album => album.kind === 'user' || album.assetCount > 0);
+      return listAlbumRecords().filter(isListed).map(describeAlbum);
     },
     listAlbumAssetIds: async albumId => {
       await beginAlbumCall('listAlbumAssetIds');
