@@ -99,8 +99,8 @@ export function ImportListingScreen({
         <ListGroup>
           <ListRow
             icon={FolderOpen}
-            label={pickedPath}
-            value="Change"
+            label="Change folder"
+            description={pickedPath}
             onPress={pickDirectory}
           />
         </ListGroup>
