@@ -11,8 +11,12 @@ import {
 const SLIDE_COUNT = 8_640;
 const mockSubscriptions = new Set();
 
-// One host element renders several times faster than the library's wrappers.
+// These only draw, and host elements render several times faster.
 jest.mock('expo-image', () => ({Image: 'Image'}));
+jest.mock('@/components/slideshow/SlideTransitionView', () => ({
+  SlideTransitionView: 'SlideTransitionView',
+  TRANSITION_DURATION_MS: {none: 0},
+}));
 
 // Records the subscriptions to every store, the fake device's included.
 jest.mock('zustand/vanilla', () => {
