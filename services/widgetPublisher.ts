@@ -1,5 +1,5 @@
 import {difference} from 'es-toolkit/array';
-import {limitAsync} from 'es-toolkit/promise';
+import {limitAsync, withTimeout} from 'es-toolkit/promise';
 
 import type {Asset} from '@/domain/asset';
 import {
@@ -28,6 +28,8 @@ export type WidgetPublisherServices = Pick<
 const THUMBNAIL_SIZE_PX = 480;
 /** PhotoKit serves this size for a cloud-only asset without a download. */
 const CLOUD_THUMBNAIL_SIZE_PX = 256;
+/** A stalled cloud download would otherwise block every later thumbnail. */
+const THUMBNAIL_TIMEOUT_MS = 10_000;
 
 export function createWidgetPublisher(
   storage: WidgetStorage,
@@ -52,6 +54,16 @@ export function createWidgetPublisher(
     unusedFilenames.forEach(filename => storage.deleteThumbnail(filename));
   }
 
+  async function addThumbnail(asset: Asset): Promise<void> {
+    const isCloudOnly = await assetReader.isCloudOnly(asset.id);
+    await storage.writeThumbnail({
+      assetId: asset.id,
+      filename: getThumbnailFilename(asset),
+      maxSizePx: isCloudOnly ? CLOUD_THUMBNAIL_SIZE_PX : THUMBNAIL_SIZE_PX,
+    });
+    publishWrittenThumbnails();
+  }
+
   // One at a time, so that overlapping calls never write the same file.
   const addMissingThumbnail = limitAsync(
     async (asset: Asset): Promise<void> => {
@@ -63,13 +75,7 @@ export function createWidgetPublisher(
         return;
       }
       try {
-        const isCloudOnly = await assetReader.isCloudOnly(asset.id);
-        await storage.writeThumbnail({
-          assetId: asset.id,
-          filename,
-          maxSizePx: isCloudOnly ? CLOUD_THUMBNAIL_SIZE_PX : THUMBNAIL_SIZE_PX,
-        });
-        publishWrittenThumbnails();
+        await withTimeout(() => addThumbnail(asset), THUMBNAIL_TIMEOUT_MS);
       } catch (error) {
         logger.logError(
           `Failed to add the widget thumbnail of assetId=${asset.id}`,

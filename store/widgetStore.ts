@@ -11,7 +11,7 @@ export type WidgetStore = StoreApi<{
   widgetAssets: readonly Asset[] | null;
   /** Publishes even unchanged assets, which retries a failed thumbnail. */
   refreshWidget: () => void;
-  startSync: () => () => void;
+  startSync: () => void;
 }>;
 
 export function createWidgetStore(
@@ -50,22 +50,16 @@ export function createWidgetStore(
       refreshWidget,
       startSync: () => {
         refreshWidget();
-        const unsubscribeFromLibrary = libraryStore.subscribe(() => {
+        libraryStore.subscribe(() => {
           if (!isEqual(selectCurrentAssets(), get().widgetAssets)) {
             refreshWidget();
           }
         });
-        const unsubscribeFromLifecycle = appLifecycle.subscribeToForeground(
-          isForeground => {
-            if (isForeground) {
-              refreshWidget();
-            }
-          },
-        );
-        return () => {
-          unsubscribeFromLibrary();
-          unsubscribeFromLifecycle();
-        };
+        appLifecycle.subscribeToForeground(isForeground => {
+          if (isForeground) {
+            refreshWidget();
+          }
+        });
       },
     };
   });

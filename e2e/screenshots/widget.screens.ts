@@ -36,7 +36,7 @@ test('widget help with limited access', async ({
   captureScreen,
 }) => {
   await openApp('/settings/widget', {permissionStatus: 'limited'});
-  await page.getByText('Of the photos you chose').waitFor();
+  await page.getByText('Only the photos you chose').waitFor();
   await captureScreen('widget-limited');
 });
 

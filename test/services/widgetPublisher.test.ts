@@ -82,6 +82,18 @@ describe('widget publisher', () => {
     expect(storage.getSnapshot().assetIds).toEqual(['b']);
   });
 
+  it('shows the other assets 10 s after one thumbnail stalls', async () => {
+    const {publishAssets, storage} = createTestWidget({assets: RECORDS});
+    jest
+      .spyOn(storage, 'writeThumbnail')
+      .mockReturnValueOnce(new Promise(() => {}));
+
+    void publishAssets([ASSET_A, ASSET_B]);
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(storage.getSnapshot().assetIds).toEqual(['b']);
+  });
+
   it('discards a thumbnail that finishes after its asset was removed', async () => {
     const {publishAssets, storage, device} = createTestWidget({
       assets: RECORDS,

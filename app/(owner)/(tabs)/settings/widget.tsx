@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 
 import {FormScreen} from '@/components/common/FormScreen';
 import {AccessGuard} from '@/components/permission/AccessGuard';
+import {PreviewLayout} from '@/components/settings/PreviewLayout';
 import {WidgetInstructions} from '@/components/widget/WidgetInstructions';
 import {WidgetPreviewCard} from '@/components/widget/WidgetPreviewCard';
 import {useServices} from '@/hooks/useServices';
@@ -17,8 +18,9 @@ export default function WidgetHelpRoute(): ReactNode {
   return (
     <AccessGuard title="Widget">
       <FormScreen title="Widget">
-        <WidgetPreviewCard />
-        <WidgetInstructions />
+        <PreviewLayout preview={<WidgetPreviewCard />}>
+          <WidgetInstructions />
+        </PreviewLayout>
       </FormScreen>
     </AccessGuard>
   );
