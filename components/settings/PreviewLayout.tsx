@@ -17,13 +17,13 @@ export function PreviewLayout({
   return (
     <View style={[styles.container, isRow && styles.row]}>
       <View style={isRow && styles.pane}>{preview}</View>
-      <View style={isRow && styles.pane}>{children}</View>
+      <View style={[styles.container, isRow && styles.pane]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: {gap: SPACING.lg},
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', alignItems: 'flex-start'},
   pane: {flex: 1},
 });

@@ -47,7 +47,7 @@ export function DisplayScheduleForm(): ReactNode {
         {isScheduleEnabled && (
           <StepperRow
             icon={Sunrise}
-            label="Opening"
+            label="Start"
             valueLabel={formatScheduleMinute(schedule.startMinute, locale)}
             onStep={direction => stepBoundary('startMinute', direction)}
           />
@@ -55,7 +55,7 @@ export function DisplayScheduleForm(): ReactNode {
         {isScheduleEnabled && (
           <StepperRow
             icon={Sunset}
-            label="Closing"
+            label="End"
             valueLabel={formatScheduleMinute(schedule.endMinute, locale)}
             onStep={direction => stepBoundary('endMinute', direction)}
           />

@@ -38,10 +38,18 @@ export function OrderPreview(): ReactNode {
       {orderAssets(sampleAssets, settings.displayOrder).map(asset => (
         <View key={asset.id} accessible style={styles.sample}>
           <AssetImage asset={asset} style={styles.image} />
-          <AppText variant="captionStrong" numberOfLines={1}>
+          <AppText
+            variant="captionStrong"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
             {getFilenameStem(asset.filename)}
           </AppText>
-          <AppText variant="label" color="textSecondary" numberOfLines={1}>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}
+          >
             {formatDay(getDayKey(asset.timeMs), 'medium', locale)}
           </AppText>
         </View>

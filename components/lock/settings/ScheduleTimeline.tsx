@@ -37,7 +37,9 @@ export function ScheduleTimeline({
       <AppText variant="overline" color="textSecondary">
         Exhibition plays
       </AppText>
-      <AppText variant="heading">{scheduleLabel}</AppText>
+      <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+        {scheduleLabel}
+      </AppText>
       <View style={styles.bars}>
         {BAR_MINUTES.map(minute => (
           <View

@@ -214,7 +214,7 @@ describe('settings', () => {
     await renderSettings({settings: {isScheduleEnabled: true}});
     await pressButton(/^Opening hours/);
 
-    await pressButton('Increase closing');
+    await pressButton('Increase end');
 
     expect(screen.getByText('9:00 AM – 6:30 PM')).toBeOnTheScreen();
   });
