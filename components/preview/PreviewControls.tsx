@@ -20,7 +20,7 @@ import type {AssetScope} from '@/domain/assetScope';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
-import {formatNumber} from '@/utils/numberFormat';
+import {formatPosition} from '@/utils/positionFormat';
 
 export type PreviewContent = {
   scope: AssetScope;
@@ -64,7 +64,7 @@ export function PreviewControls({
   const asset = assets[assetIndex];
   const barStyle = {width, backgroundColor: colors.mediaOverlay};
   const positionLabel = isComplete
-    ? `${formatNumber(assetIndex + 1, locale)} of ${formatNumber(assets.length, locale)}`
+    ? formatPosition(assetIndex, assets.length, locale)
     : undefined;
   const actions = <PreviewActions scope={scope} asset={asset} />;
 
