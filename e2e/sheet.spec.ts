@@ -1,7 +1,6 @@
+import {doubleTapPoint} from '@/e2e/support/doubleTap';
 import {expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
-
-const SHEET_DURATION_MS = 300;
 
 async function openMap(page, openApp) {
   await page.clock.install();
@@ -12,16 +11,6 @@ async function openMap(page, openApp) {
     buttonCenter: await getCenter(button),
     sheet: page.getByRole('dialog', {name: 'Year'}),
   };
-}
-
-/** Pauses the page's clock, so that a slow machine cannot separate the taps. */
-async function doubleTapPoint(page, {x, y}, waitForFirstTap) {
-  await page.clock.pauseAt(Date.now() + 60_000);
-  await page.touchscreen.tap(x, y);
-  await waitForFirstTap();
-  await page.touchscreen.tap(x, y);
-  await page.clock.runFor(SHEET_DURATION_MS);
-  await page.clock.resume();
 }
 
 test('a double tap on the button of a sheet leaves it open', async ({
