@@ -11,6 +11,7 @@ import {
   listVisibleThumbnails,
   scrollGridBy,
   storeViewPrefs,
+  tapButton,
 } from '@/e2e/support/grid';
 import {getCenter} from '@/e2e/support/touchscreen';
 
@@ -111,6 +112,25 @@ test('row offsets are exact after a column change with no header mounted', async
   await expect
     .poll(() => getGrid(page).evaluate(grid => grid.scrollHeight))
     .toBe(103_296);
+});
+
+test('a filter switch keeps the same day at the top', async ({
+  page,
+  openApp,
+  touchscreen,
+}) => {
+  await openApp('/library', LARGE_LIBRARY);
+  const title = await jumpToAssetDay(
+    page,
+    touchscreen,
+    LARGEST_DAY_ASSET_INDEX,
+  );
+  const previousOffset = await getGrid(page).evaluate(grid => grid.scrollTop);
+
+  await tapButton(page, 'Photos');
+
+  await expect(getGrid(page)).not.toHaveJSProperty('scrollTop', previousOffset);
+  await expect.poll(() => getHeaderOffset(page, title)).toBe(0);
 });
 
 test('the mounted view count does not grow with the library', async ({

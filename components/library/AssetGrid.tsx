@@ -14,7 +14,10 @@ import {useSharedValue} from 'react-native-reanimated';
 
 import {DateIndex} from '@/components/library/DateIndex';
 import {DayHeader} from '@/components/library/DayHeader';
-import {DeferredRow} from '@/components/library/DeferredRow';
+import {
+  DeferredRow,
+  RowDeferralContext,
+} from '@/components/library/DeferredRow';
 import {SkeletonSection} from '@/components/library/GridSkeleton';
 import {
   PinchableRow,
@@ -24,7 +27,11 @@ import {ThumbnailRow} from '@/components/library/ThumbnailRow';
 import {GRID_GAP, SPACING} from '@/constants/theme';
 import type {AssetScope} from '@/domain/assetScope';
 import {getDayKey} from '@/domain/dayKey';
-import {buildGridLayout, getRowAssets} from '@/domain/grid/gridLayout';
+import {
+  buildGridLayout,
+  DAY_HEADER_HEIGHT,
+  getRowAssets,
+} from '@/domain/grid/gridLayout';
 import {type GridRow, isHeaderRow} from '@/domain/grid/gridRows';
 import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
 import {useDragSelection} from '@/hooks/library/useDragSelection';
@@ -64,10 +71,11 @@ export function AssetGrid({
   const layout = buildGridLayout(assets, columnCount, cellSize);
   const [dateIndexStore] = useState(createDateIndexStore);
   const scrollOffset = useSharedValue(0);
-  const {listRef, getViewport} = useGridViewport(layout);
+  const bottomPadding = bottomInset + SPACING.sm;
+  const {listRef, getViewport} = useGridViewport(layout, bottomPadding);
   const {
     rows,
-    isResizing,
+    shouldDeferRows,
     reportLayoutCommit,
     anchorFirstRow,
     anchorPoint,
@@ -102,14 +110,16 @@ export function AssetGrid({
 
   function renderRow({item: row}: ListRenderItemInfo<GridRow>): ReactElement {
     return isHeaderRow(row) ? (
-      <DayHeader
-        dayKey={row.dayKey}
-        assets={assets.slice(row.startIndex, row.endIndex)}
-        selectionStore={selectionStore}
-        isPartial={isLoading && row.endIndex === assets.length}
-      />
+      <DeferredRow height={DAY_HEADER_HEIGHT}>
+        <DayHeader
+          dayKey={row.dayKey}
+          assets={assets.slice(row.startIndex, row.endIndex)}
+          selectionStore={selectionStore}
+          isPartial={isLoading && row.endIndex === assets.length}
+        />
+      </DeferredRow>
     ) : (
-      <DeferredRow height={cellSize.height + GRID_GAP} isDeferred={isResizing}>
+      <DeferredRow height={cellSize.height + GRID_GAP}>
         <ThumbnailRow
           assets={getRowAssets(layout, row)}
           cellSize={cellSize}
@@ -129,25 +139,27 @@ export function AssetGrid({
         style={styles.list}
       >
         <PinchTransformContext value={pinchTransform}>
-          <GestureDetector gesture={gesture}>
-            <FlashList
-              ref={listRef}
-              testID="asset-grid"
-              data={rows}
-              renderItem={renderRow}
-              keyExtractor={getRowKey}
-              getItemType={getRowType}
-              stickyHeaderIndices={layout.headerRowIndices}
-              CellRendererComponent={PinchableRow}
-              ListFooterComponent={isLoading ? SkeletonSection : null}
-              drawDistance={DRAW_DISTANCE}
-              maintainVisibleContentPosition={NO_POSITION_CORRECTION}
-              showsVerticalScrollIndicator={false}
-              contentContainerStyle={{paddingBottom: bottomInset + SPACING.sm}}
-              onScroll={trackScroll}
-              onCommitLayoutEffect={reportLayoutCommit}
-            />
-          </GestureDetector>
+          <RowDeferralContext value={shouldDeferRows}>
+            <GestureDetector gesture={gesture}>
+              <FlashList
+                ref={listRef}
+                testID="asset-grid"
+                data={rows}
+                renderItem={renderRow}
+                keyExtractor={getRowKey}
+                getItemType={getRowType}
+                stickyHeaderIndices={layout.headerRowIndices}
+                CellRendererComponent={PinchableRow}
+                ListFooterComponent={isLoading ? SkeletonSection : null}
+                drawDistance={DRAW_DISTANCE}
+                maintainVisibleContentPosition={NO_POSITION_CORRECTION}
+                showsVerticalScrollIndicator={false}
+                contentContainerStyle={{paddingBottom: bottomPadding}}
+                onScroll={trackScroll}
+                onCommitLayoutEffect={reportLayoutCommit}
+              />
+            </GestureDetector>
+          </RowDeferralContext>
         </PinchTransformContext>
       </View>
       <DateIndex

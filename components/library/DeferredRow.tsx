@@ -1,5 +1,8 @@
-import {memo, type ReactNode} from 'react';
+import {createContext, memo, type ReactNode, use} from 'react';
 import {View} from 'react-native';
+
+/** A context, because a prop would make FlashList render every row again. */
+export const RowDeferralContext = createContext(false);
 
 type DeferredContentProps = {isDeferred: boolean; children: ReactNode};
 
@@ -10,14 +13,15 @@ const DeferredContent = memo(
   (_previousProps, nextProps) => nextProps.isDeferred,
 );
 
-/** Takes `height` at once, but keeps its previous content while `isDeferred`. */
-export function DeferredRow({
-  height,
-  ...contentProps
-}: DeferredContentProps & {height: number}): ReactNode {
+type DeferredRowProps = {height: number; children: ReactNode};
+
+/** Takes `height` at once, but keeps its content while rows are deferred. */
+export function DeferredRow({height, children}: DeferredRowProps): ReactNode {
+  const isDeferred = use(RowDeferralContext);
+
   return (
     <View style={{height}}>
-      <DeferredContent {...contentProps} />
+      <DeferredContent isDeferred={isDeferred}>{children}</DeferredContent>
     </View>
   );
 }

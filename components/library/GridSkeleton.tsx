@@ -13,7 +13,7 @@ const SECTION_ROW_COUNT = 2;
 const TITLE_HEIGHT = 14;
 const TITLE_MARGIN = (DAY_HEADER_HEIGHT - TITLE_HEIGHT) / 2;
 
-/** Stands in for one day that is not loaded yet. */
+/** The placeholder for one day that is not loaded yet. */
 export function SkeletonSection(): ReactNode {
   const {columnCount, cellSize} = useGridColumns();
 

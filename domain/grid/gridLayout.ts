@@ -21,7 +21,7 @@ export type GridLayout = GridRows & {
   cellSize: Size;
 };
 
-type GridCell = {sectionIndex: number; rowIndex: number; x: number};
+type GridCell = {rowIndex: number; x: number};
 
 /** The height is an integer, so that row offsets accumulate no rounding error. */
 export function getCellSize(gridWidth: number, columnCount: number): Size {
@@ -93,7 +93,6 @@ export function findNearestCell(layout: GridLayout, asset: Asset): GridCell {
   const indexInSection = assetIndex - sections[sectionIndex].startIndex;
   const firstRowIndex = headerRowIndices[sectionIndex] + 1;
   return {
-    sectionIndex,
     rowIndex: firstRowIndex + Math.floor(indexInSection / columnCount),
     x: (indexInSection % columnCount) * (cellSize.width + GRID_GAP),
   };

@@ -13,7 +13,12 @@ import type {GridRow} from '@/domain/grid/gridRows';
 export type GridList = FlashListRef<GridRow>;
 
 /** A mounted list and the layout that it shows. Points are relative to it. */
-export type GridViewport = {list: GridList; layout: GridLayout};
+export type GridViewport = {
+  list: GridList;
+  layout: GridLayout;
+  /** The scrollable space below the last row. */
+  bottomPadding: number;
+};
 
 /** A scroll position that stays meaningful when the layout changes. */
 export type GridAnchor = {
@@ -30,9 +35,12 @@ function getRowTop(list: GridList, rowIndex: number): number {
   return rowOffset - list.getAbsoluteLastScrollOffset();
 }
 
-export function clampScrollOffset(list: GridList, offset: number): number {
-  const maxOffset =
-    list.getChildContainerDimensions().height - list.getWindowSize().height;
+export function clampScrollOffset(
+  {list, bottomPadding}: GridViewport,
+  offset: number,
+): number {
+  const rowsHeight = list.getChildContainerDimensions().height;
+  const maxOffset = rowsHeight + bottomPadding - list.getWindowSize().height;
   return clampNumber(offset, 0, Math.max(0, maxOffset));
 }
 
@@ -104,7 +112,7 @@ function getAnchorDistance(
   const {y, height} = getCellFrame(viewport, asset);
   const offset = viewport.list.getAbsoluteLastScrollOffset();
   const anchorOffset = offset + y + cellFraction * height - viewportY;
-  return clampScrollOffset(viewport.list, anchorOffset) - offset;
+  return clampScrollOffset(viewport, anchorOffset) - offset;
 }
 
 export function isAtAnchor(

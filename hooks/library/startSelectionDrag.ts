@@ -7,7 +7,7 @@ import {
 } from '@/hooks/library/gridViewport';
 
 export type SelectionDrag = {
-  moveTo: (point: Point) => void;
+  movePointer: (point: Point) => void;
   stopDrag: () => void;
 };
 
@@ -29,9 +29,9 @@ export function startSelectionDrag(
   let currentPoint = originPoint;
   let scrollOffset = list.getAbsoluteLastScrollOffset();
   let frameTimeMs = performance.now();
-  let frameId = requestAnimationFrame(scrollAtEdge);
+  let frameId = requestAnimationFrame(runAutoScroll);
 
-  function moveTo(point: Point): void {
+  function movePointer(point: Point): void {
     currentPoint = point;
     const assetIndex = findAssetIndexAt(viewport, point);
     if (assetIndex !== currentIndex) {
@@ -40,20 +40,20 @@ export function startSelectionDrag(
     }
   }
 
-  function scrollAtEdge(): void {
+  function runAutoScroll(): void {
     const timeMs = performance.now();
     const distance =
       getAutoScrollVelocity(currentPoint.y, list.getWindowSize().height) *
       Math.min(timeMs - frameTimeMs, MAX_FRAME_DURATION_MS);
     frameTimeMs = timeMs;
-    frameId = requestAnimationFrame(scrollAtEdge);
+    frameId = requestAnimationFrame(runAutoScroll);
     if (distance !== 0) {
-      scrollOffset = clampScrollOffset(list, scrollOffset + distance);
+      scrollOffset = clampScrollOffset(viewport, scrollOffset + distance);
       list.scrollToOffset({offset: scrollOffset, animated: false});
-      moveTo(currentPoint);
+      movePointer(currentPoint);
     }
   }
 
   onRangeChange(originIndex, originIndex);
-  return {moveTo, stopDrag: () => cancelAnimationFrame(frameId)};
+  return {movePointer, stopDrag: () => cancelAnimationFrame(frameId)};
 }

@@ -53,7 +53,7 @@ export function useDragSelection(
   }
 
   function moveDrag(point: Point): void {
-    dragRef.current?.moveTo(point);
+    dragRef.current?.movePointer(point);
   }
 
   function stopDrag(): void {

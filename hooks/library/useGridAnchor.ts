@@ -13,8 +13,8 @@ import {
   isAtAnchor,
   scrollToAnchor,
 } from '@/hooks/library/gridViewport';
-import {useCellResize} from '@/hooks/library/useCellResize';
 import type {ViewportGetter} from '@/hooks/library/useGridViewport';
+import {useRowDeferral} from '@/hooks/library/useRowDeferral';
 
 type GridAnchorControls = {
   /**
@@ -23,8 +23,8 @@ type GridAnchorControls = {
    * FlashList derives every offset from their heights, so none shifts later.
    */
   rows: readonly GridRow[];
-  /** The cell size has changed and the list has not reached its anchor yet. */
-  isResizing: boolean;
+  /** The list has not reached its anchor after a layout change or a jump. */
+  shouldDeferRows: boolean;
   /** The list's `onCommitLayoutEffect`. */
   reportLayoutCommit: () => void;
   /** Anchors the first visible row. Null means that the list is at its top. */
@@ -47,9 +47,10 @@ export function useGridAnchor(
   const previousRef = useRef({layout, dayKey});
   const frameIdRef = useRef(0);
   const [isMeasuringHeader, setIsMeasuringHeader] = useState(true);
-  const {isResizing, endResize} = useCellResize(layout.cellSize);
+  const [jumpAnchor, setJumpAnchor] = useState<GridAnchor | null>(null);
+  const {shouldDeferRows, endDeferral} = useRowDeferral(layout, jumpAnchor);
 
-  function scrollNow(anchor: GridAnchor): void {
+  function applyAnchor(anchor: GridAnchor): void {
     const viewport = getViewport();
     if (viewport) {
       anchorRef.current = anchor;
@@ -58,9 +59,9 @@ export function useGridAnchor(
   }
 
   /** Replaces a pending scroll, so that a fast drag queues no jumps. */
-  function scrollInNextFrame(anchor: GridAnchor): void {
+  function scheduleScroll(startScroll: () => void): void {
     cancelAnimationFrame(frameIdRef.current);
-    frameIdRef.current = requestAnimationFrame(() => scrollNow(anchor));
+    frameIdRef.current = requestAnimationFrame(startScroll);
   }
 
   function anchorFirstRow(): GridAnchor | null {
@@ -75,20 +76,20 @@ export function useGridAnchor(
     const anchor = anchorRef.current;
     setIsMeasuringHeader(false);
     if (!viewport || !anchor || isAtAnchor(viewport, anchor)) {
-      endResize();
+      endDeferral();
     }
   }
 
   const restoreAnchor = useEffectEvent(() => {
     const anchor = anchorRef.current;
     if (anchor) {
-      scrollNow(anchor);
+      applyAnchor(anchor);
       // Android can run that scroll before it mounts the new content height.
-      scrollInNextFrame(anchor);
+      scheduleScroll(() => applyAnchor(anchor));
     }
   });
 
-  const followLayoutChange = useEffectEvent(() => {
+  const handleLayoutChange = useEffectEvent(() => {
     const viewport = getViewport();
     const anchor = anchorRef.current;
     if (!viewport || !anchor) {
@@ -113,7 +114,7 @@ export function useGridAnchor(
         anchorRef.current ?? getSectionAnchor(previous.layout, 0);
     }
     // eslint-disable-next-line react-hooks/set-state-in-effect -- The state depends on what FlashList has just measured.
-    followLayoutChange();
+    handleLayoutChange();
   }, [layout, dayKey]);
 
   useLayoutEffect(() => {
@@ -122,9 +123,16 @@ export function useGridAnchor(
     }
   }, [isMeasuringHeader]);
 
+  const handleJump = useEffectEvent(applyAnchor);
+  useLayoutEffect(() => {
+    if (jumpAnchor) {
+      handleJump(jumpAnchor);
+    }
+  }, [jumpAnchor]);
+
   return {
     rows: isMeasuringHeader ? layout.rows.slice(0, 2) : layout.rows,
-    isResizing,
+    shouldDeferRows,
     reportLayoutCommit,
     anchorFirstRow,
     anchorPoint: point => {
@@ -132,6 +140,8 @@ export function useGridAnchor(
       anchorRef.current = viewport && getAnchorAt(viewport, point);
     },
     jumpToSection: sectionIndex =>
-      scrollInNextFrame(getSectionAnchor(layout, sectionIndex)),
+      scheduleScroll(() =>
+        setJumpAnchor(getSectionAnchor(layout, sectionIndex)),
+      ),
   };
 }

@@ -8,7 +8,10 @@ import type {GridList, GridViewport} from '@/hooks/library/gridViewport';
 /** Returns the latest layout, also to an old closure; null once unmounted. */
 export type ViewportGetter = () => GridViewport | null;
 
-export function useGridViewport(layout: GridLayout): {
+export function useGridViewport(
+  layout: GridLayout,
+  bottomPadding: number,
+): {
   listRef: RefObject<GridList | null>;
   getViewport: ViewportGetter;
 } {
@@ -34,7 +37,7 @@ export function useGridViewport(layout: GridLayout): {
 
   function getViewport(): GridViewport | null {
     const list = listRef.current;
-    return list && {list, layout: layoutRef.current};
+    return list && {list, layout: layoutRef.current, bottomPadding};
   }
 
   return {listRef, getViewport};
