@@ -1,4 +1,4 @@
-import {doubleTapElement} from '@/e2e/support/doubleTap';
+import {doubleTapPoint} from '@/e2e/support/doubleTap';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {
   collectAllThumbnails,
@@ -91,8 +91,11 @@ test('a double tap on a Calendar day opens no thumbnail', async ({
   await page.clock.install();
   await openApp('/', {library: {assets}});
   const dayCell = page.getByRole('button', {name: /, 30 items$/});
+  await dayCell.tap({trial: true});
 
-  await doubleTapElement(page, dayCell, () => getGrid(page).waitFor());
+  await doubleTapPoint(page, await getCenter(dayCell), () =>
+    getGrid(page).waitFor(),
+  );
 
   await tapButton(page, 'Select');
   await expect(page.getByRole('heading', {name: '0 selected'})).toBeVisible();
