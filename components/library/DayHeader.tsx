@@ -56,6 +56,7 @@ export function DayHeader({
         role="heading"
         variant="bodyStrong"
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.title}
       >

@@ -19,8 +19,8 @@ type GridHeaderProps = {
   subtitle: string | null;
   hasBackButton: boolean;
   hasAssets: boolean;
+  hasDateChip: boolean;
   selectionStore: SelectionStore;
-  /** Below the title, or beside it in a wide window. */
   filterChips: ReactNode;
 };
 
@@ -29,12 +29,15 @@ export function GridHeader({
   subtitle,
   hasBackButton,
   hasAssets,
+  hasDateChip,
   selectionStore,
   filterChips,
 }: GridHeaderProps): ReactNode {
   const locale = useLocale();
   const goBack = useGoBack();
   const {isWide} = useWindowLayout();
+  // With a date chip, the chips are too wide to fit beside the title.
+  const hasInlineChips = isWide && !hasDateChip;
   const {isSelecting, selectedIds, startSelection, endSelection} =
     useStore(selectionStore);
   const selectionTitle = `${formatNumber(selectedIds.size, locale)} selected`;
@@ -47,7 +50,9 @@ export function GridHeader({
           hasBackButton ? {label: 'Back', onPress: goBack} : undefined
         }
       >
-        {isWide && <View style={styles.inlineChips}>{filterChips}</View>}
+        {hasInlineChips && (
+          <View style={styles.inlineChips}>{filterChips}</View>
+        )}
         {isSelecting && (
           <Button
             label="Cancel"
@@ -77,7 +82,7 @@ export function GridHeader({
           {subtitle}
         </AppText>
       )}
-      {!isWide && filterChips}
+      {!hasInlineChips && filterChips}
     </>
   );
 }

@@ -72,6 +72,7 @@ export function GridScreen({
           subtitle={isTab ? null : countLabel}
           hasBackButton={!isTab}
           hasAssets={hasAssets}
+          hasDateChip={scope.kind === 'day'}
           selectionStore={selectionStore}
           filterChips={
             <FilterChips scope={scope} onFilterChange={setMediaFilter} />
