@@ -1,6 +1,7 @@
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {
   createDayAssets,
+  getGrid,
   getHeaderOffset,
   getThumbnails,
   listFirstRowIds,
