@@ -60,7 +60,8 @@
        * A covered screen keeps its layout on a phone. With display: none,
        * FlashList would measure every row as 0 and mount them all.
        */
-      [aria-hidden='true'][style*='display: none'] {
+      [aria-hidden='true'][style*='display: none'],
+      [inert][style*='display: none'] {
         display: flex !important;
         visibility: hidden;
       }
