@@ -4,17 +4,16 @@ import {useStore} from 'zustand';
 
 import {AppPressable} from '@/components/common/AppPressable';
 import {AppText} from '@/components/common/AppText';
+import {DayTitle, MAX_HEADER_FONT_SCALE} from '@/components/library/DayTitle';
 import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import type {DayKey} from '@/domain/dayKey';
 import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
 import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
-import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
 import type {SelectionStore} from '@/store/selectionStore';
 import {formatDay} from '@/utils/dateFormat';
-import {formatDayTitle} from '@/utils/gridLabels';
 import {formatCount, formatNumber} from '@/utils/numberFormat';
 
 type DayHeaderProps = {
@@ -25,9 +24,6 @@ type DayHeaderProps = {
   isPartial: boolean;
 };
 
-/** The largest text that fits the fixed row height on one line. */
-const MAX_FONT_SCALE = 1.6;
-
 export function DayHeader({
   dayKey,
   assets,
@@ -35,10 +31,8 @@ export function DayHeader({
   isPartial,
 }: DayHeaderProps): ReactNode {
   const {haptics} = useServices();
-  const {deviceStore} = useStores();
   const {colors} = useTheme();
   const locale = useLocale();
-  const todayKey = useStore(deviceStore, state => state.todayKey);
   const isSelecting = useStore(selectionStore, state => state.isSelecting);
   const isDaySelected = useStore(selectionStore, state =>
     assets.every(asset => state.selectedIds.has(asset.id)),
@@ -52,31 +46,13 @@ export function DayHeader({
 
   return (
     <View style={[styles.header, {backgroundColor: colors.screenBackground}]}>
-      <AppText
-        role="heading"
-        variant="bodyStrong"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.title}
-      >
-        {formatDayTitle(dayKey, todayKey, locale)}
-      </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.weekday}
-      >
-        {formatDay(dayKey, 'weekday', locale)}
-      </AppText>
+      <DayTitle dayKey={dayKey} />
       {!isPartial && !isSelecting && (
         <AppText
           aria-label={formatCount(assets.length, 'item', locale)}
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.trailingText}
         >
           {formatNumber(assets.length, locale)}
@@ -91,7 +67,7 @@ export function DayHeader({
           <AppText
             variant="captionStrong"
             color="accent"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.trailingText}
           >
             {actionLabel}
@@ -108,9 +84,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     height: DAY_HEADER_HEIGHT,
   },
-  title: {flexShrink: 1},
-  // The top margin aligns the baseline with the title's.
-  weekday: {flex: 1, marginLeft: SPACING.sm, marginTop: 1},
   button: {alignSelf: 'stretch', justifyContent: 'center'},
   trailingText: {paddingHorizontal: SPACING.lg},
 });
