@@ -4,6 +4,7 @@ import {act, fireEvent, screen} from 'expo-router/testing-library';
 import {createRawAsset} from '@/test/support/createAsset';
 import {createRawGridAssets} from '@/test/support/createGridAssets';
 import {listThumbnailIds, pressThumbnail} from '@/test/support/gridQueries';
+import {SETTLE_DURATION_MS} from '@/test/support/preview';
 import {advanceTime, pressButton, renderApp} from '@/test/support/renderApp';
 
 const ASSETS = [
@@ -63,6 +64,7 @@ describe('opening a day', () => {
     await renderApp({assets: ASSETS});
     await pressButton('Latest');
     await pressThumbnail('a2');
+    await advanceTime(SETTLE_DURATION_MS);
     await pressButton('Info');
 
     await pressButton('Show this day');
