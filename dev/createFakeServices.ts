@@ -1,10 +1,9 @@
-import type {Services} from '@/services/services';
-
 import {createBrowserImageEditor} from '@/dev/browser/createBrowserImageEditor';
 import {createBrowserVideoView} from '@/dev/browser/createBrowserVideoView';
 import {createBrowserMapView} from '@/dev/browser/map/createBrowserMapView';
 import {createFakeSystemServices} from '@/dev/fakes/createFakeSystemServices';
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {Services} from '@/services/services';
 
 export function createFakeServices(device: FakeDevice): Services {
   const systemServices = createFakeSystemServices(device);

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
-import {App} from '@/components/root/App';
 import {registerRootComponent} from 'expo';
 
+import {App} from '@/components/root/App';
 import {createBrowserDevice} from '@/dev/browser/createBrowserDevice';
 import {emulateGestureCapture} from '@/dev/browser/emulateGestureCapture';
 import {isDesktopWindow, showPhoneFrame} from '@/dev/browser/phoneFrame';

@@ -2,7 +2,7 @@
 export type DayKey = number;
 
 /** `month` is 1 to 12. */
-export type CalendarDate = {year: number; month: number; day: number};
+type CalendarDate = {year: number; month: number; day: number};
 
 export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;

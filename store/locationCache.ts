@@ -11,7 +11,7 @@ import {
 } from '@/domain/map/assetLocation';
 import type {Services} from '@/services/services';
 
-export type LocationCache = LocationIndex & {
+type LocationCache = LocationIndex & {
   setLocation: (asset: Asset, location: AssetLocation) => void;
   getEntryCount: () => number;
   /** Removes the entries of deleted, revoked and modified assets. */

@@ -11,7 +11,7 @@ import {
 } from '@/utils/photoFormat';
 
 export type DetailRow = {label: string; value: string};
-export type DetailSection = {title: string; rows: DetailRow[]};
+type DetailSection = {title: string; rows: DetailRow[]};
 
 const MEASUREMENT_FORMATTERS: Partial<
   Record<string, (value: number, locale: string) => string>

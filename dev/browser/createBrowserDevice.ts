@@ -1,4 +1,3 @@
-import {version} from '@/package.json';
 import {getCalendars} from 'expo-localization';
 
 import {decodeMedia} from '@/dev/browser/decodeMedia';
@@ -15,6 +14,7 @@ import {
 import type {AssetRecord, LibraryData} from '@/dev/library/assetRecord';
 import {createSampleLibrary} from '@/dev/library/createSampleLibrary';
 import {fetchLibraryData} from '@/dev/library/fetchLibraryData';
+import {version} from '@/package.json';
 
 const PERMISSION_STORAGE_KEY = 'dev.permissionStatus';
 

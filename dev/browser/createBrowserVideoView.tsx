@@ -1,5 +1,3 @@
-import type {AssetReader} from '@/services/assetReader';
-import type {VideoView, VideoViewProps} from '@/services/videoView';
 import {
   type ReactNode,
   useEffect,
@@ -10,6 +8,8 @@ import {
 } from 'react';
 
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {AssetReader} from '@/services/assetReader';
+import type {VideoView, VideoViewProps} from '@/services/videoView';
 
 const MS_PER_SECOND = 1000;
 

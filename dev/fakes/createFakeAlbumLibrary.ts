@@ -1,9 +1,3 @@
-import {
-  type Album,
-  areAlbumTitlesEqual,
-  validateAlbumTitle,
-} from '@/domain/album';
-import type {AlbumLibrary} from '@/services/albumLibrary';
 import {weakMapMemoize} from 'reselect';
 
 import {createRecordFromFile} from '@/dev/fakes/createRecordFromFile';
@@ -13,6 +7,12 @@ import {
   getAccessibleRecord,
 } from '@/dev/fakes/fakeDevice';
 import type {AlbumRecord, AssetRecord} from '@/dev/library/assetRecord';
+import {
+  type Album,
+  areAlbumTitlesEqual,
+  validateAlbumTitle,
+} from '@/domain/album';
+import type {AlbumLibrary} from '@/services/albumLibrary';
 
 const SMART_ALBUM_PREDICATES: Record<string, (record: AssetRecord) => boolean> =
   {

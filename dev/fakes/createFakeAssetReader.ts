@@ -1,4 +1,3 @@
-import type {AssetReader} from '@/services/assetReader';
 import {delay} from 'es-toolkit/promise';
 
 import {
@@ -7,6 +6,7 @@ import {
   getAccessibleRecord,
 } from '@/dev/fakes/fakeDevice';
 import type {AssetRecord} from '@/dev/library/assetRecord';
+import type {AssetReader} from '@/services/assetReader';
 
 const DOWNLOAD_DURATION_MS = 900;
 

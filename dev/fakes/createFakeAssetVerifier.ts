@@ -1,7 +1,6 @@
-import type {AssetVerifier} from '@/services/assetVerifier';
-
 import {beginLibraryCall, type FakeDevice} from '@/dev/fakes/fakeDevice';
 import type {AssetRecord} from '@/dev/library/assetRecord';
+import type {AssetVerifier} from '@/services/assetVerifier';
 
 /** The URI without the fragment that holds the file name. */
 export function getRecordDigest({uri, videoUri = uri}: AssetRecord): string {

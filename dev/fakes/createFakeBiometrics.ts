@@ -1,7 +1,7 @@
-import type {Biometrics} from '@/services/biometrics';
 import {z} from 'zod';
 
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {Biometrics} from '@/services/biometrics';
 
 const parametersSchema = z.object({
   biometricMethod: z

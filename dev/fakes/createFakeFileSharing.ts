@@ -1,7 +1,6 @@
+import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 import type {FileSharing} from '@/services/fileSharing';
 import {formatCount} from '@/utils/numberFormat';
-
-import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 
 const COPY_URI_PREFIX = 'file:///cache/';
 const MAX_LISTED_FILE_COUNT = 6;

@@ -1,10 +1,9 @@
-import type {ImageEditor} from '@/services/imageEditor';
-
 import {
   beginLibraryCall,
   type FakeDevice,
   getAccessibleRecord,
 } from '@/dev/fakes/fakeDevice';
+import type {ImageEditor} from '@/services/imageEditor';
 
 /** Puts the device's access checks and injected failures before `renderer`. */
 export function createFakeImageEditor(

@@ -1,11 +1,11 @@
-import type {DirectoryEntry} from '@/domain/import/directoryScan';
-import {getFileMediaType, type ImportFile} from '@/domain/import/importFile';
-import type {FileDefect} from '@/domain/import/importJob';
-import type {ImportDirectory} from '@/services/importDirectory';
 import {noop} from 'es-toolkit/function';
 
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 import type {ImportFileRecord} from '@/dev/library/assetRecord';
+import type {DirectoryEntry} from '@/domain/import/directoryScan';
+import {getFileMediaType, type ImportFile} from '@/domain/import/importFile';
+import type {FileDefect} from '@/domain/import/importJob';
+import type {ImportDirectory} from '@/services/importDirectory';
 
 const SHARED_DIRECTORY_URI = 'file:///Documents/';
 const SUBDIRECTORY_URI_PREFIX = 'directory:';

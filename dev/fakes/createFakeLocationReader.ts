@@ -1,8 +1,8 @@
-import type {Coordinate} from '@/domain/coordinate';
-import type {LocationReader} from '@/services/locationReader';
 import {delay} from 'es-toolkit/promise';
 
 import {type FakeDevice, getAccessibleRecord} from '@/dev/fakes/fakeDevice';
+import type {Coordinate} from '@/domain/coordinate';
+import type {LocationReader} from '@/services/locationReader';
 
 /**
  * `?mediaLocationAccess=denied` withholds ACCESS_MEDIA_LOCATION, and

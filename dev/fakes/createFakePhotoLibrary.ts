@@ -1,6 +1,3 @@
-import type {RawAsset} from '@/domain/asset';
-import type {PhotoLibrary} from '@/services/photoLibrary';
-import {formatCount} from '@/utils/numberFormat';
 import {debounce} from 'es-toolkit/function';
 
 import {createRecordFromFile} from '@/dev/fakes/createRecordFromFile';
@@ -11,6 +8,9 @@ import {
 } from '@/dev/fakes/fakeDevice';
 import type {MediaStoreChange} from '@/dev/fakes/fakeMediaStore';
 import type {AssetRecord} from '@/dev/library/assetRecord';
+import type {RawAsset} from '@/domain/asset';
+import type {PhotoLibrary} from '@/services/photoLibrary';
+import {formatCount} from '@/utils/numberFormat';
 
 const NEWEST_PAGE_SIZE = 200;
 const IOS_PAGE_SIZE = 5_000;

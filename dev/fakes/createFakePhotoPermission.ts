@@ -1,9 +1,8 @@
+import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 import type {
   PermissionStatus,
   PhotoPermission,
 } from '@/services/photoPermission';
-
-import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 
 const STATUS_BY_CHOICE: Record<string, PermissionStatus> = {
   'Allow Full Access': 'granted',

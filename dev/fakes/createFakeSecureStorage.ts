@@ -1,8 +1,7 @@
+import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 import {hashPasscode, SALT_BYTE_COUNT} from '@/domain/lock/passcode';
 import type {SecureStorage} from '@/services/secureStorage';
 import {PASSCODE_HASH_KEY} from '@/store/lock/passcodeStore';
-
-import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 
 const KEY_PATTERN = /^[\w.-]+$/;
 

@@ -1,7 +1,3 @@
-import {
-  createWidgetPublisher,
-  type WidgetPublisher,
-} from '@/services/widgetPublisher';
 import {noop} from 'es-toolkit/function';
 
 import {createFakeAssetReader} from '@/dev/fakes/createFakeAssetReader';
@@ -10,6 +6,10 @@ import {
   type FakeWidgetStorage,
 } from '@/dev/fakes/createFakeWidgetStorage';
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import {
+  createWidgetPublisher,
+  type WidgetPublisher,
+} from '@/services/widgetPublisher';
 
 /** The app's own publisher, on a fake app group container. */
 export function createFakeWidgetPublisher(

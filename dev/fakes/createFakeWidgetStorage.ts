@@ -1,11 +1,10 @@
-import type {WidgetSnapshot} from '@/domain/widget/widgetSnapshot';
-import type {ThumbnailRequest, WidgetStorage} from '@/services/widgetStorage';
-
 import {
   beginLibraryCall,
   type FakeDevice,
   getAccessibleRecord,
 } from '@/dev/fakes/fakeDevice';
+import type {WidgetSnapshot} from '@/domain/widget/widgetSnapshot';
+import type {ThumbnailRequest, WidgetStorage} from '@/services/widgetStorage';
 
 export type FakeWidgetStorage = WidgetStorage & {
   getSnapshot: () => WidgetSnapshot | null;

@@ -1,10 +1,3 @@
-import type {DeviceInfo} from '@/services/deviceInfo';
-import type {KeepAwakeTag} from '@/services/keepAwake';
-import type {KeyValueStorage} from '@/services/keyValueStorage';
-import {
-  hasPhotoAccess,
-  type PermissionStatus,
-} from '@/services/photoPermission';
 import {delay} from 'es-toolkit/promise';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
@@ -17,6 +10,13 @@ import type {
   ImportFileRecord,
   LibraryData,
 } from '@/dev/library/assetRecord';
+import type {DeviceInfo} from '@/services/deviceInfo';
+import type {KeepAwakeTag} from '@/services/keepAwake';
+import type {KeyValueStorage} from '@/services/keyValueStorage';
+import {
+  hasPhotoAccess,
+  type PermissionStatus,
+} from '@/services/photoPermission';
 
 /** A system dialog. The first choice confirms and the last one refuses. */
 export type SystemPrompt = {title: string; message: string; choices: string[]};
@@ -64,9 +64,7 @@ export type FakeDevice = FakeHost & {
   isAccessible: (assetId: string) => boolean;
 };
 
-export type FakeDeviceOptions = Partial<
-  FakeDeviceState & DeviceInfo & LibraryData
-> & {
+type FakeDeviceOptions = Partial<FakeDeviceState & DeviceInfo & LibraryData> & {
   limitedAssetIds?: string[];
   parameters?: FakeDevice['parameters'];
   /** Without it, calls resolve in a microtask. */

@@ -1,12 +1,11 @@
-import type {Coordinate} from '@/domain/coordinate';
-import {MS_PER_MINUTE} from '@/domain/dayKey';
-
 import type {AssetRecord} from '@/dev/library/assetRecord';
 import {
   createAssetRecord,
   getSamplePhoto,
   type SamplePhoto,
 } from '@/dev/library/samplePhotos';
+import type {Coordinate} from '@/domain/coordinate';
+import {MS_PER_MINUTE} from '@/domain/dayKey';
 
 export const HOME_LOCATION: Coordinate = {latitude: 48.137, longitude: 11.575};
 

@@ -1,5 +1,3 @@
-import {MS_PER_DAY} from '@/domain/dayKey';
-
 import type {
   AlbumRecord,
   AssetRecord,
@@ -12,6 +10,7 @@ import {
   type LibraryShape,
 } from '@/dev/library/generateRecords';
 import {getSamplePhoto} from '@/dev/library/samplePhotos';
+import {MS_PER_DAY} from '@/domain/dayKey';
 
 const PHOTO_NAMES_BY_ALBUM_TITLE = {
   India:

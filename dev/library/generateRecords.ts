@@ -1,11 +1,11 @@
-import type {Coordinate} from '@/domain/coordinate';
-import {MS_PER_DAY} from '@/domain/dayKey';
 import {uniformFloat32} from 'pure-rand/distribution/uniformFloat32';
 import {mersenne} from 'pure-rand/generator/mersenne';
 
 import type {AssetRecord} from '@/dev/library/assetRecord';
 import {HOME_LOCATION} from '@/dev/library/cameraRoll';
 import {createAssetRecord, SAMPLE_PHOTOS} from '@/dev/library/samplePhotos';
+import type {Coordinate} from '@/domain/coordinate';
+import {MS_PER_DAY} from '@/domain/dayKey';
 
 /**
  * `typical` is bursts of captures at home and on trips. `worstCase` has one day

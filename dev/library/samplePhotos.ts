@@ -1,8 +1,7 @@
-import type {Coordinate} from '@/domain/coordinate';
-import type {RawExif} from '@/services/assetReader';
-
 import type {AssetRecord} from '@/dev/library/assetRecord';
 import credits from '@/dev/public/photos/credits.json';
+import type {Coordinate} from '@/domain/coordinate';
+import type {RawExif} from '@/services/assetReader';
 
 type Credit = (typeof credits)[number];
 

@@ -1,7 +1,7 @@
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {clampNumber, type Size} from '@/domain/geometry';
 
-export type DayPageLayout = {
+type DayPageLayout = {
   /** The width of On this day beside the grid; 0 if it is a sheet. */
   panelWidth: number;
   /** The visible height of the collapsed sheet; 0 if it is a side panel. */

@@ -14,7 +14,7 @@ export type AnniversaryCell = CalendarCell & {
   elapsedYearCount: number;
 };
 
-export type OnThisDay = {
+type OnThisDay = {
   unit: 'day' | 'week';
   /** One per earlier year that has assets, newest first. */
   cells: AnniversaryCell[];

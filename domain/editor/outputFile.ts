@@ -1,6 +1,6 @@
 import type {Asset} from '@/domain/asset';
 
-export type OutputFile = {filename: string; format: 'jpeg' | 'png'};
+type OutputFile = {filename: string; format: 'jpeg' | 'png'};
 
 /** JPEG would flatten the transparent pixels of these formats. */
 const ALPHA_FORMAT_PATTERN = /\.(png|gif|webp|avif|tiff?|bmp)$/i;

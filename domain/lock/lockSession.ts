@@ -39,7 +39,7 @@ export type LockAction =
   | {type: 'passcodeAccepted'}
   | {type: 'biometricsAccepted'};
 
-export type LockEvent = LockAction & {timeMs: number};
+type LockEvent = LockAction & {timeMs: number};
 
 export const MAX_FAILED_ATTEMPT_COUNT = 5;
 export const UNLOCK_PRESS_DURATION_MS = 3_000;

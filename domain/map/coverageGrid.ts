@@ -14,7 +14,7 @@ import {getViewportRegion, type Viewport} from '@/domain/map/viewport';
  * that lies entirely within a cluster's radius holds that cluster, so most
  * locations are assigned without a projection or a search.
  */
-export type CoverageGrid = {
+type CoverageGrid = {
   cells: readonly (Cluster | undefined)[];
   /** -1 outside the viewport. */
   findCellIndex: (latitude: number, longitude: number) => number;

@@ -15,7 +15,7 @@ export type MapCamera = {center: Coordinate; zoom: number};
 export type Viewport = {camera: MapCamera; size: Size};
 
 /** In degrees. It extends eastwards from `west`, past 180 if necessary. */
-export type Region = {
+type Region = {
   north: number;
   south: number;
   west: number;

@@ -5,7 +5,7 @@ import {findFirstIndex} from '@/domain/binarySearch';
 import {getCalendarDate, getDayKey} from '@/domain/dayKey';
 import {createMapSource, type MapSource} from '@/domain/map/mapSource';
 
-export type LocatedYear = {year: number; locatedCount: number};
+type LocatedYear = {year: number; locatedCount: number};
 
 function getAssetYear(asset: Asset): number {
   return getCalendarDate(getDayKey(asset.timeMs)).year;

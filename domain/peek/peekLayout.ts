@@ -3,7 +3,7 @@ import {clampNumber, type Size} from '@/domain/geometry';
 
 export const MAX_PEEK_ASSET_COUNT = 4;
 
-export type PeekLayout = {
+type PeekLayout = {
   width: number;
   coverHeight: number;
   /** The height of the row under the cover; 0 for a single asset. */

@@ -2,7 +2,7 @@ import {clampNumber, type Point, type Rect, type Size} from '@/domain/geometry';
 import {getCoverScale} from '@/domain/preview/zoom';
 
 /** The window rectangle that clips the pager, and the scale of its content. */
-export type PagerGeometry = {frame: Rect; contentScale: number};
+type PagerGeometry = {frame: Rect; contentScale: number};
 
 const FULL_DISMISS_DISTANCE = 360;
 const DISMISSED_SCALE = 0.65;

@@ -5,7 +5,7 @@ import {useIsCloudOnly} from '@/hooks/useIsCloudOnly';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 
-export type DownloadStatus = 'downloading' | 'downloadFailed' | 'offline';
+type DownloadStatus = 'downloading' | 'downloadFailed' | 'offline';
 
 /** A download cannot be cancelled, so paging past an asset must not start one. */
 const DOWNLOAD_DELAY_MS = 400;

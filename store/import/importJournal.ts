@@ -16,7 +16,7 @@ const schema = z.object({
 });
 
 /** Exists from before an asset is created until its source is deleted. */
-export type JournalEntry = Omit<z.infer<typeof schema>, 'version'>;
+type JournalEntry = Omit<z.infer<typeof schema>, 'version'>;
 
 /** One key per file keeps the cost of a write independent of the job's size. */
 function getStorageKey(file: ImportFile): string {

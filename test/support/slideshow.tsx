@@ -30,7 +30,7 @@ export function getSlideImages() {
     .queryAll(element => element.props.source && element.props.onLoad);
 }
 
-export function getImageAssetId(image) {
+function getImageAssetId(image) {
   return image.props.recyclingKey;
 }
 

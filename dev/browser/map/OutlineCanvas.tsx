@@ -1,5 +1,3 @@
-import type {ColorScheme} from '@/constants/theme';
-import type {Viewport} from '@/domain/map/viewport';
 import {
   type ReactNode,
   useEffect,
@@ -8,8 +6,10 @@ import {
   useState,
 } from 'react';
 
+import type {ColorScheme} from '@/constants/theme';
 import type {CountryOutlines} from '@/dev/browser/map/countryOutlines';
 import {drawOutlines, MAP_COLORS} from '@/dev/browser/map/drawOutlines';
+import type {Viewport} from '@/domain/map/viewport';
 
 async function loadOutlines(): Promise<CountryOutlines> {
   return (await import('@/dev/browser/map/countryOutlines')).COUNTRY_OUTLINES;

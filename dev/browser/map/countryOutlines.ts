@@ -1,3 +1,7 @@
+import type {Position} from 'geojson';
+import {feature, mesh} from 'topojson-client';
+import type {GeometryCollection, Topology} from 'topojson-specification';
+
 import {
   getWorldBounds,
   projectCoordinate,
@@ -5,9 +9,6 @@ import {
   type WorldPoint,
   wrapDeltaX,
 } from '@/domain/map/projection';
-import type {Position} from 'geojson';
-import {feature, mesh} from 'topojson-client';
-import type {GeometryCollection, Topology} from 'topojson-specification';
 
 export type Outline = WorldBounds & {points: WorldPoint[]};
 

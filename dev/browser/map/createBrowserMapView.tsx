@@ -1,8 +1,3 @@
-import type {Size} from '@/domain/geometry';
-import {getScreenOffset, projectCoordinate} from '@/domain/map/projection';
-import type {MapCamera} from '@/domain/map/viewport';
-import {useLayoutSize} from '@/hooks/useLayoutSize';
-import type {MapMarker, MapView, MapViewProps} from '@/services/mapView';
 import {type ReactNode, useImperativeHandle} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,6 +6,11 @@ import {OutlineCanvas} from '@/dev/browser/map/OutlineCanvas';
 import {useBrowserCamera} from '@/dev/browser/map/useBrowserCamera';
 import type {FakeDevice} from '@/dev/fakes/fakeDevice';
 import {useFakeMapLoad} from '@/dev/fakes/useFakeMapLoad';
+import type {Size} from '@/domain/geometry';
+import {getScreenOffset, projectCoordinate} from '@/domain/map/projection';
+import type {MapCamera} from '@/domain/map/viewport';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
+import type {MapMarker, MapView, MapViewProps} from '@/services/mapView';
 
 const EMPTY_SIZE: Size = {width: 0, height: 0};
 

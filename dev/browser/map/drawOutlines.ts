@@ -1,8 +1,7 @@
 import type {ColorScheme} from '@/constants/theme';
+import type {CountryOutlines, Outline} from '@/dev/browser/map/countryOutlines';
 import {getWorldSize, projectCoordinate} from '@/domain/map/projection';
 import type {Viewport} from '@/domain/map/viewport';
-
-import type {CountryOutlines, Outline} from '@/dev/browser/map/countryOutlines';
 
 export const MAP_COLORS = {
   light: {

@@ -1,3 +1,5 @@
+import {useEffect, useRef, useState} from 'react';
+
 import type {Point, Size} from '@/domain/geometry';
 import {
   getWorldSize,
@@ -7,7 +9,6 @@ import {
 } from '@/domain/map/projection';
 import {clampZoom, createCamera, type MapCamera} from '@/domain/map/viewport';
 import type {MapViewHandle, MapViewProps} from '@/services/mapView';
-import {useEffect, useRef, useState} from 'react';
 
 export type BrowserCamera = MapViewHandle & {
   camera: MapCamera;
