@@ -2,6 +2,7 @@ import {router} from 'expo-router';
 import {act, screen} from 'expo-router/testing-library';
 
 import {createRawAsset} from '@/test/support/createAsset';
+import {SETTLE_DURATION_MS} from '@/test/support/preview';
 import {
   advanceTime,
   pressButton,
@@ -18,6 +19,7 @@ const DEVICE_OPTIONS = {
 const COPY_LABEL = /^Photo, June 28, 2026, 12:00/;
 
 async function rotateInEditor() {
+  await advanceTime(SETTLE_DURATION_MS);
   await pressButton('Edit');
   await advanceTime(0);
   await pressButton('Rotate');

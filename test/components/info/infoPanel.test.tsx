@@ -2,6 +2,7 @@ import {router} from 'expo-router';
 import {act, screen} from 'expo-router/testing-library';
 
 import {createRawAsset} from '@/test/support/createAsset';
+import {SETTLE_DURATION_MS} from '@/test/support/preview';
 import {advanceTime, pressButton, renderApp} from '@/test/support/renderApp';
 
 const READ_DELAY_MS = 150;
@@ -31,6 +32,7 @@ async function renderInfo(assetFields, deviceOptions) {
     assets: [{...PHOTO, ...assetFields}, OTHER_PHOTO],
     ...deviceOptions,
   });
+  await advanceTime(SETTLE_DURATION_MS);
   await pressButton('Info');
   await advanceTime(READ_DELAY_MS);
   return result;
