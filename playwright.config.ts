@@ -24,15 +24,19 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: {
       executablePath: findChromium(),
-      // Phones do not hint glyphs; hinting makes text wider.
-      args: ['--font-render-hinting=none'],
+      args: [
+        // Phones do not hint glyphs; hinting makes text wider.
+        '--font-render-hinting=none',
+        // Each page would start another renderer for the address bar.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
+      ],
     },
   },
   webServer: devServerUrl
     ? undefined
     : {
         command:
-          'serve dev/dist --single --no-clipboard --listen tcp://127.0.0.1:4173',
+          'serve dev/dist --single --no-clipboard --no-compression --listen tcp://127.0.0.1:4173',
         url: EXPORT_URL,
         env: {NO_UPDATE_CHECK: '1'},
       },
