@@ -39,6 +39,8 @@ function createProject(preset, platform, testOptions) {
 module.exports = {
   // The first test of a file also transforms the modules that it renders.
   testTimeout: 120_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   projects: [
     createProject(iosPreset, 'ios', {
       testMatch: ['**/*.test.ts?(x)', '!**/*.android.test.ts?(x)'],
