@@ -41,6 +41,8 @@ module.exports = {
   testTimeout: 120_000,
   // The default leaves one core idle, which is half of a two-core machine.
   maxWorkers: '100%',
+  // Each file that renders the app leaves its modules in the worker's heap.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject(iosPreset, 'ios', {
       testMatch: ['**/*.test.ts?(x)', '!**/*.android.test.ts?(x)'],
