@@ -10,6 +10,9 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Touches arrive in real time, so a stalled machine turns a swipe into a
+  // long-press. The report lists a test that passes on retry as flaky.
+  retries: process.env.CI ? 2 : 0,
   workers: 2,
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -91,9 +91,13 @@ test('a mouse drag that starts on a cell swipes and does not open it', async ({
   const cell = page.getByRole('button', {name: 'June 27, 2026, 3 items'});
   const {x, y} = await getCenter(cell);
 
-  await page.mouse.move(x, y);
+  await cell.hover();
+  // A delay before the first move would make this press a peek.
+  await page.clock.pauseAt('2026-06-28T12:05:00Z');
+
   await page.mouse.down();
   await page.mouse.move(x - 240, y, {steps: 3});
+  await page.clock.resume();
   await page.mouse.up();
 
   await expect(page.getByRole('button', {name: /^June 2026/})).toBeInViewport({
