@@ -27,10 +27,10 @@ const LIGHT_COLORS = {
   textOnMediaSecondary: '#D5DADD',
 };
 
-export type ThemeColors = typeof LIGHT_COLORS;
-export type ColorName = keyof ThemeColors;
+export type ColorTokens = typeof LIGHT_COLORS;
+export type ColorName = keyof ColorTokens;
 
-export const COLORS: Record<ColorScheme, ThemeColors> = {
+export const COLORS: Record<ColorScheme, ColorTokens> = {
   light: LIGHT_COLORS,
   dark: {
     ...LIGHT_COLORS,

@@ -8,7 +8,7 @@ import {SegmentedControl} from '@/components/common/SegmentedControl';
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {CALENDAR_LEVELS} from '@/domain/calendarLevel';
 import type {DayKey} from '@/domain/dayKey';
-import type {Calendar} from '@/hooks/calendar/useCalendar';
+import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';

@@ -9,13 +9,13 @@ import {LoadErrorState} from '@/components/common/LoadErrorState';
 import {Screen} from '@/components/common/Screen';
 import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {LimitedAccessBanner} from '@/components/permission/LimitedAccessBanner';
-import {useCalendar} from '@/hooks/calendar/useCalendar';
+import {useCalendarNavigation} from '@/hooks/calendar/useCalendarNavigation';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 export function CalendarScreen(): ReactNode {
   const {openImport} = useAssetNavigation();
-  const calendar = useCalendar();
+  const calendar = useCalendarNavigation();
   const {size, onLayout} = useLayoutSize();
   const hasError = calendar.loadStatus === 'error';
   const isEmpty =

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {DayCell} from '@/components/calendar/DayCell';
+import {DayGridCell} from '@/components/calendar/DayGridCell';
 import {AppText} from '@/components/common/AppText';
 import {SPACING} from '@/constants/theme';
 import {
@@ -59,7 +59,7 @@ export function DayGrid({
         <View key={week[0]} style={styles.week}>
           {week.map(dayKey =>
             isInPeriod(dayKey, month) ? (
-              <DayCell
+              <DayGridCell
                 key={dayKey}
                 cell={buildCell(source, getPeriod(dayKey, 'day'))}
                 isToday={dayKey === todayKey}

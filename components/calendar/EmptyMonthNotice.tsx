@@ -6,7 +6,7 @@ import {Button} from '@/components/common/Button';
 import {RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import {buildCell} from '@/domain/calendar/calendarCells';
 import {getPeriod} from '@/domain/calendar/period';
-import type {Calendar} from '@/hooks/calendar/useCalendar';
+import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';

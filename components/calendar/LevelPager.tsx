@@ -12,7 +12,7 @@ import type {CalendarCell} from '@/domain/calendar/calendarCells';
 import {getDayPageLayout} from '@/domain/calendar/calendarLayout';
 import {CALENDAR_LEVELS, type CalendarLevel} from '@/domain/calendarLevel';
 import type {Size} from '@/domain/geometry';
-import type {Calendar} from '@/hooks/calendar/useCalendar';
+import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
 import {useLevelSwipe} from '@/hooks/calendar/useLevelSwipe';
 import {useOnThisDay} from '@/hooks/calendar/useOnThisDay';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';

@@ -4,8 +4,8 @@ import Heart from 'lucide-react-native/icons/heart';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactNode} from 'react';
 
-import {DeleteButton} from '@/components/actions/DeleteButton';
-import {ShareButton} from '@/components/actions/ShareButton';
+import {DeleteAssetsButton} from '@/components/actions/DeleteAssetsButton';
+import {ShareAssetsButton} from '@/components/actions/ShareAssetsButton';
 import {ToolbarButton} from '@/components/common/ToolbarButton';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
@@ -38,7 +38,7 @@ export function PreviewActions({scope, asset}: PreviewActionsProps): ReactNode {
 
   return (
     <>
-      <ShareButton assetIds={assetIds} />
+      <ShareAssetsButton assetIds={assetIds} />
       {asset.mediaType !== 'video' && (
         <ToolbarButton label="Edit" icon={Crop} onPress={openEditor} />
       )}
@@ -55,7 +55,7 @@ export function PreviewActions({scope, asset}: PreviewActionsProps): ReactNode {
         onPress={toggleFavorite}
       />
       {/* The key closes an open warning if its asset is deleted elsewhere. */}
-      <DeleteButton key={asset.id} assetIds={assetIds} />
+      <DeleteAssetsButton key={asset.id} assetIds={assetIds} />
     </>
   );
 }

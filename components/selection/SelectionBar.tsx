@@ -2,8 +2,8 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import {type ReactNode, useState} from 'react';
 
-import {DeleteButton} from '@/components/actions/DeleteButton';
-import {ShareButton} from '@/components/actions/ShareButton';
+import {DeleteAssetsButton} from '@/components/actions/DeleteAssetsButton';
+import {ShareAssetsButton} from '@/components/actions/ShareAssetsButton';
 import {AddToAlbumSheet} from '@/components/albums/AddToAlbumSheet';
 import {Toolbar} from '@/components/common/Toolbar';
 import {ToolbarButton} from '@/components/common/ToolbarButton';
@@ -31,7 +31,7 @@ export function SelectionBar({
   return (
     <>
       <Toolbar>
-        <ShareButton assetIds={selectedIds} />
+        <ShareAssetsButton assetIds={selectedIds} />
         <ToolbarButton
           label="Add to album"
           icon={FolderPlus}
@@ -44,7 +44,7 @@ export function SelectionBar({
           isDisabled={isEmpty}
           onPress={() => setOpenSheetName('kiosk')}
         />
-        <DeleteButton
+        <DeleteAssetsButton
           assetIds={selectedIds}
           color="destructive"
           onDeleted={onComplete}

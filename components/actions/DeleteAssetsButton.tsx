@@ -17,7 +17,7 @@ type DeleteButtonProps = {
   onDeleted?: () => void;
 };
 
-export function DeleteButton({
+export function DeleteAssetsButton({
   assetIds,
   color,
   onDeleted,

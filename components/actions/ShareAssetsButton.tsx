@@ -13,7 +13,7 @@ import {useShareAssets} from '@/hooks/useShareAssets';
 import {useTheme} from '@/hooks/useTheme';
 import {formatNumber} from '@/utils/numberFormat';
 
-export function ShareButton({
+export function ShareAssetsButton({
   assetIds,
 }: {
   assetIds: ReadonlySet<string>;

@@ -18,7 +18,7 @@ type DayCellProps = {
   onOpen: (cell: CalendarCell) => void;
 };
 
-export function DayCell({
+export function DayGridCell({
   cell,
   isToday,
   isLarge,

@@ -35,7 +35,7 @@ export type Calendar = AdjacentDays & {
   openCell: (cell: CalendarCell, level: CalendarLevel) => void;
 };
 
-export function useCalendar(): Calendar {
+export function useCalendarNavigation(): Calendar {
   const {haptics} = useServices();
   const {deviceStore, viewPrefsStore} = useStores();
   const {assets, loadStatus} = useScopeAssets(LIBRARY_SCOPE);
