@@ -6,6 +6,7 @@ import {createBrowserDevice} from '@/dev/browser/createBrowserDevice';
 import {emulateGestureCapture} from '@/dev/browser/emulateGestureCapture';
 import {isDesktopWindow, showPhoneFrame} from '@/dev/browser/phoneFrame';
 import {preventClickAfterLongPress} from '@/dev/browser/preventClickAfterLongPress';
+import {preventClippedViewScroll} from '@/dev/browser/preventClippedViewScroll';
 import {createFakeServices} from '@/dev/createFakeServices';
 
 async function startApp(): Promise<void> {
@@ -18,6 +19,7 @@ async function startApp(): Promise<void> {
   Object.assign(window, {fakeDevice});
   emulateGestureCapture();
   preventClickAfterLongPress();
+  preventClippedViewScroll();
   registerRootComponent(() => <App services={services} />);
 }
 
