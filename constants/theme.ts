@@ -85,6 +85,9 @@ export const TYPOGRAPHY = {
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
+/** Text follows the system's text size up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const SPACING = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24} as const;
 export const SCREEN_MARGIN = 16;
 export const GRID_GAP = 2;

@@ -3,6 +3,7 @@ import {registerRootComponent} from 'expo';
 
 import {App} from '@/components/root/App';
 import {createBrowserDevice} from '@/dev/browser/createBrowserDevice';
+import {emulateFontScale} from '@/dev/browser/emulateFontScale';
 import {emulateGestureCapture} from '@/dev/browser/emulateGestureCapture';
 import {isDesktopWindow, showPhoneFrame} from '@/dev/browser/phoneFrame';
 import {preventClickAfterLongPress} from '@/dev/browser/preventClickAfterLongPress';
@@ -17,6 +18,7 @@ async function startApp(): Promise<void> {
 
   // Lets the console and browser tests act as the system or another app.
   Object.assign(window, {fakeDevice});
+  emulateFontScale(fakeDevice);
   emulateGestureCapture();
   preventClickAfterLongPress();
   preventClippedViewScroll();

@@ -1,8 +1,8 @@
-import {useWindowDimensions} from 'react-native';
+import {useFontScale} from '@/hooks/useFontScale';
 
 const MIN_LARGE_FONT_SCALE = 1.5;
 
 /** Whether the system's text size leaves no room for two texts in one row. */
 export function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale >= MIN_LARGE_FONT_SCALE;
+  return useFontScale() >= MIN_LARGE_FONT_SCALE;
 }

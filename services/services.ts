@@ -1,3 +1,4 @@
+import type {Accessibility} from '@/services/accessibility';
 import type {AlbumLibrary} from '@/services/albumLibrary';
 import type {AppLifecycle} from '@/services/appLifecycle';
 import type {AssetReader} from '@/services/assetReader';
@@ -26,6 +27,7 @@ import type {WidgetPublisher} from '@/services/widgetPublisher';
 
 /** Every device capability that the app uses. An entry point supplies them. */
 export type Services = {
+  accessibility: Accessibility;
   albumLibrary: AlbumLibrary;
   appLifecycle: AppLifecycle;
   assetReader: AssetReader;

@@ -6,6 +6,7 @@ import type {Services} from '@/services/services';
 export type DeviceStore = StoreApi<{
   isOnline: boolean;
   isForeground: boolean;
+  fontScale: number;
   todayKey: DayKey;
   refreshNetworkState: () => Promise<void>;
   restoreState: () => Promise<void>;
@@ -16,10 +17,14 @@ export type DeviceStore = StoreApi<{
 const DATE_POLL_INTERVAL_MS = 15_000;
 
 export function createDeviceStore({
+  accessibility,
   network,
   appLifecycle,
   logger,
-}: Pick<Services, 'network' | 'appLifecycle' | 'logger'>): DeviceStore {
+}: Pick<
+  Services,
+  'accessibility' | 'network' | 'appLifecycle' | 'logger'
+>): DeviceStore {
   return createStore(set => {
     async function refreshNetworkState(): Promise<void> {
       try {
@@ -45,6 +50,7 @@ export function createDeviceStore({
     return {
       isOnline: true,
       isForeground: true,
+      fontScale: accessibility.getFontScale(),
       todayKey: getDayKey(Date.now()),
       refreshNetworkState,
       restoreState: refreshNetworkState,
@@ -52,6 +58,7 @@ export function createDeviceStore({
         setInterval(refreshToday, DATE_POLL_INTERVAL_MS);
         network.subscribeToState(isOnline => set({isOnline}));
         appLifecycle.subscribeToForeground(setForeground);
+        accessibility.subscribeToFontScale(fontScale => set({fontScale}));
       },
     };
   });

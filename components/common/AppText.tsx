@@ -1,10 +1,15 @@
-import type {ReactNode} from 'react';
-import {Text, type TextProps} from 'react-native';
+import type {ComponentProps, ReactNode} from 'react';
+import {Text} from 'react-native';
 
-import {type ColorName, type TextVariant, TYPOGRAPHY} from '@/constants/theme';
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  TYPOGRAPHY,
+} from '@/constants/theme';
 import {useTheme} from '@/hooks/useTheme';
 
-type AppTextProps = TextProps & {
+type AppTextProps = ComponentProps<typeof Text> & {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
@@ -21,7 +26,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

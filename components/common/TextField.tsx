@@ -2,7 +2,7 @@ import {type ReactNode, useState} from 'react';
 import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
-import {FONT_FAMILY, RADIUS, SPACING} from '@/constants/theme';
+import {FONT_FAMILY, MAX_FONT_SCALE, RADIUS, SPACING} from '@/constants/theme';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useTheme} from '@/hooks/useTheme';
 
@@ -31,7 +31,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -59,6 +59,7 @@ export async function createBrowserDevice(): Promise<FakeDevice> {
     ...libraryData,
     permissionStatus: parameters.permissionStatus ?? storedStatus,
     isOnline: parameters.networkState === 'online',
+    fontScale: parameters.fontScale,
     failingCalls: parameters.failingCalls,
     stalledCalls: parameters.stalledCalls,
     platform: parameters.devicePlatform,

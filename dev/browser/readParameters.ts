@@ -24,6 +24,7 @@ const parametersSchema = z.object({
   libraryUrl: z.string().optional(),
   networkState: z.enum(['online', 'offline']).default('online'),
   devicePlatform: z.enum(['ios', 'android']).default('ios'),
+  fontScale: z.coerce.number().positive().default(1),
   failingCalls: listSchema,
   stalledCalls: listSchema,
 });

@@ -14,7 +14,7 @@ import {createFakeSecureRandom} from '@/dev/fakes/createFakeSecureRandom';
 import {createFakeSecureStorage} from '@/dev/fakes/createFakeSecureStorage';
 import {createFakeSystemBars} from '@/dev/fakes/createFakeSystemBars';
 import {createFakeWidgetPublisher} from '@/dev/fakes/createFakeWidgetPublisher';
-import type {FakeDevice} from '@/dev/fakes/fakeDevice';
+import type {FakeDevice, FakeDeviceState} from '@/dev/fakes/fakeDevice';
 import type {Services} from '@/services/services';
 
 /** The fakes that need no browser, which the dev entry and Jest share. */
@@ -23,13 +23,13 @@ export function createFakeSystemServices(
 ): Omit<Services, 'imageEditor' | 'logger' | 'MapView' | 'VideoView'> {
   const {state, wakeLockTags, backListeners} = device;
 
-  function subscribeToFlag(
-    flagName: 'isOnline' | 'isForeground',
-    listener: (value: boolean) => void,
+  function subscribeToValue<Key extends keyof FakeDeviceState>(
+    key: Key,
+    listener: (value: FakeDeviceState[Key]) => void,
   ): () => void {
     return state.subscribe((nextState, previousState) => {
-      if (nextState[flagName] !== previousState[flagName]) {
-        listener(nextState[flagName]);
+      if (nextState[key] !== previousState[key]) {
+        listener(nextState[key]);
       }
     });
   }
@@ -53,14 +53,19 @@ export function createFakeSystemServices(
     keyValueStorage: device.storage,
     locationCacheStorage: device.storage,
     haptics: {playHaptic: noop},
+    accessibility: {
+      getFontScale: () => state.getState().fontScale,
+      subscribeToFontScale: listener => subscribeToValue('fontScale', listener),
+      focusView: noop,
+    },
     appLifecycle: {
       subscribeToForeground: listener =>
-        subscribeToFlag('isForeground', listener),
+        subscribeToValue('isForeground', listener),
       hideSplashScreen: noop,
     },
     network: {
       isOnline: async () => state.getState().isOnline,
-      subscribeToState: listener => subscribeToFlag('isOnline', listener),
+      subscribeToState: listener => subscribeToValue('isOnline', listener),
     },
     keepAwake: {
       acquireWakeLock: tag => {

@@ -38,10 +38,11 @@ export type FakeHost = {
   ) => Promise<MediaMetadata>;
 };
 
-type FakeDeviceState = {
+export type FakeDeviceState = {
   permissionStatus: PermissionStatus;
   isOnline: boolean;
   isForeground: boolean;
+  fontScale: number;
   /** The names of the service methods that reject. */
   failingCalls: readonly string[];
   /** The names of the service methods that wait until they are removed here. */
@@ -85,6 +86,7 @@ export function createFakeDevice(
     permissionStatus = 'granted',
     isOnline = true,
     isForeground = true,
+    fontScale = 1,
     failingCalls = [],
     stalledCalls = [],
     platform = 'ios',
@@ -100,6 +102,7 @@ export function createFakeDevice(
     permissionStatus,
     isOnline,
     isForeground,
+    fontScale,
     failingCalls,
     stalledCalls,
   }));

@@ -9,6 +9,11 @@ const VIEWPORTS = [
   {width: 820, height: 1180},
   {width: 1180, height: 820},
 ];
+const OPTIONS_BY_APPEARANCE = {
+  light: {colorScheme: 'light'},
+  dark: {colorScheme: 'dark'},
+  'large-text': {colorScheme: 'light', fontScale: 2},
+};
 
 export default defineConfig({
   ...baseConfig,
@@ -17,11 +22,11 @@ export default defineConfig({
   outputDir: '../../test-results',
   webServer: baseConfig.webServer && {...baseConfig.webServer, cwd: '../..'},
   projects: VIEWPORTS.flatMap(viewport =>
-    ['light', 'dark'].map(colorScheme => ({
-      name: `${viewport.width}-${colorScheme}`,
+    Object.entries(OPTIONS_BY_APPEARANCE).map(([appearance, options]) => ({
+      name: `${viewport.width}-${appearance}`,
       use: {
+        ...options,
         viewport,
-        colorScheme,
         deviceScaleFactor: viewport.width < 500 ? 2 : 1,
       },
     })),

@@ -12,7 +12,7 @@ const INSETS_BY_WIDTH = {
 };
 
 export const test = appTest.extend({
-  /** Writes `screenshots/<width>-<colorScheme>/<name>.png`. */
+  /** Writes `screenshots/<width>-<appearance>/<name>.png`. */
   captureScreen: async ({page, viewport}, provideFixture, testInfo) => {
     const client = await page.context().newCDPSession(page);
     await client.send('Emulation.setSafeAreaInsetsOverride', {

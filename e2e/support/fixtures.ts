@@ -19,11 +19,15 @@ export function createLibraryAsset(id, creationDate, overrides = {}) {
 }
 
 export const test = baseTest.extend({
+  /** The system's text size, as a project or `test.use` option. */
+  fontScale: [1, {option: true}],
+
   /** Opens `path` with photo access. `library` replaces the seeded data. */
-  openApp: async ({page}, provideFixture) => {
+  openApp: async ({page, fontScale}, provideFixture) => {
     await provideFixture(async (path = '/', {library, ...parameters} = {}) => {
       const query = new URLSearchParams({
         permissionStatus: 'granted',
+        fontScale,
         ...parameters,
       });
       if (library) {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Image} from 'expo-image';
 
+import {createAccessibility} from '@/services/device/createAccessibility';
 import {createAppLifecycle} from '@/services/device/createAppLifecycle';
 import {createBiometrics} from '@/services/device/createBiometrics';
 import {createDeviceInfo} from '@/services/device/createDeviceInfo';
@@ -40,6 +41,7 @@ export function createDeviceServices(): Services {
 
   return {
     ...mediaLibraryServices,
+    accessibility: createAccessibility(),
     appLifecycle,
     assetVerifier: createAssetVerifier(),
     biometrics: createBiometrics(),

@@ -3,8 +3,15 @@ import {activateKeepAwakeAsync, deactivateKeepAwake} from 'expo-keep-awake';
 import {getCalendars} from 'expo-localization';
 import {composeAsync} from 'expo-mail-composer';
 import {getNetworkStateAsync} from 'expo-network';
-import {AppState, BackHandler, Platform} from 'react-native';
+import {
+  AccessibilityInfo,
+  AppState,
+  BackHandler,
+  Dimensions,
+  Platform,
+} from 'react-native';
 
+import {createAccessibility} from '@/services/device/createAccessibility';
 import {createAppLifecycle} from '@/services/device/createAppLifecycle';
 import {createDeviceInfo} from '@/services/device/createDeviceInfo';
 import {createHaptics} from '@/services/device/createHaptics';
@@ -36,6 +43,29 @@ jest.mock('expo-splash-screen', () => ({preventAutoHideAsync: jest.fn()}));
 const MESSAGE = {subject: 'Subject', body: '<b>50% & more</b>'};
 
 afterEach(() => jest.restoreAllMocks());
+
+describe('createAccessibility', () => {
+  it('reports a changed font scale', () => {
+    const listener = jest.fn();
+    const unsubscribe = createAccessibility().subscribeToFontScale(listener);
+
+    Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1.35}});
+    unsubscribe();
+
+    expect(listener.mock.calls).toEqual([[1.35]]);
+  });
+
+  it('sends a focus event to the view', () => {
+    const view = {};
+
+    createAccessibility().focusView(view);
+
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(
+      view,
+      'focus',
+    );
+  });
+});
 
 describe('createAppLifecycle', () => {
   it.each([
