@@ -4,7 +4,6 @@ import {type ReactNode, use, useEffect, useState} from 'react';
 import {ModalRegistrationContext} from '@/components/common/OverlayHost';
 import {SheetPanel, type SheetProps} from '@/components/common/SheetPanel';
 import {DURATION_MS} from '@/constants/theme';
-import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useSystemBack} from '@/hooks/useSystemBack';
 import {ColorSchemeContext, useTheme} from '@/hooks/useTheme';
 import {useTimeout} from '@/hooks/useTimeout';
@@ -14,7 +13,7 @@ import {useTimeout} from '@/hooks/useTimeout';
  * so the state of a text field belongs in a child component.
  */
 export function Sheet(props: SheetProps): ReactNode {
-  const {isOpen, onClose, title} = props;
+  const {isOpen, onClose} = props;
   const {colorScheme} = useTheme();
   const registerModal = use(ModalRegistrationContext);
   const [isMounted, setIsMounted] = useState(isOpen);
@@ -24,7 +23,6 @@ export function Sheet(props: SheetProps): ReactNode {
   const isClosing = isMounted && !isOpen;
 
   useSystemBack(isOpen, onClose);
-  useAnnouncement(isOpen ? title : null);
   useTimeout(() => setIsMounted(false), isClosing ? DURATION_MS.medium : null);
 
   useEffect(() => {

@@ -1,5 +1,5 @@
-import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ReactNode, Ref} from 'react';
+import {type HostInstance, StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {SheetHandle} from '@/components/common/SheetHandle';
@@ -7,6 +7,7 @@ import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 
 type SheetHeaderProps = {
   title: string;
+  titleRef?: Ref<HostInstance>;
   subtitle?: string;
   hasHandle?: boolean;
   /** The button at the trailing edge. Without one the text is centered. */
@@ -15,6 +16,7 @@ type SheetHeaderProps = {
 
 export function SheetHeader({
   title,
+  titleRef,
   subtitle,
   hasHandle = true,
   children,
@@ -28,10 +30,10 @@ export function SheetHeader({
       <View style={styles.row}>
         <View style={styles.titles}>
           <AppText
+            ref={titleRef}
             role="heading"
             variant="heading"
             isCentered={!children}
-            maxFontSizeMultiplier={1.5}
           >
             {title}
           </AppText>

@@ -20,6 +20,7 @@ import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {IconButton} from '@/components/common/IconButton';
 import {SheetHeader} from '@/components/common/SheetHeader';
 import {DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {useScreenReaderFocus} from '@/hooks/useScreenReaderFocus';
 import {useSheetDrag} from '@/hooks/useSheetDrag';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -53,6 +54,7 @@ export function SheetPanel({
     paddingBottom: Math.max(isCentered ? 0 : insets.bottom, SCREEN_MARGIN),
   };
   const {dragGesture, dragOffset} = useSheetDrag(onClose);
+  const titleRef = useScreenReaderFocus(title);
   const openProgress = useSharedValue(0);
 
   useEffect(() => {
@@ -112,7 +114,7 @@ export function SheetPanel({
           ]}
         >
           <GestureDetector gesture={dragGesture}>
-            <SheetHeader title={title} subtitle={subtitle}>
+            <SheetHeader title={title} titleRef={titleRef} subtitle={subtitle}>
               {hasCloseButton && (
                 <IconButton
                   label="Close"

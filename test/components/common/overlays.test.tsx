@@ -44,12 +44,16 @@ describe('Toast', () => {
 });
 
 describe('Sheet', () => {
-  it('announces its title when it opens', async () => {
-    await renderOfflineMap();
+  it('moves a screen reader to its title when it has opened', async () => {
+    const {services} = await renderOfflineMap();
+    const focusView = jest.spyOn(services.accessibility, 'focusView');
 
     await pressButton('All years');
+    await advanceTime(300);
 
-    expect(getAnnouncements()).toEqual(['Year']);
+    expect(focusView.mock.calls.map(([view]) => view.props.children)).toEqual([
+      'Year',
+    ]);
   });
 
   it('closes on Android back', async () => {
