@@ -17,6 +17,7 @@ import {
   RADIUS,
   SPACING,
 } from '@/constants/theme';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 
 /** `tinted` lies on the page, `card` on a sheet, `overlay` on a photo. */
@@ -56,6 +57,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const colorNames = BUTTON_COLORS[variant];
 
   return (
@@ -79,7 +81,7 @@ export function Button({
         {icon && !isPending && (
           <Icon
             icon={icon}
-            size={16}
+            size={hasLargeText ? 24 : 16}
             color={colorNames.label}
             isFilled={isIconFilled}
           />
@@ -87,7 +89,7 @@ export function Button({
         <AppText
           variant={size === 'large' ? 'subheading' : 'control'}
           color={colorNames.label}
-          maxFontSizeMultiplier={size === 'small' ? 1.4 : 2}
+
           isCentered
           style={styles.label}
         >

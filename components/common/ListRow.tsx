@@ -40,7 +40,9 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      {icon && <Icon icon={icon} color="accent" strokeWidth={1.75} />}
+      {icon && !hasLargeText && (
+        <Icon icon={icon} color="accent" strokeWidth={1.75} />
+      )}
       <View style={styles.texts}>
         <AppText>{label}</AppText>
         {value !== undefined && hasLargeText && (

@@ -4,8 +4,11 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {ListGroup} from '@/components/common/ListGroup';
 import {ListRow} from '@/components/common/ListRow';
-import {RADIUS} from '@/constants/theme';
+import {RADIUS, TYPOGRAPHY} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useTheme} from '@/hooks/useTheme';
+
+const NUMBER_PADDING = 14;
 
 type NumberedListProps = {
   title?: string;
@@ -19,6 +22,8 @@ export function NumberedList({
   steps,
 }: NumberedListProps): ReactNode {
   const {colors} = useTheme();
+  const diameter =
+    NUMBER_PADDING + TYPOGRAPHY.control.fontSize * useFontScale();
 
   return (
     <ListGroup title={title} footnote={footnote}>
@@ -28,13 +33,16 @@ export function NumberedList({
           {...step}
           leading={
             <View
-              style={[styles.number, {backgroundColor: colors.sheetBackground}]}
+              style={[
+                styles.number,
+                {
+                  width: diameter,
+                  height: diameter,
+                  backgroundColor: colors.sheetBackground,
+                },
+              ]}
             >
-              <AppText
-                variant="control"
-                color="accent"
-                maxFontSizeMultiplier={1.3}
-              >
+              <AppText variant="control" color="accent">
                 {stepIndex + 1}
               </AppText>
             </View>
@@ -49,8 +57,7 @@ const styles = StyleSheet.create({
   number: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 28,
-    height: 28,
+
     borderRadius: RADIUS.round,
   },
 });

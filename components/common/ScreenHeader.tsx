@@ -7,7 +7,12 @@ import {
 } from '@/components/common/ChevronButton';
 import {ScreenTitle} from '@/components/common/ScreenTitle';
 import {MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
+
+/** The row keeps this height when a long title shrinks. */
+const TITLE_LINE_HEIGHT = 34;
 
 type ChevronAction = {label: string; onPress: () => void; isDisabled?: boolean};
 
@@ -27,12 +32,31 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const {size, onLayout} = useLayoutSize();
   const chevronCount = [leftChevron, rightChevron].filter(Boolean).length;
+  // Large text leaves a title with a chevron no room beside the buttons.
+  const isStacked = useHasLargeText() && chevronCount > 0;
+  const minHeight = Math.max(
+    MIN_TOUCH_TARGET,
+    TITLE_LINE_HEIGHT * useFontScale(),
+  );
   const titleWidth =
     (size?.width ?? Infinity) - chevronCount * CHEVRON_LAYOUT_WIDTH;
 
   return (
-    <View style={[styles.header, leftChevron && styles.headerWithChevron]}>
-      <View onLayout={onLayout} style={styles.titleRow}>
+    <View
+      style={[
+        styles.header,
+        leftChevron && styles.headerWithChevron,
+        isStacked && styles.stackedHeader,
+      ]}
+    >
+      <View
+        onLayout={onLayout}
+        style={[
+          styles.titleRow,
+          {minHeight},
+          isStacked && styles.stackedTitleRow,
+        ]}
+      >
         {leftChevron && <ChevronButton direction="left" {...leftChevron} />}
         <ScreenTitle title={title} availableWidth={titleWidth} />
         {rightChevron && <ChevronButton direction="right" {...rightChevron} />}
@@ -59,6 +83,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: MIN_TOUCH_TARGET,
   },
+  stackedHeader: {flexWrap: 'wrap', justifyContent: 'flex-end', rowGap: 0},
+  stackedTitleRow: {minWidth: '100%'},
 });

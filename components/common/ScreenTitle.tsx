@@ -4,6 +4,8 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {TYPOGRAPHY} from '@/constants/theme';
 import {clampNumber} from '@/domain/geometry';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 
 /** The mean glyph advance of Inter ExtraBold in a title. */
 const CHARACTER_WIDTH_EM = 0.59;
@@ -11,13 +13,15 @@ const MIN_FONT_SIZE = 16;
 
 type ScreenTitleProps = {title: string; availableWidth: number};
 
-/** A title on one line, which shrinks before it is truncated. */
+/** A title that shrinks to fit its row. Only large text wraps. */
 export function ScreenTitle({
   title,
   availableWidth,
 }: ScreenTitleProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const titleWidthEm = title.length * CHARACTER_WIDTH_EM * useFontScale();
   const fontSize = clampNumber(
-    Math.floor(availableWidth / (title.length * CHARACTER_WIDTH_EM)),
+    Math.floor(availableWidth / titleWidthEm),
     MIN_FONT_SIZE,
     TYPOGRAPHY.title.fontSize,
   );
@@ -26,10 +30,10 @@ export function ScreenTitle({
     <AppText
       role="heading"
       variant="title"
-      numberOfLines={1}
+      numberOfLines={hasLargeText ? 2 : 1}
       adjustsFontSizeToFit
       minimumFontScale={0.7}
-      maxFontSizeMultiplier={1.3}
+
       style={[styles.title, {fontSize}]}
     >
       {title}

@@ -68,7 +68,6 @@ export function SegmentedControl<Value extends string>({
             variant="control"
             color={value === selectedValue ? 'textPrimary' : 'textSecondary'}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
           >
             {valueLabels[value]}
           </AppText>
@@ -95,6 +94,7 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.md,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -7,6 +7,7 @@ import {AppText} from '@/components/common/AppText';
 import {IconButton} from '@/components/common/IconButton';
 import {ListRow, type ListRowProps} from '@/components/common/ListRow';
 import {SPACING} from '@/constants/theme';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useServices} from '@/hooks/useServices';
 
 type StepperRowProps = Pick<ListRowProps, 'label' | 'description' | 'icon'> & {
@@ -24,6 +25,7 @@ export function StepperRow({
   ...rowProps
 }: StepperRowProps): ReactNode {
   const {haptics} = useServices();
+  const hasLargeText = useHasLargeText();
   const settingName = rowProps.label.toLowerCase();
 
   function stepValue(direction: -1 | 1): void {
@@ -31,40 +33,57 @@ export function StepperRow({
     onStep(direction);
   }
 
-  return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <View aria-live="polite" style={styles.stepper}>
-          <IconButton
-            label={`Decrease ${settingName}`}
-            icon={Minus}
-            diameter={32}
-            isDisabled={isAtMinimum}
-            onPress={() => stepValue(-1)}
-          />
-          <AppText
-            variant="bodyStrong"
-            maxFontSizeMultiplier={1.4}
-            isCentered
-            style={styles.value}
-          >
-            {valueLabel}
-          </AppText>
-          <IconButton
-            label={`Increase ${settingName}`}
-            icon={Plus}
-            diameter={32}
-            isDisabled={isAtMaximum}
-            onPress={() => stepValue(1)}
-          />
-        </View>
-      }
-    />
+  const stepper = (
+    <View
+      aria-live="polite"
+      style={[
+        styles.stepper,
+        hasLargeText ? styles.stackedStepper : styles.inlineStepper,
+      ]}
+    >
+      <IconButton
+        label={`Decrease ${settingName}`}
+        icon={Minus}
+        diameter={32}
+        isDisabled={isAtMinimum}
+        onPress={() => stepValue(-1)}
+      />
+      <AppText
+        variant="bodyStrong"
+
+        isCentered
+        style={styles.value}
+      >
+        {valueLabel}
+      </AppText>
+      <IconButton
+        label={`Increase ${settingName}`}
+        icon={Plus}
+        diameter={32}
+        isDisabled={isAtMaximum}
+        onPress={() => stepValue(1)}
+      />
+    </View>
   );
+
+  if (hasLargeText) {
+    return (
+      <>
+        <ListRow {...rowProps} />
+        {stepper}
+      </>
+    );
+  }
+  return <ListRow {...rowProps} trailing={stepper} />;
 }
 
 const styles = StyleSheet.create({
-  stepper: {flexDirection: 'row', alignItems: 'center', margin: -SPACING.xs},
+  stepper: {flexDirection: 'row', alignItems: 'center'},
+  inlineStepper: {margin: -SPACING.xs},
+  stackedStepper: {
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.sm,
+    paddingBottom: SPACING.sm,
+  },
   value: {minWidth: 48, fontVariant: ['tabular-nums']},
 });

@@ -16,11 +16,13 @@ import {
   SHADOW,
   SPACING,
 } from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useIsToolbarWrapped} from '@/hooks/useIsToolbarWrapped';
 import {useStores} from '@/hooks/useStores';
 import {ColorSchemeContext, useTheme} from '@/hooks/useTheme';
 
-/** Keeps the toast above a toolbar. */
-const BOTTOM_OFFSET = 72;
+/** Keeps the toast above each row of a toolbar. */
+const TOOLBAR_ROW_OFFSET = 72;
 /** Keeps the toast below a header. */
 const TOP_OFFSET = 64;
 
@@ -34,6 +36,8 @@ export function Toast({isOverMedia = false}: ToastProps): ReactNode {
   const toast = useStore(toastStore, state => state.toast);
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const toolbarRowCount = useIsToolbarWrapped() ? 2 : 1;
+  const fontScale = useFontScale();
 
   if (!toast) {
     return null;
@@ -42,8 +46,8 @@ export function Toast({isOverMedia = false}: ToastProps): ReactNode {
   const colorScheme = isOverMedia ? 'dark' : theme.colorScheme;
   const backgroundColor = COLORS[colorScheme].buttonBackground;
   const positionStyle = isOverMedia
-    ? {top: insets.top + TOP_OFFSET}
-    : {bottom: insets.bottom + BOTTOM_OFFSET};
+    ? {top: insets.top + TOP_OFFSET * fontScale}
+    : {bottom: insets.bottom + TOOLBAR_ROW_OFFSET * toolbarRowCount};
 
   return (
     <ColorSchemeContext value={colorScheme}>

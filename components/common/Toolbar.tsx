@@ -3,6 +3,8 @@ import {type Role, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {MAX_FORM_WIDTH} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useIsToolbarWrapped} from '@/hooks/useIsToolbarWrapped';
 import {useTheme} from '@/hooks/useTheme';
 
 type ToolbarProps = {children: ReactNode; role?: Role; isTransparent?: boolean};
@@ -14,6 +16,8 @@ export function Toolbar({
   isTransparent = false,
 }: ToolbarProps): ReactNode {
   const {colors} = useTheme();
+  const isWrapped = useIsToolbarWrapped();
+  const maxWidth = MAX_FORM_WIDTH * useFontScale();
   const insets = useSafeAreaInsets();
 
   return (
@@ -31,7 +35,10 @@ export function Toolbar({
         },
       ]}
     >
-      <View role={role} style={styles.row}>
+      <View
+        role={role}
+        style={[styles.row, {maxWidth}, isWrapped && styles.wrappedRow]}
+      >
         {children}
       </View>
     </View>
@@ -43,6 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignSelf: 'center',
     width: '100%',
-    maxWidth: MAX_FORM_WIDTH,
   },
+  wrappedRow: {flexWrap: 'wrap'},
 });

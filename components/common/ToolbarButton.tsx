@@ -9,6 +9,7 @@ import {
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {type ColorName, MIN_TOUCH_TARGET, SPACING} from '@/constants/theme';
+import {useIsToolbarWrapped} from '@/hooks/useIsToolbarWrapped';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 /** True where the buttons share a row with a title and have no room for labels. */
@@ -36,6 +37,7 @@ export function ToolbarButton({
   ...accessibilityProps
 }: ToolbarButtonProps): ReactNode {
   const {isWide} = useWindowLayout();
+  const isWrapped = useIsToolbarWrapped();
   const isIconOnly = use(IconOnlyToolbarContext);
 
   return (
@@ -47,7 +49,11 @@ export function ToolbarButton({
       style={
         isIconOnly
           ? styles.iconOnlyButton
-          : [styles.button, isWide && styles.wideButton]
+          : [
+              styles.button,
+              isWide && styles.wideButton,
+              isWrapped && styles.wrappedButton,
+            ]
       }
     >
       <Icon
@@ -63,7 +69,6 @@ export function ToolbarButton({
           color={color}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
         >
           {label}
         </AppText>
@@ -74,7 +79,9 @@ export function ToolbarButton({
 
 const styles = StyleSheet.create({
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',
@@ -85,6 +92,14 @@ const styles = StyleSheet.create({
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  // At most three share a row, each at least as wide as its label.
+  wrappedButton: {
+    flexBasis: 'auto',
+    minWidth: '26%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    gap: 0,
   },
   wideButton: {
     flexDirection: 'row',
