@@ -1,8 +1,9 @@
-import {type RefObject, useEffect, useRef} from 'react';
+import {type RefObject, useRef} from 'react';
 import type {HostInstance} from 'react-native';
 
 import {DURATION_MS} from '@/constants/theme';
 import {useServices} from '@/hooks/useServices';
+import {useTimeout} from '@/hooks/useTimeout';
 
 /** Moves a screen reader to the referenced view, again for each `contentKey`. */
 export function useScreenReaderFocus(
@@ -11,15 +12,14 @@ export function useScreenReaderFocus(
   const {accessibility} = useServices();
   const viewRef = useRef<HostInstance>(null);
 
-  useEffect(() => {
-    // A view takes no focus while its entering animation keeps it off screen.
-    const timeoutId = setTimeout(() => {
-      if (viewRef.current) {
-        accessibility.focusView(viewRef.current);
-      }
-    }, DURATION_MS.long);
-    return () => clearTimeout(timeoutId);
-  }, [accessibility, contentKey]);
+  function focusView(): void {
+    if (viewRef.current) {
+      accessibility.focusView(viewRef.current);
+    }
+  }
+
+  // A view takes no focus while its entering animation keeps it off screen.
+  useTimeout(focusView, DURATION_MS.long, contentKey);
 
   return viewRef;
 }
