@@ -1,7 +1,7 @@
 /** @jest-environment ./test/support/timeZoneEnvironment.js */
 import {getDaySections} from '@/domain/daySections';
 import {createRawAsset} from '@/test/support/createAsset';
-import {startLibrary} from '@/test/support/startLibrary';
+import {createRawAssets, startLibrary} from '@/test/support/startLibrary';
 import {
   flushDeviceEvents,
   returnToForeground,
@@ -29,6 +29,18 @@ describe('changes made by other apps', () => {
     await flushDeviceEvents();
 
     expect(listAssetPage).not.toHaveBeenCalled();
+  });
+
+  it('lists everything instead of reading 501 changed assets', async () => {
+    const {device, services} = await startLibrary({assets: []});
+    const listAssetPage = jest.spyOn(services.photoLibrary, 'listAssetPage');
+
+    createRawAssets(501).forEach(rawAsset =>
+      device.mediaStore.addRecord(rawAsset),
+    );
+    await flushDeviceEvents();
+
+    expect(listAssetPage).toHaveBeenCalledTimes(1);
   });
 
   it('detects an unreported Android update on foreground', async () => {
@@ -94,6 +106,19 @@ describe('photo access', () => {
     await returnToForeground(device);
 
     expect(getAssetIds()).toEqual(['a2']);
+  });
+
+  it('drops an asset that was deselected without a change event', async () => {
+    const {device, getAssetIds} = await startLibrary({
+      permissionStatus: 'limited',
+    });
+    jest
+      .spyOn(device.mediaStore, 'isInLimitedSelection')
+      .mockImplementation(assetId => assetId !== 'a1');
+
+    await returnToForeground(device);
+
+    expect(getAssetIds()).toEqual(['a0', 'a2']);
   });
 
   it('drops a read that resolves after the assets were discarded', async () => {
