@@ -7,12 +7,14 @@ export type VideoViewHandle = {seekTo: (positionMs: number) => void};
 export type VideoViewProps = {
   /** An asset's `uri` or a `file://` URI. Key the component by it. */
   uri: string;
+  /** Of the asset. A change invalidates the export of a slow-motion video. */
+  modificationTimeMs?: number;
   isPlaying: boolean;
   isMuted: boolean;
   /** Restarts at the end, without calling `onEnd`. */
   isLooping?: boolean;
   ref?: Ref<VideoViewHandle>;
-  /** The first frame can be shown. */
+  /** Playback can start. It may fire again after a seek or buffering. */
   onReady?: () => void;
   /** Slow motion plays for longer than the asset's listed duration. */
   onDurationLoad?: (durationMs: number) => void;

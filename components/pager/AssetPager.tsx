@@ -2,6 +2,7 @@ import {type ReactNode, useEffect, useState} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {
   GestureDetector,
+  type SingleGesture,
   useCompetingGestures,
 } from 'react-native-gesture-handler';
 import {type SharedValue, useSharedValue} from 'react-native-reanimated';
@@ -43,6 +44,8 @@ type AssetPagerProps = {
   /** Follows the fractional index. It must start at `assetIndex`. */
   pageOffset?: SharedValue<number>;
   verticalDrag?: VerticalDragHandlers;
+  /** An ancestor's gesture that a drag must not cancel. */
+  simultaneousGesture?: SingleGesture;
   onTap?: () => void;
   /** Called at most once a second while a drag or a pinch moves. */
   onDrag?: () => void;
@@ -62,6 +65,7 @@ export function AssetPager({
   controlInsets,
   pageOffset: externalPageOffset,
   verticalDrag,
+  simultaneousGesture,
   onTap,
   onDrag,
   onZoomChange,
@@ -70,7 +74,7 @@ export function AssetPager({
   const asset = assets[assetIndex];
   const [displayedAsset, setDisplayedAsset] = useState<Asset | null>(null);
   const isReady = displayedAsset !== null;
-  const livePhoto = useLivePhoto(asset.id);
+  const livePhoto = useLivePhoto(asset.id, isActive);
   const isLivePhotoEnabled = asset.mediaType === 'live' && !isLocked;
 
   const windowSize = useWindowDimensions();
@@ -97,6 +101,7 @@ export function AssetPager({
   const gesture = useCompetingGestures(
     useDragAndPinch(layout, zoomController, pagingController, {
       verticalDrag,
+      simultaneousGesture,
       onDrag,
     }),
     usePressGestures({

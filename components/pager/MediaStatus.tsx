@@ -14,6 +14,7 @@ import {useTheme} from '@/hooks/useTheme';
 
 const STATUS_CONTENT = {
   downloading: {icon: null, message: 'Downloading…', isRetryable: false},
+  preparing: {icon: null, message: 'Preparing video…', isRetryable: false},
   downloadFailed: {
     icon: CloudAlert,
     message: "Couldn't download",

@@ -14,6 +14,8 @@ type LoadStatus = 'idle' | 'loading' | 'complete' | 'error';
 
 /** Scrubbing past a video must not create a player, which starts a download. */
 const LOAD_DELAY_MS = 200;
+/** A local video loads sooner, unless slow motion has to be exported first. */
+const SLOW_LOAD_DURATION_MS = 700;
 /** A download or a slow-motion export reports no progress and may never end. */
 const LOAD_TIMEOUT_MS = 120_000;
 
@@ -27,6 +29,7 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
   const [loadStatus, setLoadStatus] = useState<LoadStatus>(
     isLocked ? 'loading' : 'idle',
   );
+  const [isLoadSlow, setIsLoadSlow] = useState(false);
   const isDownloadPending = isCloudOnly && loadStatus !== 'complete';
 
   function startLoad(): void {
@@ -52,6 +55,10 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
   const isAwaitingNetwork = isDownloadPending && !isOnline;
   const isLoading = loadStatus === 'loading' && !isAwaitingNetwork;
   useTimeout(startLoad, loadStatus === 'idle' ? LOAD_DELAY_MS : null);
+  useTimeout(
+    () => setIsLoadSlow(true),
+    isLoading ? SLOW_LOAD_DURATION_MS : null,
+  );
   useTimeout(failLoad, isLoading && isForeground ? LOAD_TIMEOUT_MS : null);
 
   if (loadStatus === 'idle') {
@@ -81,8 +88,11 @@ export function VideoLayer({asset, isLocked}: VideoLayerProps): ReactNode {
         onReady={completeLoad}
         onError={failLoad}
       />
-      {isDownloadPending && (
-        <MediaStatus status="downloading" isLocked={isLocked} />
+      {isLoading && (isCloudOnly || isLoadSlow) && (
+        <MediaStatus
+          status={isCloudOnly ? 'downloading' : 'preparing'}
+          isLocked={isLocked}
+        />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import {VideoControls} from '@/components/pager/VideoControls';
 import type {Asset} from '@/domain/asset';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
+import {useTimeout} from '@/hooks/useTimeout';
 import type {VideoViewHandle} from '@/services/videoView';
 
 type VideoPlayerProps = {
@@ -18,6 +19,8 @@ type VideoPlayerProps = {
 };
 
 type PlaybackState = 'playing' | 'paused' | 'ended';
+
+const LOCKED_RESUME_DELAY_MS = 1_000;
 
 export function VideoPlayer({
   asset,
@@ -37,10 +40,14 @@ export function VideoPlayer({
   const [durationMs, setDurationMs] = useState(asset.durationMs);
   const isPlaying = playbackState === 'playing';
 
-  // A locked display has no Play button, so it resumes in the foreground.
+  // A locked display has no Play button, so it resumes by itself.
   if (isPlaying && !isForeground && !isLocked) {
     setPlaybackState('paused');
   }
+  useTimeout(
+    () => setPlaybackState('playing'),
+    isLocked && playbackState === 'paused' ? LOCKED_RESUME_DELAY_MS : null,
+  );
 
   function seekTo(targetPositionMs: number): void {
     videoRef.current?.seekTo(targetPositionMs);
@@ -53,6 +60,10 @@ export function VideoPlayer({
     seekTo(targetPositionMs);
     setPositionMs(targetPositionMs);
     setIsScrubbing(false);
+    // A player that seeks to its end does not always report `onEnd`.
+    if (durationMs > 0 && targetPositionMs >= durationMs) {
+      setPlaybackState('ended');
+    }
   }
 
   function togglePlayback(): void {
@@ -73,13 +84,14 @@ export function VideoPlayer({
         key={asset.uri}
         ref={videoRef}
         uri={asset.uri}
+        modificationTimeMs={asset.modificationTimeMs}
         isPlaying={isPlaying && isForeground && !isScrubbing}
         isMuted={isMuted || isLocked}
         isLooping={isLocked}
         onReady={onReady}
         onDurationLoad={setDurationMs}
         onProgress={setPositionMs}
-        onInterruption={isLocked ? undefined : () => setPlaybackState('paused')}
+        onInterruption={() => setPlaybackState('paused')}
         onEnd={endPlayback}
         onError={onError}
       />

@@ -1,5 +1,6 @@
 import {
   type ComposedGesture,
+  type SingleGesture,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -22,7 +23,11 @@ export type VerticalDragHandlers = {
   onRelease: (swipeSign: number) => void;
 };
 
-type DragListeners = {verticalDrag?: VerticalDragHandlers; onDrag?: () => void};
+type DragOptions = {
+  verticalDrag?: VerticalDragHandlers;
+  simultaneousGesture?: SingleGesture;
+  onDrag?: () => void;
+};
 
 const ZERO_VECTOR: Point = {x: 0, y: 0};
 const MIN_SWIPE_DISTANCE = 110;
@@ -32,7 +37,7 @@ export function useDragAndPinch(
   layout: ZoomLayout,
   {getZoom, setZoom, settleZoom, flingZoom}: ZoomController,
   {dragPages, settlePages}: PagingController,
-  {verticalDrag, onDrag}: DragListeners,
+  {verticalDrag, simultaneousGesture, onDrag}: DragOptions,
 ): ComposedGesture {
   const dragMode = useSharedValue<DragMode | null>(null);
   const startPoint = useSharedValue(ZERO_VECTOR);
@@ -84,6 +89,7 @@ export function useDragAndPinch(
   const dragGesture = usePanGesture({
     testID: 'pager-drag',
     averageTouches: true,
+    simultaneousWith: simultaneousGesture,
     onBegin: event => {
       'worklet';
       startPoint.set({x: event.absoluteX, y: event.absoluteY});

@@ -13,14 +13,20 @@ export type LivePhotoPlayback = {
   reportFailure: () => void;
 };
 
-/** Playback stops when `assetId` changes or the app leaves the foreground. */
-export function useLivePhoto(assetId: string): LivePhotoPlayback {
+/**
+ * Playback stops when `assetId` changes, `isActive` becomes false or the app
+ * leaves the foreground.
+ */
+export function useLivePhoto(
+  assetId: string,
+  isActive: boolean,
+): LivePhotoPlayback {
   const {assetReader, haptics, logger} = useServices();
   const {deviceStore, toastStore} = useStores();
   const isForeground = useStore(deviceStore, state => state.isForeground);
   const [playingAssetId, setPlayingAssetId] = useState<string | null>(null);
   const [videoUri, setVideoUri] = useState<string | null>(null);
-  const isPlaying = playingAssetId === assetId && isForeground;
+  const isPlaying = playingAssetId === assetId && isActive && isForeground;
 
   function startPlayback(): void {
     haptics.playHaptic('longPress');

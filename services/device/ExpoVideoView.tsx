@@ -69,17 +69,19 @@ export function ExpoVideoView({
   }, [player, isPlaying]);
 
   // A source that fails to load rejects nothing: it only sets the status.
-  const reportErrorStatus = useEffectEvent((status: VideoPlayer['status']) => {
-    if (status === 'error') {
+  const reportStatus = useEffectEvent((status: VideoPlayer['status']) => {
+    if (status === 'readyToPlay') {
+      onReady?.();
+    } else if (status === 'error') {
       onError?.();
     }
   });
 
   useEffect(() => {
-    // Loading starts during render, so it can fail before this subscription.
-    reportErrorStatus(player.status);
+    // Loading starts during render, so it can end before this subscription.
+    reportStatus(player.status);
     const subscription = player.addListener('statusChange', ({status}) =>
-      reportErrorStatus(status),
+      reportStatus(status),
     );
     return () => subscription.remove();
   }, [player]);
@@ -132,7 +134,6 @@ export function ExpoVideoView({
       allowsVideoFrameAnalysis={false}
       // Android's default SurfaceView ignores opacity and clipping.
       surfaceType="textureView"
-      onFirstFrameRender={() => onReady?.()}
       style={styles.video}
     />
   );

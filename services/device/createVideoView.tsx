@@ -4,6 +4,12 @@ import type {AssetReader} from '@/services/assetReader';
 import {ExpoVideoView} from '@/services/device/ExpoVideoView';
 import type {VideoView, VideoViewProps} from '@/services/videoView';
 
+type FallbackProps = VideoViewProps & {
+  assetReader: AssetReader;
+  /** The file URI of each pending or complete export. */
+  exportCache: Map<string, Promise<string>>;
+};
+
 const PHOTO_KIT_SCHEME = 'ph://';
 
 /**
@@ -12,18 +18,25 @@ const PHOTO_KIT_SCHEME = 'ph://';
  */
 function VideoViewWithFallback({
   assetReader,
+  exportCache,
   uri,
+  modificationTimeMs,
   onError,
   ...videoProps
-}: VideoViewProps & {assetReader: AssetReader}): ReactNode {
+}: FallbackProps): ReactNode {
   const [sourceUri, setSourceUri] = useState(uri);
+  const cacheKey = `${uri}@${modificationTimeMs}`;
+
+  function reportError(): void {
+    // The system may have purged the exported file.
+    exportCache.delete(cacheKey);
+    onError?.();
+  }
 
   function retryWithFileUri(): void {
-    if (sourceUri.startsWith(PHOTO_KIT_SCHEME)) {
-      assetReader.getFileUri(sourceUri).then(setSourceUri, () => onError?.());
-    } else {
-      onError?.();
-    }
+    const fileExport = exportCache.get(cacheKey) ?? assetReader.getFileUri(uri);
+    exportCache.set(cacheKey, fileExport);
+    fileExport.then(setSourceUri, reportError);
   }
 
   return (
@@ -31,13 +44,25 @@ function VideoViewWithFallback({
       key={sourceUri}
       {...videoProps}
       uri={sourceUri}
-      onError={retryWithFileUri}
+      onError={
+        sourceUri.startsWith(PHOTO_KIT_SCHEME) ? retryWithFileUri : reportError
+      }
     />
   );
 }
 
 export function createVideoView(assetReader: AssetReader): VideoView {
+  // Each export writes a file that stays until the next launch, so without a
+  // cache a looping slideshow would fill the disk.
+  const exportCache = new Map<string, Promise<string>>();
+
   return function DeviceVideoView(props) {
-    return <VideoViewWithFallback {...props} assetReader={assetReader} />;
+    return (
+      <VideoViewWithFallback
+        {...props}
+        assetReader={assetReader}
+        exportCache={exportCache}
+      />
+    );
   };
 }

@@ -6,7 +6,7 @@ import {
   runAccessibilityAction,
   runPageAction,
 } from '@/test/support/preview';
-import {pressButton} from '@/test/support/renderApp';
+import {advanceTime, pressButton} from '@/test/support/renderApp';
 
 const VIDEO_FIELDS = {mediaType: 'video', durationMs: 20_000};
 const assets = createRecords('ABCD', {
@@ -81,6 +81,41 @@ describe('a video', () => {
     expect(screen.getByTestId('video')).toHaveProp('isPlaying', true);
   });
 
+  it('plays from the start after a seek to its end', async () => {
+    await renderPreview('A', {assets});
+    await pressButton('Pause');
+    await fireEvent(screen.getByTestId('video'), 'progress', 19_000);
+    const seekBar = screen.getByRole('adjustable', {name: 'Video position'});
+    await runAccessibilityAction(seekBar, 'increment');
+
+    await pressButton('Play');
+
+    expect(seekBar).toHaveAccessibilityValue({text: '0:00 of 0:20'});
+  });
+
+  it('shows no status while a load is short', async () => {
+    await renderPreview('A', {assets});
+
+    expect(screen.queryByText('Preparing video…')).toBeNull();
+  });
+
+  it('shows a status while a load is slow', async () => {
+    await renderPreview('A', {assets});
+
+    await advanceTime(700);
+
+    expect(screen.getByText('Preparing video…')).toBeOnTheScreen();
+  });
+
+  it('removes the status of a slow load once it is ready', async () => {
+    await renderPreview('A', {assets});
+    await advanceTime(700);
+
+    await fireEvent(screen.getByTestId('video'), 'ready');
+
+    expect(screen.queryByText('Preparing video…')).toBeNull();
+  });
+
   it('has the only player, also next to another video', async () => {
     await renderPreview('A', {assets});
 
@@ -137,6 +172,16 @@ describe('a Live Photo', () => {
     await pressButton('Live');
 
     await fireEvent(await screen.findByTestId('video'), 'end');
+
+    expect(getPlayerUris()).toEqual([]);
+  });
+
+  it('does not play again after the Editor covered it', async () => {
+    await renderPreview('C', {assets});
+    await runPageAction('Play Live Photo');
+    await pressButton('Edit');
+
+    await pressButton('Cancel');
 
     expect(getPlayerUris()).toEqual([]);
   });

@@ -39,10 +39,18 @@ jest.mock('expo-video', () => {
 async function renderVideo(props = {}) {
   const getFileUri = jest.fn(async () => 'file:///export.mov');
   const VideoView = createVideoView({getFileUri});
-  await render(
-    <VideoView uri="ph://A/L0/001" isPlaying isMuted={false} {...props} />,
-  );
-  return {getFileUri};
+  const allProps = {
+    uri: 'ph://A/L0/001',
+    isPlaying: true,
+    isMuted: false,
+    ...props,
+  };
+  await render(<VideoView {...allProps} />);
+  return {
+    getFileUri,
+    remountVideo: nextProps =>
+      screen.rerender(<VideoView key="next" {...allProps} {...nextProps} />),
+  };
 }
 
 function getNativeProps() {
@@ -51,6 +59,10 @@ function getNativeProps() {
 
 async function emitPlayerEvent(eventName, payload) {
   await act(async () => getNativeProps().player.emit(eventName, payload));
+}
+
+function failSource() {
+  return emitPlayerEvent('statusChange', {status: 'error'});
 }
 
 describe('exits from a lock', () => {
@@ -82,6 +94,15 @@ describe('playback', () => {
       muted: true,
       loop: true,
     });
+  });
+
+  it('reports that the player is ready', async () => {
+    const onReady = jest.fn();
+    await renderVideo({onReady});
+
+    await emitPlayerEvent('statusChange', {status: 'readyToPlay'});
+
+    expect(onReady).toHaveBeenCalledTimes(1);
   });
 
   it('seeks in seconds', async () => {
@@ -152,7 +173,7 @@ describe('load failure', () => {
     const onError = jest.fn();
     await renderVideo({onError});
 
-    await emitPlayerEvent('statusChange', {status: 'error'});
+    await failSource();
 
     expect(getNativeProps().player).toMatchObject({
       uri: 'file:///export.mov',
@@ -165,8 +186,8 @@ describe('load failure', () => {
     const onError = jest.fn();
     await renderVideo({onError});
 
-    await emitPlayerEvent('statusChange', {status: 'error'});
-    await emitPlayerEvent('statusChange', {status: 'error'});
+    await failSource();
+    await failSource();
 
     expect(onError).toHaveBeenCalledTimes(1);
   });
@@ -176,7 +197,7 @@ describe('load failure', () => {
     const {getFileUri} = await renderVideo({onError});
     getFileUri.mockRejectedValue(new Error('ERR_FAILED_TO_EXTRACT_URI'));
 
-    await emitPlayerEvent('statusChange', {status: 'error'});
+    await failSource();
 
     expect(onError).toHaveBeenCalledTimes(1);
   });
@@ -187,5 +208,51 @@ describe('load failure', () => {
     await renderVideo({uri: 'content://media/missing', onError});
 
     expect(onError).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the export of a slow-motion video', () => {
+  it('is reused by the next player', async () => {
+    const {getFileUri, remountVideo} = await renderVideo();
+    await failSource();
+
+    await remountVideo();
+    await failSource();
+
+    expect(getFileUri).toHaveBeenCalledTimes(1);
+  });
+
+  it('is repeated after the asset was modified', async () => {
+    const {getFileUri, remountVideo} = await renderVideo({
+      modificationTimeMs: 1_000,
+    });
+    await failSource();
+
+    await remountVideo({modificationTimeMs: 2_000});
+    await failSource();
+
+    expect(getFileUri).toHaveBeenCalledTimes(2);
+  });
+
+  it('is repeated after it failed', async () => {
+    const {getFileUri, remountVideo} = await renderVideo();
+    getFileUri.mockRejectedValueOnce(new Error('ERR_FAILED_TO_EXTRACT_URI'));
+    await failSource();
+
+    await remountVideo();
+    await failSource();
+
+    expect(getNativeProps().player.uri).toBe('file:///export.mov');
+  });
+
+  it('is repeated after its file failed to play', async () => {
+    const {getFileUri, remountVideo} = await renderVideo();
+    await failSource();
+    await failSource();
+
+    await remountVideo();
+    await failSource();
+
+    expect(getFileUri).toHaveBeenCalledTimes(2);
   });
 });
