@@ -1,4 +1,5 @@
 import {setDeviceState} from '@/e2e/support/deviceState';
+import {doubleTapPoint} from '@/e2e/support/doubleTap';
 import {expect, test} from '@/e2e/support/fixtures';
 import {
   CENTER,
@@ -104,6 +105,7 @@ test('hidden controls return on a tap and take no input meanwhile', async ({
   openApp,
 }) => {
   await openApp('/preview', {assetId: 'a20'});
+  await expectCurrentAsset(page, 'a20');
   const deleteButton = page.getByRole('button', {name: 'Delete'});
   const {x, y} = await getCenter(deleteButton);
   await page.touchscreen.tap(CENTER.x, CENTER.y);
@@ -113,4 +115,21 @@ test('hidden controls return on a tap and take no input meanwhile', async ({
 
   await expect(page.getByRole('button', {name: 'Info'})).toBeVisible();
   await expect(page.getByRole('button', {name: "Don't Allow"})).toHaveCount(0);
+});
+
+test("a double tap on the Editor's Cancel does not reach Preview's Back", async ({
+  page,
+  openApp,
+}) => {
+  await page.clock.install();
+  await openApp('/preview', {assetId: 'a20'});
+  await page.getByRole('button', {name: 'Edit'}).tap();
+  const cancelButton = page.getByRole('button', {name: 'Cancel'});
+  await cancelButton.tap({trial: true});
+
+  await doubleTapPoint(page, await getCenter(cancelButton), () =>
+    page.getByRole('button', {name: 'Back'}).waitFor(),
+  );
+
+  await expectCurrentAsset(page, 'a20');
 });

@@ -5,6 +5,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {LoadErrorState} from '@/components/common/LoadErrorState';
 import {EditorHeader} from '@/components/editor/EditorHeader';
 import {EditorMessage} from '@/components/editor/EditorMessage';
@@ -65,6 +66,7 @@ export function EditorScreen(props: EditorScreenProps): ReactNode {
       <StatusBar style="light" />
       <View style={styles.screen}>
         <EditorContent {...props} />
+        <DoubleTapGuard />
       </View>
     </ColorSchemeContext>
   );

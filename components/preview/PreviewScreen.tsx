@@ -1,5 +1,5 @@
 import {useIsFocused} from 'expo-router';
-import {type ReactNode, useEffect, useEffectEvent, useState} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 
 import {PreviewPlaceholder} from '@/components/preview/PreviewPlaceholder';
@@ -14,6 +14,7 @@ import {
 import {useGoBack} from '@/hooks/useGoBack';
 import {useScopeAssets} from '@/hooks/useScopeAssets';
 import {useStores} from '@/hooks/useStores';
+import {useTimeout} from '@/hooks/useTimeout';
 import {hasPhotoAccess} from '@/services/photoPermission';
 
 type PreviewScreenProps = {
@@ -33,17 +34,16 @@ export function PreviewScreen({scope, request}: PreviewScreenProps): ReactNode {
   );
   // After the opaque placeholder, a fade-in would flash the screen below.
   const [hasStartedWithPlaceholder] = useState(!asset);
+  const [hasTransitionedOut, setHasTransitionedOut] = useState(false);
   const isFocused = useIsFocused();
   const goBack = useGoBack();
-  const closePreview = useEffectEvent(goBack);
   const isComplete = scopeAssets.loadStatus === 'complete';
   const isLastAssetDeleted = !asset && hasShownAsset && isComplete && hasAccess;
+  const shouldClose = hasTransitionedOut || isLastAssetDeleted;
 
-  useEffect(() => {
-    if (isLastAssetDeleted && isFocused) {
-      closePreview();
-    }
-  }, [isLastAssetDeleted, isFocused]);
+  // `goBack` does nothing while another screen covers Preview, nor in an effect
+  // of the render that focuses it, which precedes the navigator's own update.
+  useTimeout(goBack, shouldClose && isFocused ? 0 : null);
 
   // A later link must not open from this Preview's thumbnail.
   useEffect(
@@ -72,7 +72,7 @@ export function PreviewScreen({scope, request}: PreviewScreenProps): ReactNode {
       isComplete={isComplete}
       onIndexChange={assetIndex => selectAsset(assets[assetIndex] ?? asset)}
       isInitiallyOpen={hasStartedWithPlaceholder}
-      onClosed={goBack}
+      onClosed={() => setHasTransitionedOut(true)}
     />
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {DoubleTapGuard, TouchBlocker} from '@/components/common/DoubleTapGuard';
 import {AssetPager} from '@/components/pager/AssetPager';
 import {InfoFrame} from '@/components/preview/InfoFrame';
 import {PagerTransition} from '@/components/preview/PagerTransition';
@@ -79,14 +80,8 @@ export function PreviewViewer({
   const infoProgress = useDerivedValue(() =>
     withTiming(Number(isInfoOpen), TRANSITION_TIMING),
   );
-  const {
-    phase,
-    isInteractive,
-    openProgress,
-    thumbnailFrame,
-    startOpening,
-    startClosing,
-  } = usePreviewTransition(asset.id, isInitiallyOpen, onClosed);
+  const {phase, openProgress, thumbnailFrame, startOpening, startClosing} =
+    usePreviewTransition(asset.id, isInitiallyOpen, onClosed);
   const {dragHandlers, dragOffset, isDragging} = useVerticalSwipe({
     isDismissible: !isSheetOpen,
     onSwipeUp: openInfo,
@@ -103,7 +98,7 @@ export function PreviewViewer({
     <View
       onLayout={screen.onLayout}
       onAccessibilityEscape={closeTopLayer}
-      style={[styles.screen, !isInteractive && styles.inert]}
+      style={styles.screen}
     >
       {isFocused && (
         <StatusBar style="light" hidden={isImmersive && isSettled} animated />
@@ -154,11 +149,11 @@ export function PreviewViewer({
         openProgress={openProgress}
         onClose={closeInfo}
       />
+      {/* Restarts when a screen above closes, and when Info opens or closes. */}
+      {isFocused && <DoubleTapGuard key={String(isInfoOpen)} />}
+      {phase === 'closing' && <TouchBlocker />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  screen: {flex: 1},
-  inert: {pointerEvents: 'none'},
-});
+const styles = StyleSheet.create({screen: {flex: 1}});

@@ -11,7 +11,6 @@ import {DURATION_MS} from '@/constants/theme';
 import type {Rect} from '@/domain/geometry';
 import {useThumbnailLocator} from '@/hooks/preview/useThumbnailLocator';
 import {useStores} from '@/hooks/useStores';
-import {useTimeout} from '@/hooks/useTimeout';
 
 export const TRANSITION_TIMING = {
   duration: DURATION_MS.long,
@@ -21,8 +20,6 @@ export const TRANSITION_TIMING = {
 type PreviewTransition = {
   /** `pending` shows the screen below until there is an image to animate. */
   phase: 'pending' | 'open' | 'closing';
-  /** False while closing, and for the second tap of a double tap on a thumbnail. */
-  isInteractive: boolean;
   openProgress: SharedValue<number>;
   /** Null if there is no thumbnail, and Preview fades instead. */
   thumbnailFrame: SharedValue<Rect | null>;
@@ -39,13 +36,10 @@ export function usePreviewTransition(
   const findThumbnailFrame = useThumbnailLocator(assetId);
   const [isReady, setIsReady] = useState(isInitiallyOpen);
   const [isClosing, setIsClosing] = useState(false);
-  const [isInputEnabled, setIsInputEnabled] = useState(isInitiallyOpen);
   const openProgress = useSharedValue(isInitiallyOpen ? 1 : 0);
   const thumbnailFrame = useSharedValue(
     thumbnailLocatorStore.getState().originFrame,
   );
-
-  useTimeout(() => setIsInputEnabled(true), TRANSITION_TIMING.duration);
 
   useEffect(() => {
     if (isReady && !isClosing) {
@@ -60,11 +54,9 @@ export function usePreviewTransition(
     setIsClosing(true);
     thumbnailFrame.set(await findThumbnailFrame());
     openProgress.set(
-      withTiming(0, TRANSITION_TIMING, isFinished => {
+      withTiming(0, TRANSITION_TIMING, () => {
         'worklet';
-        if (isFinished) {
-          scheduleOnRN(onClosed);
-        }
+        scheduleOnRN(onClosed);
       }),
     );
   }
@@ -72,7 +64,6 @@ export function usePreviewTransition(
   const openingPhase = isReady ? 'open' : 'pending';
   return {
     phase: isClosing ? 'closing' : openingPhase,
-    isInteractive: isInputEnabled && !isClosing,
     openProgress,
     thumbnailFrame,
     startOpening: () => setIsReady(true),

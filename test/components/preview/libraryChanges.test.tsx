@@ -95,6 +95,16 @@ describe('a change made elsewhere', () => {
     expect(await screen.findByTestId('page-D')).toBeOnTheScreen();
   });
 
+  it('closes Preview if its only asset was deleted under the Editor', async () => {
+    const {device} = await renderPreview('A', {assets: createRecords('A')});
+    await pressButton('Edit');
+    device.mediaStore.removeRecords(['A']);
+
+    await pressButton('Go back');
+
+    expect(await screen.findByRole('tab', {name: 'Calendar'})).toBeSelected();
+  });
+
   it('stops showing the photo when access is revoked', async () => {
     const {device} = await renderPreview('B');
 
