@@ -1,7 +1,7 @@
 import {chunk} from 'es-toolkit/array';
 import {Image} from 'expo-image';
 import type {ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {RADIUS, SPACING} from '@/constants/theme';
@@ -35,12 +35,11 @@ const FADE_IMAGES = {
   dark: require('@/assets/images/fade-dark.png'),
 };
 
-type GateCollageProps = {hasBottomFade: boolean; style: StyleProp<ViewStyle>};
-
 export function GateCollage({
   hasBottomFade,
-  style,
-}: GateCollageProps): ReactNode {
+}: {
+  hasBottomFade: boolean;
+}): ReactNode {
   const {colorScheme} = useTheme();
   const insets = useSafeAreaInsets();
   const {size, onLayout} = useLayoutSize();
@@ -52,7 +51,7 @@ export function GateCollage({
   } as const;
 
   return (
-    <View aria-hidden onLayout={onLayout} style={[styles.container, style]}>
+    <View aria-hidden onLayout={onLayout} style={styles.container}>
       <View style={styles.grid}>
         {PHOTO_ROWS.map((photos, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
@@ -85,6 +84,8 @@ export function GateCollage({
 
 const styles = StyleSheet.create({
   container: {
+    flex: 1,
+    minHeight: 140,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',

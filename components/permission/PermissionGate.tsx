@@ -1,98 +1,57 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import MapIcon from 'lucide-react-native/icons/map';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
-import {IconBadge} from '@/components/common/IconBadge';
 import {OverlayHost} from '@/components/common/OverlayHost';
 import {Toast} from '@/components/common/Toast';
 import {GateCollage} from '@/components/permission/GateCollage';
+import {GateIntroduction} from '@/components/permission/GateIntroduction';
 import {SPACING} from '@/constants/theme';
 import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-const FEATURES = [
-  {
-    icon: CalendarDays,
-    title: 'Look back by date',
-    description: 'Every day, month and year at a glance',
-  },
-  {
-    icon: MapIcon,
-    title: 'See where you have been',
-    description: 'Photos appear where you took them',
-  },
-  {
-    icon: ShieldCheck,
-    title: 'Private by design',
-    description: 'No account. Your photos are never uploaded',
-  },
-];
+const COLUMN_WIDTH = 420;
 
+/** The introduction scrolls if it has to; the button stays in view. */
 function GateContent(): ReactNode {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const {width, height, isNarrow, isWide} = useWindowLayout();
   const {requestAccess} = usePhotoAccess();
   const hasTwoPanes = isWide && width > height;
+  const columnStyle = [styles.column, isNarrow && styles.narrowColumn];
+  const sidePaneStyle = [
+    styles.sidePane,
+    {
+      paddingTop: insets.top,
+      marginHorizontal: Math.max(insets.right, SPACING.xl),
+    },
+  ];
 
   return (
     <View style={[styles.screen, {backgroundColor: colors.screenBackground}]}>
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[
-          styles.content,
-          hasTwoPanes && styles.twoPaneContent,
-        ]}
-      >
-        <GateCollage hasBottomFade={!hasTwoPanes} style={styles.collage} />
-        <View
-          style={[
-            styles.introduction,
-            {marginBottom: insets.bottom},
-            isNarrow && styles.narrowIntroduction,
-            hasTwoPanes && {
-              marginHorizontal: Math.max(insets.right, SPACING.xl),
-            },
-          ]}
+      {hasTwoPanes && <GateCollage hasBottomFade={false} />}
+      <View style={hasTwoPanes ? sidePaneStyle : styles.singlePane}>
+        <ScrollView
+          bounces={false}
+          style={hasTwoPanes && styles.sideScrollView}
+          contentContainerStyle={styles.content}
         >
-          <View>
-            <AppText
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={1.3}
-              style={styles.appName}
-            >
-              Vitrine
-            </AppText>
-            <AppText color="textSecondary" style={styles.tagline}>
-              Your photos, by day and by place.
-            </AppText>
-          </View>
-          {FEATURES.map(({icon, title, description}) => (
-            <View key={title} style={styles.feature}>
-              <IconBadge icon={icon} diameter={40} />
-              <View style={styles.featureTexts}>
-                <AppText variant="bodyStrong">{title}</AppText>
-                <AppText variant="caption" color="textSecondary">
-                  {description}
-                </AppText>
-              </View>
-            </View>
-          ))}
+          {!hasTwoPanes && <GateCollage hasBottomFade />}
+          <GateIntroduction style={[columnStyle, styles.introduction]} />
+        </ScrollView>
+        <View
+          style={[columnStyle, styles.footer, {marginBottom: insets.bottom}]}
+        >
           <Button
             label="Allow access to photos"
             size="large"
             onPress={requestAccess}
-            style={styles.button}
           />
         </View>
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -106,22 +65,18 @@ export function PermissionGate(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  screen: {flex: 1},
+  screen: {flex: 1, flexDirection: 'row'},
+  singlePane: {flex: 1},
+  sidePane: {justifyContent: 'center', width: COLUMN_WIDTH},
+  sideScrollView: {flexGrow: 0},
   content: {flexGrow: 1},
-  twoPaneContent: {flexDirection: 'row'},
-  collage: {flex: 1, minHeight: 140},
-  introduction: {
+  column: {
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 420,
-    gap: SPACING.lg,
-    padding: SPACING.xl,
-    paddingTop: SPACING.sm,
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: SPACING.xl,
   },
-  narrowIntroduction: {paddingHorizontal: SPACING.md},
-  appName: {fontSize: 44, letterSpacing: -1.4},
-  tagline: {fontSize: 17, marginBottom: SPACING.xs},
-  feature: {flexDirection: 'row', alignItems: 'center', gap: SPACING.md},
-  featureTexts: {flex: 1},
-  button: {marginTop: SPACING.lg},
+  narrowColumn: {paddingHorizontal: SPACING.md},
+  introduction: {paddingVertical: SPACING.sm},
+  footer: {paddingVertical: SPACING.lg},
 });
