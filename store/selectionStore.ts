@@ -1,7 +1,7 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Asset} from '@/domain/asset';
-import {changeSelection, pruneSelection} from '@/domain/grid/selection';
+import {changeSelection} from '@/domain/grid/selection';
 
 export type SelectionStore = StoreApi<{
   isSelecting: boolean;
@@ -10,8 +10,6 @@ export type SelectionStore = StoreApi<{
   endSelection: () => void;
   setSelectedIds: (selectedIds: ReadonlySet<string>) => void;
   setAssetsSelected: (assets: readonly Asset[], isSelected: boolean) => void;
-  /** Deselects everything that is not among `assets`. */
-  retainAssets: (assets: readonly Asset[]) => void;
 }>;
 
 /** Each grid screen creates its own, so a selection ends with its screen. */
@@ -26,7 +24,5 @@ export function createSelectionStore(): SelectionStore {
       set({
         selectedIds: changeSelection(get().selectedIds, assets, isSelected),
       }),
-    retainAssets: assets =>
-      set({selectedIds: pruneSelection(get().selectedIds, assets)}),
   }));
 }

@@ -11,7 +11,7 @@ import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
 import {formatCount} from '@/utils/numberFormat';
 
-type DeleteButtonProps = {
+type DeleteAssetsButtonProps = {
   assetIds: ReadonlySet<string>;
   color?: ColorName;
   onDeleted?: () => void;
@@ -21,11 +21,15 @@ export function DeleteAssetsButton({
   assetIds,
   color,
   onDeleted,
-}: DeleteButtonProps): ReactNode {
+}: DeleteAssetsButtonProps): ReactNode {
   const {photoLibrary} = useServices();
   const locale = useLocale();
   const deletion = useDeleteAssets(onDeleted);
   const [isWarningOpen, setIsWarningOpen] = useState(false);
+  const isEmpty = assetIds.size === 0;
+  if (isEmpty && isWarningOpen) {
+    setIsWarningOpen(false);
+  }
 
   function deleteAssets(): void {
     setIsWarningOpen(false);
@@ -38,7 +42,7 @@ export function DeleteAssetsButton({
         label="Delete"
         icon={Trash}
         color={color}
-        isDisabled={assetIds.size === 0}
+        isDisabled={isEmpty}
         onPress={
           photoLibrary.isDeletionPermanent
             ? () => setIsWarningOpen(true)

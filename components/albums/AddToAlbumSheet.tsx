@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 
 import {AlbumPicker} from '@/components/albums/AlbumPicker';
+import {AppText} from '@/components/common/AppText';
 import {Sheet} from '@/components/common/Sheet';
 import {useAddToAlbum} from '@/hooks/albums/useAddToAlbum';
 import {useLocale} from '@/hooks/useLocale';
@@ -20,21 +21,23 @@ export function AddToAlbumSheet({
   onClose,
   onAdded,
 }: AddToAlbumSheetProps): ReactNode {
-  const {albumLibrary} = useServices();
+  const {isDirectoryBased} = useServices().albumLibrary;
   const addition = useAddToAlbum(assetIds, onAdded);
   const countLabel = formatCount(assetIds.size, 'item', useLocale());
+  const pendingLabel = `${isDirectoryBased ? 'Moving' : 'Adding'} ${countLabel}…`;
 
   return (
     <Sheet
       isOpen={isOpen}
       title="Add to album"
-      subtitle={
-        albumLibrary.isDirectoryBased
-          ? `Albums are folders here, so this moves ${countLabel}.`
-          : countLabel
-      }
+      subtitle={addition.isPending ? pendingLabel : countLabel}
       onClose={onClose}
     >
+      {isDirectoryBased && (
+        <AppText variant="caption" color="textSecondary">
+          Albums are folders here, so adding moves the files.
+        </AppText>
+      )}
       <AlbumPicker
         isDisabled={addition.isPending}
         onSelect={addition.runAction}

@@ -7,17 +7,22 @@ import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
 import {PeekPressable} from '@/components/peek/PeekPressable';
 import {SPACING} from '@/constants/theme';
 import type {Album} from '@/domain/album';
+import type {Size} from '@/domain/geometry';
 import {useAsset} from '@/hooks/useAsset';
 import {useLocale} from '@/hooks/useLocale';
 import {formatCount} from '@/utils/numberFormat';
 
 type AlbumCardProps = {
   album: Album;
-  width: number;
+  coverSize: Size;
   onOpen: (album: Album) => void;
 };
 
-export function AlbumCard({album, width, onOpen}: AlbumCardProps): ReactNode {
+export function AlbumCard({
+  album,
+  coverSize,
+  onOpen,
+}: AlbumCardProps): ReactNode {
   const coverAsset = useAsset(album.coverAssetId);
   const countLabel = formatCount(album.assetCount, 'item', useLocale());
 
@@ -33,12 +38,16 @@ export function AlbumCard({album, width, onOpen}: AlbumCardProps): ReactNode {
   }
 
   return (
-    <PeekArea getTarget={getPeekTarget} style={{width}}>
+    <PeekArea getTarget={getPeekTarget} style={{width: coverSize.width}}>
       <PeekPressable
         aria-label={`${album.title}, ${countLabel}`}
         onPress={() => onOpen(album)}
       >
-        <AlbumCover assetId={album.coverAssetId} size={width} />
+        <AlbumCover
+          assetId={album.coverAssetId}
+          size={coverSize.width}
+          height={coverSize.height}
+        />
         <AppText
           variant="bodyStrong"
           numberOfLines={2}

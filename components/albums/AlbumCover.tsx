@@ -3,21 +3,31 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AssetImage} from '@/components/common/AssetImage';
+import {CoverImage} from '@/components/common/CoverImage';
 import {Icon} from '@/components/common/Icon';
 import {RADIUS} from '@/constants/theme';
 import {useAsset} from '@/hooks/useAsset';
 import {useTheme} from '@/hooks/useTheme';
 
 const ROW_COVER_SIZE = 40;
+/** Up to this size, PhotoKit has a local image of a cloud-only asset. */
+const MAX_THUMBNAIL_SIZE = 64;
 
-type AlbumCoverProps = {assetId: string | null; size?: number};
+type AlbumCoverProps = {
+  assetId: string | null;
+  size?: number;
+  /** Replaces `size` as the height of a cover that is not square. */
+  height?: number;
+};
 
 export function AlbumCover({
   assetId,
   size = ROW_COVER_SIZE,
+  height = size,
 }: AlbumCoverProps): ReactNode {
   const {colors} = useTheme();
   const asset = useAsset(assetId);
+  const isThumbnailSize = size <= MAX_THUMBNAIL_SIZE;
 
   return (
     <View
@@ -25,15 +35,17 @@ export function AlbumCover({
         styles.cover,
         {
           width: size,
-          height: size,
+          height,
           borderRadius: Math.min(RADIUS.card, size / 5),
           backgroundColor: colors.emptyCellBackground,
         },
       ]}
     >
-      {asset ? (
+      {asset && isThumbnailSize && (
         <AssetImage asset={asset} style={StyleSheet.absoluteFill} />
-      ) : (
+      )}
+      {asset && !isThumbnailSize && <CoverImage asset={asset} />}
+      {!asset && (
         <Icon
           icon={Images}
           size={Math.min(36, size / 2)}

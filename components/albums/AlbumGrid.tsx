@@ -9,12 +9,25 @@ import {SmartAlbums} from '@/components/albums/SmartAlbums';
 import {Notice} from '@/components/common/Notice';
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import type {Album} from '@/domain/album';
-import {ALBUM_GAP, useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
+import {ALBUM_GAP} from '@/domain/albumGridLayout';
+import {useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+import {usePhotoAccess} from '@/hooks/usePhotoAccess';
+
+const EMPTY_NOTICE = {
+  title: 'No albums of your own yet',
+  message: 'Use the plus button to create one.',
+};
+/** Android lists a directory only through its accessible files. */
+const LIMITED_ACCESS_NOTICE = {
+  title: 'No albums to show',
+  message: 'Vitrine sees only the albums of the photos you chose.',
+};
 
 export function AlbumGrid({albums}: {albums: readonly Album[]}): ReactNode {
-  const {columnCount, cardWidth} = useAlbumGridLayout();
+  const {columnCount, coverSize} = useAlbumGridLayout();
   const {openGrid} = useAssetNavigation();
+  const isAccessLimited = usePhotoAccess().permissionStatus === 'limited';
   const listRef = useRef<FlashListRef<Album>>(null);
   const smartAlbums = albums.filter(album => album.kind === 'smart');
 
@@ -30,19 +43,17 @@ export function AlbumGrid({albums}: {albums: readonly Album[]}): ReactNode {
       data={albums.filter(album => album.kind === 'user')}
       keyExtractor={album => album.id}
       numColumns={columnCount}
-      maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
       renderItem={({item: album}) => (
         <View style={styles.cell}>
-          <AlbumCard album={album} width={cardWidth} onOpen={openAlbum} />
+          <AlbumCard album={album} coverSize={coverSize} onOpen={openAlbum} />
         </View>
       )}
       ListEmptyComponent={
         <View style={styles.cell}>
           <Notice
             icon={FolderPlus}
-            title="No albums of your own yet"
-            message="Use the plus button to create one."
+            {...(isAccessLimited ? LIMITED_ACCESS_NOTICE : EMPTY_NOTICE)}
           />
         </View>
       }

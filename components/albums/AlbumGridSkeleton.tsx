@@ -4,10 +4,11 @@ import {StyleSheet, View} from 'react-native';
 
 import {Skeleton} from '@/components/common/Skeleton';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
-import {ALBUM_GAP, useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
+import {ALBUM_GAP} from '@/domain/albumGridLayout';
+import {useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
 
 export function AlbumGridSkeleton(): ReactNode {
-  const {columnCount, cardWidth} = useAlbumGridLayout();
+  const {columnCount, coverSize} = useAlbumGridLayout();
 
   return (
     <View
@@ -17,8 +18,8 @@ export function AlbumGridSkeleton(): ReactNode {
       style={styles.grid}
     >
       {range(columnCount * 3).map(index => (
-        <View key={index} style={[styles.card, {width: cardWidth}]}>
-          <Skeleton style={styles.cover} />
+        <View key={index} style={[styles.card, {width: coverSize.width}]}>
+          <Skeleton style={[styles.cover, coverSize]} />
           <Skeleton style={[styles.line, {width: '55%'}]} />
           <Skeleton style={[styles.line, {width: '35%'}]} />
         </View>
@@ -39,6 +40,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   card: {gap: SPACING.sm, paddingBottom: SPACING.xs},
-  cover: {aspectRatio: 1, borderRadius: RADIUS.card},
+  cover: {borderRadius: RADIUS.card},
   line: {height: 12, borderRadius: RADIUS.round},
 });

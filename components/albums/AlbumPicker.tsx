@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactNode, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AlbumRow} from '@/components/albums/AlbumRow';
 import {FullAccessState} from '@/components/albums/FullAccessState';
@@ -30,16 +30,28 @@ export function AlbumPicker({
   }
 
   if (!hasAccess) {
-    return <FullAccessState />;
+    return (
+      <ListGroup>
+        <FullAccessState />
+      </ListGroup>
+    );
   }
   if (isCreating) {
     return <NewAlbumForm onCreated={selectNewAlbum} />;
   }
   if (loadStatus === 'error') {
-    return <LoadErrorState />;
+    return (
+      <ListGroup>
+        <LoadErrorState />
+      </ListGroup>
+    );
   }
   if (loadStatus === 'loading') {
-    return <Skeleton style={styles.skeleton} />;
+    return (
+      <View accessible role="progressbar" aria-label="Loading albums">
+        <Skeleton style={styles.skeleton} />
+      </View>
+    );
   }
 
   return (

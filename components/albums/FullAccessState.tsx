@@ -11,7 +11,7 @@ export function FullAccessState(): ReactNode {
     <EmptyState
       icon={FolderLock}
       title="Albums need full access"
-      message="With limited access, Vitrine can't see or change albums. Choose Full Access in Settings."
+      message="To see and change your albums, choose Full Access for Vitrine in Settings."
       action={{
         label: 'Allow full access',
         variant: 'primary',

@@ -7,7 +7,8 @@ import {AppText} from '@/components/common/AppText';
 import {ListGroup} from '@/components/common/ListGroup';
 import {SPACING} from '@/constants/theme';
 import type {Album} from '@/domain/album';
-import {ALBUM_GAP, useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
+import {ALBUM_GAP} from '@/domain/albumGridLayout';
+import {useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type SmartAlbumsProps = {
@@ -20,7 +21,7 @@ const TITLE = 'Smart albums';
 /** Rows on a phone, and cards where a row would span a wide window. */
 export function SmartAlbums({albums, onOpen}: SmartAlbumsProps): ReactNode {
   const {isWide} = useWindowLayout();
-  const {cardWidth} = useAlbumGridLayout();
+  const {coverSize} = useAlbumGridLayout();
 
   if (albums.length === 0) {
     return null;
@@ -50,7 +51,7 @@ export function SmartAlbums({albums, onOpen}: SmartAlbumsProps): ReactNode {
           <AlbumCard
             key={album.id}
             album={album}
-            width={cardWidth}
+            coverSize={coverSize}
             onOpen={onOpen}
           />
         ))}

@@ -8,6 +8,8 @@ import {AddToAlbumSheet} from '@/components/albums/AddToAlbumSheet';
 import {Toolbar} from '@/components/common/Toolbar';
 import {ToolbarButton} from '@/components/common/ToolbarButton';
 import {StartLockSheet} from '@/components/lock/StartLockSheet';
+import {DURATION_MS} from '@/constants/theme';
+import {useTimeout} from '@/hooks/useTimeout';
 
 type SelectionBarProps = {
   selectedIds: ReadonlySet<string>;
@@ -22,10 +24,22 @@ export function SelectionBar({
   const [openSheetName, setOpenSheetName] = useState<'album' | 'kiosk' | null>(
     null,
   );
+  const [hasAddedAssets, setHasAddedAssets] = useState(false);
   const isEmpty = selectedIds.size === 0;
+  if (isEmpty && openSheetName !== null) {
+    setOpenSheetName(null);
+  }
+
+  // `onComplete` unmounts the sheet, which absorbs a second tap while it closes.
+  useTimeout(onComplete, hasAddedAssets ? DURATION_MS.medium : null);
 
   function closeSheet(): void {
     setOpenSheetName(null);
+  }
+
+  function finishAddition(): void {
+    closeSheet();
+    setHasAddedAssets(true);
   }
 
   return (
@@ -54,7 +68,7 @@ export function SelectionBar({
         isOpen={openSheetName === 'album'}
         assetIds={selectedIds}
         onClose={closeSheet}
-        onAdded={onComplete}
+        onAdded={finishAddition}
       />
       <StartLockSheet
         isOpen={openSheetName === 'kiosk'}

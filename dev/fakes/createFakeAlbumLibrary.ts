@@ -35,6 +35,8 @@ const getSmartAlbums = weakMapMemoize(
 export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
   const {mediaStore} = device;
   const isIos = device.info.platform === 'ios';
+  /** Android: the albums that the app has created and not yet filled. */
+  const pendingAlbumIds = new Set<string>();
   // A device maintains its smart albums before the app starts.
   getSmartAlbums(mediaStore.listRecords());
 
@@ -53,10 +55,10 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
   }
 
   function listMemberIds(album: AlbumRecord): string[] {
-    const isCurrent =
+    const isFullyAccessible =
       !mediaStore.albums.includes(album) &&
       device.state.getState().permissionStatus === 'granted';
-    return isCurrent
+    return isFullyAccessible
       ? album.assetIds
       : album.assetIds.filter(device.isAccessible);
   }
@@ -84,7 +86,7 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
 
   /** Android lists a directory only through its accessible files. */
   function isListed(album: AlbumRecord): boolean {
-    const isPending = album.assetIds.length === 0;
+    const isPending = pendingAlbumIds.has(album.id);
     return (
       (album.kind === 'user' && (isIos || isPending)) ||
       listMemberIds(album).length > 0
@@ -110,6 +112,24 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
     return true;
   }
 
+  function findOrCreateAlbum(title: string): AlbumRecord {
+    // Only iOS permits duplicate titles.
+    const existingAlbum = mediaStore.albums.find(other =>
+      areAlbumTitlesEqual(other.title, title, {isDirectoryBased: true}),
+    );
+    if (existingAlbum && !isIos) {
+      return existingAlbum;
+    }
+    const album: AlbumRecord = {
+      id: `album-${mediaStore.albums.length + 1}-${title}`,
+      title,
+      kind: 'user',
+      assetIds: [],
+    };
+    mediaStore.albums.push(album);
+    return album;
+  }
+
   async function createAssetInAlbum(
     fileUri: string,
     albumId: string,
@@ -118,6 +138,7 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
     const album = getUserAlbum(albumId);
     const assetId = await createRecordFromFile(device, fileUri);
     album.assetIds.push(assetId);
+    pendingAlbumIds.delete(albumId);
     return assetId;
   }
 
@@ -139,20 +160,10 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
       if (validateAlbumTitle(title, {isDirectoryBased: !isIos})) {
         throw new Error(`Invalid album title=${title}`);
       }
-      // Only iOS permits duplicate titles.
-      const existingAlbum = mediaStore.albums.find(other =>
-        areAlbumTitlesEqual(other.title, title, {isDirectoryBased: true}),
-      );
-      if (existingAlbum && !isIos) {
-        return describeAlbum(existingAlbum);
+      const album = findOrCreateAlbum(title);
+      if (listMemberIds(album).length === 0) {
+        pendingAlbumIds.add(album.id);
       }
-      const album: AlbumRecord = {
-        id: `album-${mediaStore.albums.length + 1}-${title}`,
-        title,
-        kind: 'user',
-        assetIds: [],
-      };
-      mediaStore.albums.push(album);
       return describeAlbum(album);
     },
     addAssetsToAlbum: async (albumId, assetIds) => {
@@ -167,6 +178,7 @@ export function createFakeAlbumLibrary(device: FakeDevice): AlbumLibrary {
         return 'cancelled';
       }
       assetIds.forEach(assetId => album.assetIds.push(assetId));
+      pendingAlbumIds.delete(albumId);
       return 'added';
     },
   };

@@ -41,18 +41,24 @@ export function getDragSelection(
   );
 }
 
-/** The ids that are among `assets`; `selectedIds` itself if all of them are. */
+/**
+ * The ids that are among `assets`, and those for which `isAssetLoading` is true;
+ * `selectedIds` itself if that is all of them.
+ */
 export function pruneSelection(
   selectedIds: ReadonlySet<string>,
   assets: readonly Asset[],
+  isAssetLoading: (assetId: string) => boolean,
 ): ReadonlySet<string> {
   if (selectedIds.size === 0) {
     return selectedIds;
   }
-  const selectedAssets = assets.filter(asset => selectedIds.has(asset.id));
-  return selectedAssets.length === selectedIds.size
-    ? selectedIds
-    : new Set(selectedAssets.map(asset => asset.id));
+  const retainedIds = changeSelection(
+    new Set(Array.from(selectedIds).filter(isAssetLoading)),
+    assets.filter(asset => selectedIds.has(asset.id)),
+    true,
+  );
+  return retainedIds.size === selectedIds.size ? selectedIds : retainedIds;
 }
 
 /** In points per ms: negative near the top edge and 0 away from both edges. */

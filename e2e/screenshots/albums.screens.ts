@@ -1,23 +1,29 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {tapButton} from '@/e2e/support/grid';
 
 test('albums', async ({page, openApp, captureScreen}) => {
   await openApp('/albums');
   await page.getByRole('button', {name: /^India/}).waitFor();
   await captureScreen('albums');
 
-  await page.getByRole('button', {name: 'New album'}).tap();
+  await tapButton(page, 'New album');
   await page.getByLabel('Album name').fill('Trip');
-  await page.getByRole('button', {name: 'Create album'}).tap();
+  await tapButton(page, 'Create album');
   await captureScreen('albums-duplicate-name');
 
   await page
     .getByLabel('Album name')
     .fill('Ceramics, glassware and prints for the spring window');
-  await page.getByRole('button', {name: 'Create album'}).tap();
+  await tapButton(page, 'Create album');
   await page
     .getByRole('button', {name: /^Screenshots/})
     .scrollIntoViewIfNeeded();
   await captureScreen('albums-created');
+
+  await tapButton(page, /^Ceramics/);
+  await page.getByRole('heading', {name: 'Album is empty'}).waitFor();
+  await page.getByRole('alert').waitFor({state: 'hidden'});
+  await captureScreen('albums-empty-album');
 });
 
 const STATES = [
@@ -41,19 +47,44 @@ test('selection actions', async ({page, openApp, captureScreen}) => {
     devicePlatform: 'android',
     stalledCalls: 'getFileUri',
   });
-  await page.getByRole('button', {name: 'Select', exact: true}).tap();
+  await tapButton(page, 'Select');
   await page.getByTestId('thumbnail-a1').tap();
   await page.getByTestId('thumbnail-a2').tap();
 
-  await page.getByRole('button', {name: 'Add to album'}).tap();
+  await tapButton(page, 'Add to album');
   await captureScreen('selection-add-to-album');
-  await page.getByRole('button', {name: 'Close'}).tap();
+  await tapButton(page, 'New album');
+  await captureScreen('selection-new-album');
+  await tapButton(page, 'Close');
 
-  await page.getByRole('button', {name: 'Delete'}).tap();
+  await tapButton(page, 'Delete');
   await captureScreen('selection-delete-android');
-  await page.getByRole('button', {name: 'Close'}).tap();
+  await tapButton(page, 'Close');
 
-  await page.getByRole('button', {name: 'Share'}).tap();
+  await tapButton(page, 'Share');
   await page.getByRole('progressbar').waitFor();
   await captureScreen('selection-share');
+});
+
+test('adding to an album with limited access', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/library', {
+    permissionStatus: 'limited',
+    stalledCalls: 'addAssetsToAlbum',
+  });
+  await tapButton(page, 'Select');
+  await page
+    .getByRole('button', {name: /^Select ./})
+    .last()
+    .tap();
+  await tapButton(page, 'Add to album');
+  await captureScreen('selection-add-limited');
+
+  await tapButton(page, 'Allow full access');
+  await tapButton(page, 'Allow Full Access');
+  await tapButton(page, /^India/);
+  await captureScreen('selection-adding');
 });

@@ -24,6 +24,13 @@ describe('albumStore', () => {
     const addition = await getState().addAssets('trip', ['a', 'b', 'c']);
 
     expect(addition).toEqual({addedCount: 2, skippedCount: 1});
+  });
+
+  it('updates the membership after an addition', async () => {
+    const {getState} = await startAlbums();
+
+    await getState().addAssets('trip', ['b', 'c']);
+
     expect(getState().membershipsByAlbumId.trip.assetIds).toEqual([
       'a',
       'b',
@@ -45,6 +52,18 @@ describe('albumStore', () => {
     device.showPrompt.mockResolvedValue('Deny');
 
     expect(await getState().addAssets('trip', ['b'])).toBeNull();
+  });
+
+  it('lists a created album whose directory limited access hides on Android', async () => {
+    const {getState} = await startAlbums({
+      platform: 'android',
+      permissionStatus: 'limited',
+      limitedAssetIds: ['b'],
+    });
+
+    await getState().createAlbum('Trip');
+
+    expect(getState().albums).toMatchObject([{title: 'Trip', assetCount: 0}]);
   });
 
   it('updates a count when a member is deleted elsewhere', async () => {

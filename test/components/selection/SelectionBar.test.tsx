@@ -1,4 +1,4 @@
-import {fireEvent, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
 
 import {createRawAsset} from '@/test/support/createAsset';
 import {advanceTime, pressButton, renderApp} from '@/test/support/renderApp';
@@ -18,6 +18,21 @@ async function selectAssets(assetIds, options) {
   }
   return device;
 }
+
+describe('a selection that is deleted elsewhere', () => {
+  it.each(['Add to album', 'Delete'])(
+    'closes the %p sheet',
+    async buttonName => {
+      const device = await selectAssets(['b'], {platform: 'android'});
+      await pressButton(buttonName);
+
+      await act(() => device.mediaStore.removeRecords(['b']));
+      await advanceTime(1_000);
+
+      expect(screen.queryByRole('button', {name: 'Close'})).toBeNull();
+    },
+  );
+});
 
 describe('Add to album', () => {
   it('says how many members were skipped', async () => {
@@ -54,8 +69,50 @@ describe('Add to album', () => {
     await pressButton('Add to album');
 
     expect(
-      await screen.findByText('Albums are folders here, so this moves 1 item.'),
+      await screen.findByText(
+        'Albums are folders here, so adding moves the files.',
+      ),
     ).toBeOnTheScreen();
+  });
+
+  it('shows that an addition is pending', async () => {
+    await selectAssets(['b'], {stalledCalls: ['addAssetsToAlbum']});
+
+    await pressButton('Add to album');
+    await pressButton('Trip, 1 item');
+
+    expect(await screen.findByText('Adding 1 item…')).toBeOnTheScreen();
+  });
+
+  it('keeps the tab bar from a second tap while the sheet closes', async () => {
+    await selectAssets(['b']);
+    await pressButton('Add to album');
+
+    await pressButton('Trip, 1 item');
+    await advanceTime(100);
+
+    expect(screen.queryByRole('tab')).toBeNull();
+  });
+
+  it('ends the selection once the sheet has closed', async () => {
+    await selectAssets(['b']);
+    await pressButton('Add to album');
+
+    await pressButton('Trip, 1 item');
+
+    expect(await screen.findByRole('tab', {name: 'Library'})).toBeSelected();
+  });
+
+  it('keeps the selection when limited access becomes full access', async () => {
+    const device = await selectAssets(['b'], {permissionStatus: 'limited'});
+    await pressButton('Add to album');
+    device.state.setState({stalledCalls: ['listNewestAssets']});
+
+    await pressButton('Allow full access');
+    await act(() => device.state.setState({stalledCalls: []}));
+    await pressButton('Trip, 1 item');
+
+    expect(await screen.findByText('Added 1 item to “Trip”')).toBeOnTheScreen();
   });
 
   it('reports a failure', async () => {

@@ -29,15 +29,29 @@ describe('getDragSelection', () => {
 
 describe('pruneSelection', () => {
   it('drops the ids that are not among the assets', () => {
-    const selectedIds = pruneSelection(new Set(['a0', 'a1']), ASSETS.slice(1));
+    const selectedIds = pruneSelection(
+      new Set(['a0', 'a1']),
+      ASSETS.slice(1),
+      () => false,
+    );
 
     expect(selectedIds).toEqual(new Set(['a1']));
+  });
+
+  it('keeps the id of an asset that is still loading', () => {
+    const selectedIds = pruneSelection(
+      new Set(['a0', 'a1']),
+      [],
+      assetId => assetId === 'a0',
+    );
+
+    expect(selectedIds).toEqual(new Set(['a0']));
   });
 
   it('returns the same set when nothing is dropped', () => {
     const selectedIds = new Set(['a0']);
 
-    expect(pruneSelection(selectedIds, ASSETS)).toBe(selectedIds);
+    expect(pruneSelection(selectedIds, ASSETS, () => false)).toBe(selectedIds);
   });
 });
 
