@@ -4,11 +4,15 @@ import {type DayKey, getCalendarDate} from '@/domain/dayKey';
 import {formatDay} from '@/utils/dateFormat';
 import {formatDuration, formatNumber} from '@/utils/numberFormat';
 
-/** "Today", "Yesterday", "June 26", or in another year "June 26, 2025". */
+/**
+ * "Today", "Yesterday", "June 26", or in another year "June 26, 2025", which
+ * `isCompact` abbreviates to "Jun 26, 2025".
+ */
 export function formatDayTitle(
   dayKey: DayKey,
   todayKey: DayKey,
   locale: string,
+  {isCompact}: {isCompact: boolean},
 ): string {
   if (dayKey === todayKey) {
     return 'Today';
@@ -16,9 +20,10 @@ export function formatDayTitle(
   if (dayKey === todayKey - 1) {
     return 'Yesterday';
   }
-  const isThisYear =
-    getCalendarDate(dayKey).year === getCalendarDate(todayKey).year;
-  return formatDay(dayKey, isThisYear ? 'monthDay' : 'long', locale);
+  if (getCalendarDate(dayKey).year === getCalendarDate(todayKey).year) {
+    return formatDay(dayKey, 'monthDay', locale);
+  }
+  return formatDay(dayKey, isCompact ? 'medium' : 'long', locale);
 }
 
 /** "’26", "Jun" or "26". */

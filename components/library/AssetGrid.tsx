@@ -27,16 +27,12 @@ import {ThumbnailRow} from '@/components/library/ThumbnailRow';
 import {GRID_GAP, SPACING} from '@/constants/theme';
 import type {AssetScope} from '@/domain/assetScope';
 import {getDayKey} from '@/domain/dayKey';
-import {
-  buildGridLayout,
-  DAY_HEADER_HEIGHT,
-  getRowAssets,
-} from '@/domain/grid/gridLayout';
+import {buildGridLayout, getRowAssets} from '@/domain/grid/gridLayout';
 import {type GridRow, isHeaderRow} from '@/domain/grid/gridRows';
-import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
 import {useDragSelection} from '@/hooks/library/useDragSelection';
 import {useGridAnchor} from '@/hooks/library/useGridAnchor';
 import {useGridColumns} from '@/hooks/library/useGridColumns';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useGridPinch} from '@/hooks/library/useGridPinch';
 import {useGridViewport} from '@/hooks/library/useGridViewport';
 import {useOpenAsset} from '@/hooks/library/useOpenAsset';
@@ -68,7 +64,8 @@ export function AssetGrid({
   const {assets, loadStatus} = useScopeAssets(scope);
   const isLoading = loadStatus === 'loading';
   const {columnCount, cellSize} = useGridColumns();
-  const layout = buildGridLayout(assets, columnCount, cellSize);
+  const {headerHeight, yearColumnWidth} = useGridMetrics();
+  const layout = buildGridLayout(assets, {columnCount, cellSize, headerHeight});
   const [dateIndexStore] = useState(createDateIndexStore);
   const scrollOffset = useSharedValue(0);
   const bottomPadding = bottomInset + SPACING.sm;
@@ -110,7 +107,7 @@ export function AssetGrid({
 
   function renderRow({item: row}: ListRenderItemInfo<GridRow>): ReactElement {
     return isHeaderRow(row) ? (
-      <DeferredRow height={DAY_HEADER_HEIGHT}>
+      <DeferredRow height={headerHeight}>
         <DayHeader
           dayKey={row.dayKey}
           assets={assets.slice(row.startIndex, row.endIndex)}
@@ -136,7 +133,7 @@ export function AssetGrid({
         ref={containerRef}
         onLayout={measureContainer}
         onTouchStart={() => dateIndexStore.getState().collapseIndex()}
-        style={styles.list}
+        style={[styles.container, {marginLeft: yearColumnWidth}]}
       >
         <PinchTransformContext value={pinchTransform}>
           <RowDeferralContext value={shouldDeferRows}>
@@ -172,7 +169,4 @@ export function AssetGrid({
   );
 }
 
-const styles = StyleSheet.create({
-  container: {flex: 1},
-  list: {flex: 1, marginLeft: INDEX_COLUMN_WIDTH},
-});
+const styles = StyleSheet.create({container: {flex: 1}});

@@ -4,20 +4,10 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 
 import {AppPressable} from '@/components/common/AppPressable';
 import {AppText} from '@/components/common/AppText';
-import {
-  DURATION_MS,
-  MIN_TOUCH_TARGET,
-  RADIUS,
-  SHADOW,
-  SPACING,
-} from '@/constants/theme';
+import {DURATION_MS, RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import type {DayKey} from '@/domain/dayKey';
-import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
-import {
-  getActiveLabelY,
-  INDEX_COLUMN_PITCH,
-  type IndexColumn,
-} from '@/domain/grid/indexColumns';
+import {getCalloutFrame, type IndexColumn} from '@/domain/grid/indexColumns';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
@@ -25,6 +15,7 @@ import {formatDay} from '@/utils/dateFormat';
 type DateCalloutProps = {
   dayKey: DayKey;
   column: IndexColumn;
+  indexHeight: number;
   onPress: () => void;
 };
 
@@ -32,32 +23,24 @@ type DateCalloutProps = {
 export function DateCallout({
   dayKey,
   column,
+  indexHeight,
   onPress,
 }: DateCalloutProps): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
-  const left = column.left + INDEX_COLUMN_PITCH + SPACING.xs;
-  // The sticky day header stays uncovered.
-  const top = Math.max(
-    getActiveLabelY(column) - MIN_TOUCH_TARGET / 2,
-    DAY_HEADER_HEIGHT,
-  );
+  const frame = getCalloutFrame(column, indexHeight, useGridMetrics());
 
   return (
     <AppPressable
       aria-label="Choose a month or day"
       onPress={onPress}
-      style={[styles.touchTarget, {left, top}]}
+      style={[styles.touchTarget, frame]}
     >
       <Animated.View
         entering={FadeIn.duration(DURATION_MS.short)}
         style={[styles.surface, {backgroundColor: colors.buttonBackground}]}
       >
-        <AppText
-          variant="control"
-          color="buttonLabel"
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="control" color="buttonLabel">
           {formatDay(dayKey, 'medium', locale)}
         </AppText>
       </Animated.View>
@@ -66,11 +49,7 @@ export function DateCallout({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: {
-    position: 'absolute',
-    height: MIN_TOUCH_TARGET,
-    justifyContent: 'center',
-  },
+  touchTarget: {position: 'absolute', justifyContent: 'center'},
   surface: {
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,

@@ -16,6 +16,8 @@ import {
   findSectionIndexAt,
 } from '@/domain/grid/indexColumns';
 import {useDateIndexGesture} from '@/hooks/library/useDateIndexGesture';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
+import {useIsGridCompact} from '@/hooks/library/useIsGridCompact';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useServices} from '@/hooks/useServices';
 import type {DateIndexStore} from '@/store/dateIndexStore';
@@ -47,6 +49,8 @@ export function DateIndex({
   onJump,
 }: DateIndexProps): ReactNode {
   const {haptics} = useServices();
+  const metrics = useGridMetrics();
+  const isCompact = useIsGridCompact();
   const {size, onLayout} = useLayoutSize();
   const mode = useStore(dateIndexStore, state => state.mode);
   const sectionIndex = useStore(dateIndexStore, state =>
@@ -55,8 +59,10 @@ export function DateIndex({
   const {expandIndex, releaseIndex, collapseIndex} = dateIndexStore.getState();
   const {dayKey} = sections[sectionIndex];
   const columns =
-    size && buildIndexColumns(sections, sectionIndex, size.height);
+    size && buildIndexColumns(sections, sectionIndex, size.height, metrics);
   const isExpanded = mode === 'expanded';
+  // A compact grid has no room beside the days; its sticky header has the date.
+  const hasCallout = mode === 'scrolling' || (isExpanded && !isCompact);
 
   useEffect(() => collapseIndex, [collapseIndex]);
 
@@ -79,7 +85,7 @@ export function DateIndex({
     const state = dateIndexStore.getState();
     const activeIndex = findActiveSectionIndex(sections, state.dayKey);
     const pickedIndex = findSectionIndexAt(
-      buildIndexColumns(sections, activeIndex, size.height),
+      buildIndexColumns(sections, activeIndex, size.height, metrics),
       point,
     );
     if (pickedIndex !== activeIndex || state.mode !== 'expanded') {
@@ -118,10 +124,11 @@ export function DateIndex({
           )}
         </View>
       </GestureDetector>
-      {columns && mode !== 'idle' && (
+      {columns && hasCallout && (
         <DateCallout
           dayKey={dayKey}
           column={isExpanded ? columns.day : columns.year}
+          indexHeight={size.height}
           onPress={showColumns}
         />
       )}

@@ -2,8 +2,8 @@ import type {ReactNode} from 'react';
 import {type AccessibilityActionEvent, StyleSheet, View} from 'react-native';
 
 import type {DaySection} from '@/domain/daySections';
-import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
 import {findAdjacentSectionIndex} from '@/domain/grid/indexEntries';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
@@ -50,6 +50,7 @@ export function DateSlider({
 }: DateSliderProps): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
+  const {yearColumnWidth} = useGridMetrics();
 
   function stepDate(event: AccessibilityActionEvent): void {
     const step = STEPS.find(({name}) => name === event.nativeEvent.actionName);
@@ -77,13 +78,14 @@ export function DateSlider({
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={stepDate}
       // On Android, gestures pass through a view that has no background.
-      style={[styles.slider, {backgroundColor: colors.screenBackground}]}
+      style={[
+        styles.slider,
+        {width: yearColumnWidth, backgroundColor: colors.screenBackground},
+      ]}
     >
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  slider: {flex: 1, width: INDEX_COLUMN_WIDTH},
-});
+const styles = StyleSheet.create({slider: {flex: 1}});

@@ -2,18 +2,17 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {AppPressable} from '@/components/common/AppPressable';
 import {AppText} from '@/components/common/AppText';
-import {DayTitle, MAX_HEADER_FONT_SCALE} from '@/components/library/DayTitle';
+import {DaySelectionButton} from '@/components/library/DaySelectionButton';
+import {DayTitle} from '@/components/library/DayTitle';
 import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import type {DayKey} from '@/domain/dayKey';
-import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
 import {useTheme} from '@/hooks/useTheme';
 import type {SelectionStore} from '@/store/selectionStore';
-import {formatDay} from '@/utils/dateFormat';
 import {formatCount, formatNumber} from '@/utils/numberFormat';
 
 type DayHeaderProps = {
@@ -33,11 +32,11 @@ export function DayHeader({
   const {haptics} = useServices();
   const {colors} = useTheme();
   const locale = useLocale();
+  const {headerHeight} = useGridMetrics();
   const isSelecting = useStore(selectionStore, state => state.isSelecting);
   const isDaySelected = useStore(selectionStore, state =>
     assets.every(asset => state.selectedIds.has(asset.id)),
   );
-  const actionLabel = isDaySelected ? 'Deselect' : 'Select';
 
   function toggleDay(): void {
     haptics.playHaptic('selection');
@@ -45,45 +44,35 @@ export function DayHeader({
   }
 
   return (
-    <View style={[styles.header, {backgroundColor: colors.screenBackground}]}>
-      <DayTitle dayKey={dayKey} />
+    <View
+      style={[
+        styles.header,
+        {height: headerHeight, backgroundColor: colors.screenBackground},
+      ]}
+    >
+      <DayTitle dayKey={dayKey} height={headerHeight} />
       {!isPartial && !isSelecting && (
         <AppText
           aria-label={formatCount(assets.length, 'item', locale)}
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-          style={styles.trailingText}
+          style={styles.count}
         >
           {formatNumber(assets.length, locale)}
         </AppText>
       )}
       {!isPartial && isSelecting && (
-        <AppPressable
-          aria-label={`${actionLabel} ${formatDay(dayKey, 'long', locale)}`}
+        <DaySelectionButton
+          dayKey={dayKey}
+          isDaySelected={isDaySelected}
           onPress={toggleDay}
-          style={styles.button}
-        >
-          <AppText
-            variant="captionStrong"
-            color="accent"
-            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-            style={styles.trailingText}
-          >
-            {actionLabel}
-          </AppText>
-        </AppPressable>
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    height: DAY_HEADER_HEIGHT,
-  },
-  button: {alignSelf: 'stretch', justifyContent: 'center'},
-  trailingText: {paddingHorizontal: SPACING.lg},
+  header: {flexDirection: 'row', alignItems: 'center'},
+  count: {marginLeft: SPACING.sm, marginRight: SPACING.lg},
 });

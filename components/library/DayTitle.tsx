@@ -5,39 +5,33 @@ import {useStore} from 'zustand';
 import {AppText} from '@/components/common/AppText';
 import {SPACING} from '@/constants/theme';
 import type {DayKey} from '@/domain/dayKey';
-import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
+import {useIsGridCompact} from '@/hooks/library/useIsGridCompact';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
 import {formatDay} from '@/utils/dateFormat';
 import {formatDayTitle} from '@/utils/gridLabels';
 
-/** The largest text that fits the fixed height of a day header. */
-export const MAX_HEADER_FONT_SCALE = 1.6;
+type DayTitleProps = {dayKey: DayKey; height: number};
 
-export function DayTitle({dayKey}: {dayKey: DayKey}): ReactNode {
+export function DayTitle({dayKey, height}: DayTitleProps): ReactNode {
   const {deviceStore} = useStores();
   const locale = useLocale();
+  const isCompact = useIsGridCompact();
   const todayKey = useStore(deviceStore, state => state.todayKey);
 
   return (
-    <View style={styles.container}>
-      <View style={styles.date}>
+    <View style={[styles.container, {height}]}>
+      <View style={[styles.date, {height}]}>
         <AppText
           role="heading"
           variant="bodyStrong"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
-          {formatDayTitle(dayKey, todayKey, locale)}
+          {formatDayTitle(dayKey, todayKey, locale, {isCompact})}
         </AppText>
       </View>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
-        style={styles.weekday}
-      >
+      <AppText variant="caption" color="textSecondary" style={styles.weekday}>
         {formatDay(dayKey, 'weekday', locale)}
       </AppText>
     </View>
@@ -52,10 +46,9 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.sm,
-    height: DAY_HEADER_HEIGHT,
     overflow: 'hidden',
   },
-  date: {maxWidth: '100%', height: DAY_HEADER_HEIGHT, justifyContent: 'center'},
+  date: {maxWidth: '100%', justifyContent: 'center'},
   // The top margin aligns the baseline with the date's.
   weekday: {marginTop: 1},
 });

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {type ComponentRef, type ReactNode, useRef} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Chip} from '@/components/common/Chip';
-import {SCREEN_MARGIN} from '@/constants/theme';
+import {MIN_TOUCH_TARGET, SCREEN_MARGIN} from '@/constants/theme';
 import type {AssetScope} from '@/domain/assetScope';
 import {MEDIA_FILTERS, type MediaFilter} from '@/domain/mediaFilter';
 import {useRemoveDayFilter} from '@/hooks/library/useRemoveDayFilter';
@@ -24,6 +24,7 @@ export function FilterChips({
   const {haptics, photoLibrary} = useServices();
   const locale = useLocale();
   const removeDayFilter = useRemoveDayFilter(scope.mediaFilter);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const dayKey = scope.kind === 'day' ? scope.dayKey : null;
   const mediaFilters = MEDIA_FILTERS.filter(
     mediaFilter => mediaFilter !== 'live' || photoLibrary.hasLivePhotos,
@@ -34,8 +35,19 @@ export function FilterChips({
     onFilterChange(mediaFilter);
   }
 
+  /** The chip of a stored filter can lie beyond the edge of the window. */
+  function scrollToActiveChip(mediaFilter: MediaFilter, chipX: number): void {
+    if (mediaFilter === scope.mediaFilter && mediaFilter !== 'all') {
+      scrollViewRef.current?.scrollTo({
+        x: chipX - MIN_TOUCH_TARGET,
+        animated: false,
+      });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       // Resets the scroll offset, so that a new date chip is in view.
       key={dayKey}
       horizontal
@@ -55,12 +67,18 @@ export function FilterChips({
         />
       )}
       {mediaFilters.map(mediaFilter => (
-        <Chip
+        <View
           key={mediaFilter}
-          label={MEDIA_FILTER_LABELS[mediaFilter]}
-          isSelected={mediaFilter === scope.mediaFilter}
-          onPress={() => selectFilter(mediaFilter)}
-        />
+          onLayout={event =>
+            scrollToActiveChip(mediaFilter, event.nativeEvent.layout.x)
+          }
+        >
+          <Chip
+            label={MEDIA_FILTER_LABELS[mediaFilter]}
+            isSelected={mediaFilter === scope.mediaFilter}
+            onPress={() => selectFilter(mediaFilter)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

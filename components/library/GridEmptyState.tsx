@@ -6,9 +6,11 @@ import Video from 'lucide-react-native/icons/video';
 import type {ReactNode} from 'react';
 
 import {EmptyState} from '@/components/common/EmptyState';
+import {LimitedAccessEmptyState} from '@/components/permission/LimitedAccessEmptyState';
 import type {AssetScope} from '@/domain/assetScope';
 import {useRemoveDayFilter} from '@/hooks/library/useRemoveDayFilter';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 
 type GridEmptyStateProps = {scope: AssetScope; onClearFilter: () => void};
 
@@ -24,6 +26,7 @@ export function GridEmptyState({
   onClearFilter,
 }: GridEmptyStateProps): ReactNode {
   const {openLibrary, openImport} = useAssetNavigation();
+  const {permissionStatus} = usePhotoAccess();
   const removeDayFilter = useRemoveDayFilter(scope.mediaFilter);
 
   if (scope.mediaFilter !== 'all') {
@@ -39,6 +42,9 @@ export function GridEmptyState({
   switch (scope.kind) {
     case 'library':
     case 'latest':
+      if (permissionStatus === 'limited') {
+        return <LimitedAccessEmptyState />;
+      }
       return (
         <EmptyState
           icon={Images}

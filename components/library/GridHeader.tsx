@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -5,10 +6,12 @@ import {useStore} from 'zustand';
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {CHEVRON_LAYOUT_WIDTH} from '@/components/common/ChevronButton';
+import {IconButton} from '@/components/common/IconButton';
 import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {ColumnCountButton} from '@/components/library/ColumnCountButton';
 import {MIN_TOUCH_TARGET, SPACING} from '@/constants/theme';
 import {useGoBack} from '@/hooks/useGoBack';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import type {SelectionStore} from '@/store/selectionStore';
@@ -36,11 +39,21 @@ export function GridHeader({
   const locale = useLocale();
   const goBack = useGoBack();
   const {isWide} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   // With a date chip, the chips are too wide to fit beside the title.
   const hasInlineChips = isWide && !hasDateChip;
   const {isSelecting, selectedIds, startSelection, endSelection} =
     useStore(selectionStore);
   const selectionTitle = `${formatNumber(selectedIds.size, locale)} selected`;
+  const subtitleText = subtitle !== null && (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      style={hasLargeText ? styles.inlineSubtitle : styles.subtitle}
+    >
+      {subtitle}
+    </AppText>
+  );
 
   return (
     <>
@@ -50,10 +63,14 @@ export function GridHeader({
           hasBackButton ? {label: 'Back', onPress: goBack} : undefined
         }
       >
+        {hasLargeText && subtitleText}
         {hasInlineChips && (
           <View style={styles.inlineChips}>{filterChips}</View>
         )}
-        {isSelecting && (
+        {isSelecting && hasLargeText && (
+          <IconButton label="Cancel" icon={X} onPress={endSelection} />
+        )}
+        {isSelecting && !hasLargeText && (
           <Button
             label="Cancel"
             variant="tinted"
@@ -73,15 +90,7 @@ export function GridHeader({
           </>
         )}
       </ScreenHeader>
-      {subtitle !== null && (
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          style={styles.subtitle}
-        >
-          {subtitle}
-        </AppText>
-      )}
+      {!hasLargeText && subtitleText}
       {!hasInlineChips && filterChips}
     </>
   );
@@ -89,6 +98,8 @@ export function GridHeader({
 
 const styles = StyleSheet.create({
   inlineChips: {maxWidth: '56%'},
+  // With large text, ScreenHeader has a second row for its children.
+  inlineSubtitle: {flex: 1, marginLeft: CHEVRON_LAYOUT_WIDTH},
   subtitle: {
     marginTop: -SPACING.sm,
     marginBottom: 2,

@@ -4,22 +4,23 @@ import {StyleSheet, View} from 'react-native';
 
 import {Skeleton} from '@/components/common/Skeleton';
 import {GRID_GAP, RADIUS} from '@/constants/theme';
-import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
-import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
 import {useGridColumns} from '@/hooks/library/useGridColumns';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 const SECTION_ROW_COUNT = 2;
-const TITLE_HEIGHT = 14;
-const TITLE_MARGIN = (DAY_HEADER_HEIGHT - TITLE_HEIGHT) / 2;
+const TITLE_MARGIN = 15;
 
 /** The placeholder for one day that is not loaded yet. */
 export function SkeletonSection(): ReactNode {
   const {columnCount, cellSize} = useGridColumns();
+  const {headerHeight} = useGridMetrics();
 
   return (
     <View>
-      <Skeleton style={styles.title} />
+      <Skeleton
+        style={[styles.title, {height: headerHeight - 2 * TITLE_MARGIN}]}
+      />
       {range(SECTION_ROW_COUNT).map(rowIndex => (
         <View key={rowIndex} style={styles.row}>
           {range(columnCount).map(columnIndex => (
@@ -34,7 +35,8 @@ export function SkeletonSection(): ReactNode {
 export function GridSkeleton(): ReactNode {
   const {height} = useWindowLayout();
   const {cellSize} = useGridColumns();
-  const sectionHeight = DAY_HEADER_HEIGHT + SECTION_ROW_COUNT * cellSize.height;
+  const {headerHeight, yearColumnWidth} = useGridMetrics();
+  const sectionHeight = headerHeight + SECTION_ROW_COUNT * cellSize.height;
 
   return (
     <View
@@ -43,7 +45,7 @@ export function GridSkeleton(): ReactNode {
       aria-label="Loading photos"
       style={styles.container}
     >
-      <View style={styles.dateIndex}>
+      <View style={[styles.dateIndex, {width: yearColumnWidth}]}>
         <Skeleton style={styles.track} />
       </View>
       <View>
@@ -57,7 +59,7 @@ export function GridSkeleton(): ReactNode {
 
 const styles = StyleSheet.create({
   container: {flex: 1, flexDirection: 'row', overflow: 'hidden'},
-  dateIndex: {width: INDEX_COLUMN_WIDTH, alignItems: 'center'},
+  dateIndex: {alignItems: 'center'},
   track: {
     flex: 1,
     width: 3,
@@ -66,7 +68,6 @@ const styles = StyleSheet.create({
   },
   title: {
     width: 120,
-    height: TITLE_HEIGHT,
     marginVertical: TITLE_MARGIN,
     borderRadius: RADIUS.round,
   },

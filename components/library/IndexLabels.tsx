@@ -9,20 +9,21 @@ import {
   type IndexColumn,
   isLabelVisible,
 } from '@/domain/grid/indexColumns';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatIndexLabel} from '@/utils/gridLabels';
-
-export const INDEX_LABEL_HEIGHT = 22;
 
 type IndexLabelsProps = {column: IndexColumn; sections: readonly DaySection[]};
 
 export function IndexLabels({column, sections}: IndexLabelsProps): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
+  const metrics = useGridMetrics();
+  const height = metrics.indexLabelHeight;
 
   return column.entries.map((entry, entryIndex) => {
-    if (!isLabelVisible(column, entryIndex)) {
+    if (!isLabelVisible(column, entryIndex, metrics)) {
       return null;
     }
     const isActive = entryIndex === column.activeEntryIndex;
@@ -32,7 +33,7 @@ export function IndexLabels({column, sections}: IndexLabelsProps): ReactNode {
         key={entryIndex}
         style={[
           styles.label,
-          {top: getLabelOffset(column, entryIndex) - INDEX_LABEL_HEIGHT / 2},
+          {top: getLabelOffset(column, entryIndex) - height / 2, height},
           isActive && {backgroundColor: colors.accent},
         ]}
       >
@@ -41,7 +42,6 @@ export function IndexLabels({column, sections}: IndexLabelsProps): ReactNode {
           color={isActive ? 'buttonLabel' : 'textSecondary'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
         >
           {formatIndexLabel(dayKey, column.level, locale)}
         </AppText>
@@ -55,7 +55,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 5,
     right: 5,
-    height: INDEX_LABEL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,

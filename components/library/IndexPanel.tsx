@@ -5,12 +5,7 @@ import Animated, {FadeIn} from 'react-native-reanimated';
 import {IndexLabels} from '@/components/library/IndexLabels';
 import {DURATION_MS, RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import type {DaySection} from '@/domain/daySections';
-import {
-  getColumnHeight,
-  INDEX_COLUMN_PITCH,
-  INDEX_COLUMN_WIDTH,
-  type IndexColumns,
-} from '@/domain/grid/indexColumns';
+import {INDEX_COLUMN_GAP, type IndexColumns} from '@/domain/grid/indexColumns';
 import {useTheme} from '@/hooks/useTheme';
 
 type IndexPanelProps = {columns: IndexColumns; sections: readonly DaySection[]};
@@ -21,7 +16,7 @@ const VERTICAL_PADDING = SPACING.xs;
 export function IndexPanel({columns, sections}: IndexPanelProps): ReactNode {
   const {colors} = useTheme();
   const {month, day} = columns;
-  const contentTop = Math.min(month.top, day.top);
+  const contentTop = Math.min(month.frame.y, day.frame.y);
 
   return (
     <Animated.View
@@ -30,7 +25,7 @@ export function IndexPanel({columns, sections}: IndexPanelProps): ReactNode {
       style={[
         styles.panel,
         {
-          left: month.left,
+          left: month.frame.x,
           top: contentTop - VERTICAL_PADDING,
           backgroundColor: colors.cardBackground,
         },
@@ -42,9 +37,9 @@ export function IndexPanel({columns, sections}: IndexPanelProps): ReactNode {
           key={column.level}
           testID={`date-index-${column.level}`}
           style={{
-            width: INDEX_COLUMN_WIDTH,
-            height: getColumnHeight(column),
-            marginTop: column.top - contentTop,
+            width: column.frame.width,
+            height: column.frame.height,
+            marginTop: column.frame.y - contentTop,
           }}
         >
           <IndexLabels column={column} sections={sections} />
@@ -58,8 +53,7 @@ const styles = StyleSheet.create({
   panel: {
     position: 'absolute',
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    width: INDEX_COLUMN_PITCH + INDEX_COLUMN_WIDTH,
+    gap: INDEX_COLUMN_GAP,
     paddingVertical: VERTICAL_PADDING,
     borderRadius: RADIUS.card,
     boxShadow: SHADOW.floating,

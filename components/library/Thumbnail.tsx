@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import {AssetImage} from '@/components/common/AssetImage';
+import {CoverImage} from '@/components/common/CoverImage';
 import {SelectionMark} from '@/components/library/SelectionMark';
 import {ThumbnailBadges} from '@/components/library/ThumbnailBadges';
 import {PeekPressable} from '@/components/peek/PeekPressable';
@@ -12,6 +13,7 @@ import type {Size} from '@/domain/geometry';
 import {useIsCloudOnly} from '@/hooks/useIsCloudOnly';
 import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
+import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
 import type {SelectionStore} from '@/store/selectionStore';
 import {formatAssetLabel} from '@/utils/assetLabels';
@@ -36,9 +38,15 @@ export function Thumbnail({
   onOpen,
 }: ThumbnailProps): ReactNode {
   const {haptics} = useServices();
+  const {deviceStore} = useStores();
   const {colors} = useTheme();
   const locale = useLocale();
   const isCloudOnly = useIsCloudOnly(asset.id);
+  // PhotoKit may need a download for a cell of more than 256 pixels.
+  const isDownloadBlocked = useStore(
+    deviceStore,
+    state => isCloudOnly && !state.isOnline,
+  );
   const isSelected = useStore(selectionStore, state =>
     state.selectedIds.has(asset.id),
   );
@@ -58,11 +66,14 @@ export function Thumbnail({
       onPress={isSelecting ? toggleSelection : () => onOpen(asset)}
       style={[styles.cell, size, {backgroundColor: colors.emptyCellBackground}]}
     >
-      <AssetImage asset={asset} style={StyleSheet.absoluteFill} />
+      {isDownloadBlocked ? (
+        <CoverImage asset={asset} />
+      ) : (
+        <AssetImage asset={asset} style={StyleSheet.absoluteFill} />
+      )}
       <ThumbnailBadges
         asset={asset}
-        // The selection mark takes the corner of the cloud badge.
-        hasCloudBadge={isCloudOnly && !isSelecting}
+        hasCloudBadge={isCloudOnly}
         isCompact={isCompact}
       />
       {isSelecting && (

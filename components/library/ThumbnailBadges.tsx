@@ -4,54 +4,61 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import Heart from 'lucide-react-native/icons/heart';
 import Play from 'lucide-react-native/icons/play';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {RADIUS, SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDuration} from '@/utils/numberFormat';
 
 type BadgeProps = {
   icon: LucideIcon;
-  corner: 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
   isCompact: boolean;
   isIconFilled?: boolean;
-  /** Left out of a compact badge. */
+  /** Omitted from a compact badge. As large text, it replaces the icon. */
   label?: string;
+  style?: StyleProp<ViewStyle>;
 };
 
 function Badge({
   icon,
-  corner,
   isCompact,
   isIconFilled,
   label,
+  style,
 }: BadgeProps): ReactNode {
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
+  const hasLabel = label !== undefined && !isCompact;
+  const hasIcon = !hasLabel || !hasLargeText;
 
   return (
     <View
       style={[
         styles.badge,
         isCompact && styles.compactBadge,
-        styles[corner],
         {backgroundColor: colors.mediaOverlay},
+        style,
       ]}
     >
-      <Icon
-        icon={icon}
-        size={isCompact ? 8 : 12}
-        color="textOnMedia"
-        strokeWidth={isIconFilled ? 0 : 2.5}
-        isFilled={isIconFilled}
-      />
-      {label !== undefined && !isCompact && (
+      {hasIcon && (
+        <Icon
+          icon={icon}
+          size={isCompact ? 8 : 12}
+          color="textOnMedia"
+          strokeWidth={isIconFilled ? 0 : 2.5}
+          isFilled={isIconFilled}
+        />
+      )}
+      {hasLabel && (
         <AppText
           variant="labelStrong"
           color="textOnMedia"
-          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           style={styles.label}
         >
           {label}
@@ -67,54 +74,67 @@ type ThumbnailBadgesProps = {
   isCompact: boolean;
 };
 
+/** Leaves the top right corner to the selection mark. */
 export function ThumbnailBadges({
   asset,
   hasCloudBadge,
   isCompact,
 }: ThumbnailBadgesProps): ReactNode {
+  const isLive = asset.mediaType === 'live';
+  const isVideo = asset.mediaType === 'video';
+  const rowStyle = [styles.row, isCompact && styles.compactRow];
+
   return (
     <>
-      {asset.mediaType === 'live' && (
-        <Badge icon={CircleDotDashed} corner="topLeft" isCompact={isCompact} />
+      {(isLive || hasCloudBadge) && (
+        <View style={[rowStyle, styles.topRow]}>
+          {isLive && <Badge icon={CircleDotDashed} isCompact={isCompact} />}
+          {hasCloudBadge && <Badge icon={Cloud} isCompact={isCompact} />}
+        </View>
       )}
-      {hasCloudBadge && (
-        <Badge icon={Cloud} corner="topRight" isCompact={isCompact} />
-      )}
-      {asset.isFavorite && (
-        <Badge
-          icon={Heart}
-          corner="bottomLeft"
-          isCompact={isCompact}
-          isIconFilled
-        />
-      )}
-      {asset.mediaType === 'video' && (
-        <Badge
-          icon={Play}
-          corner="bottomRight"
-          isCompact={isCompact}
-          isIconFilled
-          label={formatDuration(asset.durationMs)}
-        />
+      {(isVideo || asset.isFavorite) && (
+        <View style={[rowStyle, styles.bottomRow]}>
+          {asset.isFavorite && (
+            <Badge icon={Heart} isCompact={isCompact} isIconFilled />
+          )}
+          {isVideo && (
+            <Badge
+              icon={Play}
+              isCompact={isCompact}
+              isIconFilled
+              label={formatDuration(asset.durationMs)}
+              style={styles.trailingBadge}
+            />
+          )}
+        </View>
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
+  row: {
     position: 'absolute',
+    left: 0,
+    right: 0,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: 2,
+    padding: SPACING.xs,
+  },
+  compactRow: {padding: 2},
+  topRow: {top: 0},
+  bottomRow: {bottom: 0},
+  badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    height: 20,
-    margin: SPACING.xs,
+    maxWidth: '100%',
+    minHeight: 20,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADIUS.round,
   },
-  compactBadge: {height: 12, margin: 2, paddingHorizontal: 2},
-  label: {marginHorizontal: 2, fontVariant: ['tabular-nums']},
-  topLeft: {top: 0, left: 0},
-  topRight: {top: 0, right: 0},
-  bottomLeft: {bottom: 0, left: 0},
-  bottomRight: {bottom: 0, right: 0},
+  compactBadge: {minHeight: 12, paddingHorizontal: 2},
+  trailingBadge: {marginLeft: 'auto'},
+  label: {flexShrink: 1, marginHorizontal: 2, fontVariant: ['tabular-nums']},
 });

@@ -1,33 +1,30 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {INDEX_LABEL_HEIGHT} from '@/components/library/IndexLabels';
 import {RADIUS} from '@/constants/theme';
-import {
-  getColumnHeight,
-  getLabelOffset,
-  type IndexColumn,
-} from '@/domain/grid/indexColumns';
+import {getLabelOffset, type IndexColumn} from '@/domain/grid/indexColumns';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useTheme} from '@/hooks/useTheme';
 
 type YearTracksProps = {column: IndexColumn; sectionIndex: number};
 
 const TRACK_WIDTH = 3;
-/** From the center of a label to the track beside it. */
-const TRACK_INSET = INDEX_LABEL_HEIGHT / 2 + 2;
+const LABEL_GAP = 2;
 
 /** The line below each year. The active one fills as its days scroll past. */
 export function YearTracks({column, sectionIndex}: YearTracksProps): ReactNode {
   const {colors} = useTheme();
+  const {indexLabelHeight} = useGridMetrics();
+  const trackInset = indexLabelHeight / 2 + LABEL_GAP;
   const {entries, activeEntryIndex} = column;
 
   return entries.map(({startIndex, endIndex}, entryIndex) => {
-    const top = getLabelOffset(column, entryIndex) + TRACK_INSET;
+    const top = getLabelOffset(column, entryIndex) + trackInset;
     const nextLabelOffset = Math.min(
       getLabelOffset(column, entryIndex + 1),
-      getColumnHeight(column),
+      column.frame.height,
     );
-    const height = nextLabelOffset - TRACK_INSET - top;
+    const height = nextLabelOffset - trackInset - top;
     if (height < TRACK_WIDTH) {
       return null;
     }

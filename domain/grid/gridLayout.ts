@@ -1,4 +1,4 @@
-import {GRID_GAP, MIN_TOUCH_TARGET} from '@/constants/theme';
+import {GRID_GAP} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import {findInsertionIndex} from '@/domain/assetOrder';
 import {findFirstIndex} from '@/domain/binarySearch';
@@ -11,15 +11,18 @@ import {
   isHeaderRow,
 } from '@/domain/grid/gridRows';
 
-export const DAY_HEADER_HEIGHT = MIN_TOUCH_TARGET;
-
-export type GridLayout = GridRows & {
-  /** Newest first; never empty. */
-  assets: readonly Asset[];
-  sections: readonly DaySection[];
+type GridDimensions = {
   columnCount: number;
   cellSize: Size;
+  headerHeight: number;
 };
+
+export type GridLayout = GridRows &
+  GridDimensions & {
+    /** Newest first; never empty. */
+    assets: readonly Asset[];
+    sections: readonly DaySection[];
+  };
 
 type GridCell = {rowIndex: number; x: number};
 
@@ -31,16 +34,14 @@ export function getCellSize(gridWidth: number, columnCount: number): Size {
 
 export function buildGridLayout(
   assets: readonly Asset[],
-  columnCount: number,
-  cellSize: Size,
+  dimensions: GridDimensions,
 ): GridLayout {
   const sections = getDaySections(assets);
   return {
-    ...buildGridRows(sections, columnCount),
+    ...buildGridRows(sections, dimensions.columnCount),
+    ...dimensions,
     assets,
     sections,
-    columnCount,
-    cellSize,
   };
 }
 
@@ -105,6 +106,7 @@ export function hasSameRowHeights(
 ): boolean {
   return (
     previous.cellSize.height === next.cellSize.height &&
+    previous.headerHeight === next.headerHeight &&
     previous.headerRowIndices.every(
       (rowIndex, index) => rowIndex === next.headerRowIndices[index],
     )

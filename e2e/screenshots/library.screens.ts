@@ -38,7 +38,7 @@ test('library', async ({page, openApp, touchscreen, captureScreen}) => {
 test('date index', async ({page, openApp, touchscreen, captureScreen}) => {
   await storeViewPrefs(page, {gridColumns: 10, wideGridColumns: 10});
   await openApp('/library', {assetCount: 100_000});
-  const yearLabel = getDateIndex(page).getByText(/^’/).nth(5);
+  const yearLabel = getDateIndex(page).getByText(/^’/).nth(3);
   const {x, y} = await getCenter(yearLabel);
 
   await touchscreen.startTouch({x, y: y - 40});
@@ -80,6 +80,12 @@ test('limited access', async ({page, openApp, captureScreen}) => {
   await openApp('/library', {permissionStatus: 'limited'});
   await getThumbnails(page).first().waitFor();
   await captureScreen('library-limited');
+
+  await page.evaluate(() =>
+    window.fakeDevice.mediaStore.changeLimitedSelection([], ['a1', 'a2', 'a3']),
+  );
+  await page.getByRole('heading', {name: 'No photos chosen'}).waitFor();
+  await captureScreen('library-limited-empty');
 });
 
 test('empty library', async ({page, openApp, captureScreen}) => {

@@ -3,7 +3,6 @@ import type {FlashListRef} from '@shopify/flash-list';
 import type {Asset} from '@/domain/asset';
 import {clampNumber, type Point, type Rect} from '@/domain/geometry';
 import {
-  DAY_HEADER_HEIGHT,
   findAssetIndexInRow,
   findNearestCell,
   type GridLayout,
@@ -27,8 +26,6 @@ export type GridAnchor = {
   cellFraction: number;
   viewportY: number;
 };
-
-const BELOW_STICKY_HEADER: Point = {x: 0, y: DAY_HEADER_HEIGHT + 1};
 
 function getRowTop(list: GridList, rowIndex: number): number {
   const rowOffset = list.getLayout(rowIndex)?.y ?? 0;
@@ -78,7 +75,8 @@ export function getFirstRowAnchor(
   if (list.getAbsoluteLastScrollOffset() < 1) {
     return null;
   }
-  const anchor = getAnchorAt(viewport, BELOW_STICKY_HEADER);
+  const pointBelowStickyHeader = {x: 0, y: layout.headerHeight + 1};
+  const anchor = getAnchorAt(viewport, pointBelowStickyHeader);
   // Taking the row's first asset after each column change would drift upwards.
   const isSameRow =
     previousAnchor !== null &&
@@ -88,19 +86,19 @@ export function getFirstRowAnchor(
 }
 
 /** FlashList assumes 200 points for an item type that it has not measured. */
-export function hasMeasuredHeader({list}: GridViewport): boolean {
-  return Math.round(list.getLayout(0)?.height ?? 0) === DAY_HEADER_HEIGHT;
+export function hasMeasuredHeader({list, layout}: GridViewport): boolean {
+  return Math.round(list.getLayout(0)?.height ?? 0) === layout.headerHeight;
 }
 
 /** The position at which a section's header is at the top. */
 export function getSectionAnchor(
-  {assets, sections}: GridLayout,
+  {assets, sections, headerHeight}: GridLayout,
   sectionIndex: number,
 ): GridAnchor {
   return {
     asset: assets[sections[sectionIndex].startIndex],
     cellFraction: 0,
-    viewportY: DAY_HEADER_HEIGHT,
+    viewportY: headerHeight,
   };
 }
 

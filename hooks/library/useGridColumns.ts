@@ -5,7 +5,7 @@ import {DEFAULT_COLUMN_COUNT} from '@/constants/limits';
 import {SPACING} from '@/constants/theme';
 import type {Size} from '@/domain/geometry';
 import {getCellSize} from '@/domain/grid/gridLayout';
-import {INDEX_COLUMN_WIDTH} from '@/domain/grid/indexColumns';
+import {useGridMetrics} from '@/hooks/library/useGridMetrics';
 import {useStores} from '@/hooks/useStores';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
@@ -23,12 +23,13 @@ const RIGHT_MARGIN = SPACING.xs;
 export function useGridColumns(): GridColumns {
   const {viewPrefsStore} = useStores();
   const {width, isNarrow, isWide} = useWindowLayout();
+  const {yearColumnWidth} = useGridMetrics();
   const insets = useSafeAreaInsets();
   const prefsKey = isWide ? 'wideGridColumns' : 'gridColumns';
   const storedCount = useStore(viewPrefsStore, state => state.values[prefsKey]);
   const columnCount = isNarrow ? DEFAULT_COLUMN_COUNT : storedCount;
   const gridWidth =
-    width - insets.left - insets.right - INDEX_COLUMN_WIDTH - RIGHT_MARGIN;
+    width - insets.left - insets.right - yearColumnWidth - RIGHT_MARGIN;
 
   return {
     columnCount,

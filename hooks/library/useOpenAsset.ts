@@ -5,7 +5,6 @@ import type {Asset} from '@/domain/asset';
 import {findAssetIndex} from '@/domain/assetOrder';
 import type {AssetScope} from '@/domain/assetScope';
 import {clampNumber, type Point, type Rect} from '@/domain/geometry';
-import {DAY_HEADER_HEIGHT} from '@/domain/grid/gridLayout';
 import {getCellFrame, scrollToAnchor} from '@/hooks/library/gridViewport';
 import type {ViewportGetter} from '@/hooks/library/useGridViewport';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
@@ -56,7 +55,7 @@ export function useOpenAsset(
     }
     const {y, height} = getCellFrame(viewport, asset);
     const maxY = viewport.list.getWindowSize().height - height;
-    const viewportY = clampNumber(y, DAY_HEADER_HEIGHT, maxY);
+    const viewportY = clampNumber(y, viewport.layout.headerHeight, maxY);
     if (Math.abs(viewportY - y) >= 1) {
       await scrollToAnchor(viewport, {asset, cellFraction: 0, viewportY});
     }

@@ -15,9 +15,15 @@ describe('formatDayTitle', () => {
     [2, 'June 26'],
     [365, 'June 28, 2025'],
   ])('names the day %d days ago %p', (daysAgo, expectedTitle) => {
-    expect(formatDayTitle(todayKey - daysAgo, todayKey, 'en-US')).toBe(
-      expectedTitle,
-    );
+    expect(
+      formatDayTitle(todayKey - daysAgo, todayKey, 'en-US', {isCompact: false}),
+    ).toBe(expectedTitle);
+  });
+
+  it('abbreviates the month of another year in a compact header', () => {
+    expect(
+      formatDayTitle(todayKey - 365, todayKey, 'en-US', {isCompact: true}),
+    ).toBe('Jun 28, 2025');
   });
 });
 

@@ -48,6 +48,21 @@ describe('thumbnails', () => {
     expect(screen.getByHintText('Stored in the cloud')).toBeOnTheScreen();
   });
 
+  it.each([
+    [true, 1],
+    [false, 2],
+  ])(
+    'with isOnline=%p, requests a cloud-only asset in %d sizes',
+    async (isOnline, expectedCount) => {
+      await renderLibrary({assets: [{...PHOTO, isCloudOnly: true}], isOnline});
+
+      const images = screen
+        .getByTestId('thumbnail-photo')
+        .queryAll(element => 'recyclingKey' in element.props);
+      expect(images).toHaveLength(expectedCount);
+    },
+  );
+
   it('follows limited access from 3 to 5 to 4 assets', async () => {
     const {device} = await renderLibrary({
       assets: createRawGridAssets({'2026-06-26': 150}),
@@ -167,6 +182,15 @@ describe('load states', () => {
     await renderLibrary({assets: []});
 
     expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  });
+
+  it('offers to choose photos when limited access includes none', async () => {
+    await renderLibrary({permissionStatus: 'limited', limitedAssetIds: []});
+
+    await pressButton('Choose photos');
+    await advanceTime(1_000);
+
+    expect(listThumbnailIds()).toEqual(['photo', 'video']);
   });
 
   it('loads again on Retry', async () => {

@@ -10,11 +10,15 @@ import {
 } from '@/domain/grid/gridLayout';
 import {createGridAssets} from '@/test/support/createGridAssets';
 
-const CELL_SIZE = {width: 98, height: 98};
 const ASSETS = createGridAssets({'2026-06-28': 4, '2026-06-26': 3});
 
-function createLayout(assets, columnCount = 3) {
-  return buildGridLayout(assets, columnCount, CELL_SIZE);
+function createLayout(assets, dimensions) {
+  return buildGridLayout(assets, {
+    columnCount: 3,
+    cellSize: {width: 98, height: 98},
+    headerHeight: 44,
+    ...dimensions,
+  });
 }
 
 describe('getCellSize', () => {
@@ -52,7 +56,7 @@ describe('findNearestCell', () => {
       assetCountsByDate,
       fc.integer({min: 2, max: 10}),
       (counts, columnCount) => {
-        const layout = createLayout(createGridAssets(counts), columnCount);
+        const layout = createLayout(createGridAssets(counts), {columnCount});
         return layout.assets.every((asset, assetIndex) => {
           const {rowIndex, x} = findNearestCell(layout, asset);
           const row = layout.rows[rowIndex];
@@ -97,7 +101,15 @@ describe('hasSameRowHeights', () => {
   });
 
   it('is false when the cell height changes', () => {
-    const nextLayout = buildGridLayout(ASSETS, 3, {width: 200, height: 200});
+    const nextLayout = createLayout(ASSETS, {
+      cellSize: {width: 200, height: 200},
+    });
+
+    expect(hasSameRowHeights(createLayout(ASSETS), nextLayout)).toBe(false);
+  });
+
+  it('is false when the header height changes', () => {
+    const nextLayout = createLayout(ASSETS, {headerHeight: 58});
 
     expect(hasSameRowHeights(createLayout(ASSETS), nextLayout)).toBe(false);
   });

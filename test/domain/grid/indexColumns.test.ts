@@ -2,9 +2,11 @@ import {range} from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import {createDayKey} from '@/domain/dayKey';
+import {getGridMetrics} from '@/domain/grid/gridMetrics';
 import {
   buildIndexColumns,
   findSectionIndexAt,
+  getCalloutFrame,
   getLabelOffset,
   isLabelVisible,
 } from '@/domain/grid/indexColumns';
@@ -21,6 +23,11 @@ function createDailySections(firstYear) {
 }
 
 const TWENTY_YEARS = createDailySections(2007);
+const METRICS = getGridMetrics(1);
+
+function buildColumns(sectionIndex, height, metrics = METRICS) {
+  return buildIndexColumns(TWENTY_YEARS, sectionIndex, height, metrics);
+}
 
 describe('buildIndexColumns', () => {
   it('lists the months and days around the active section', () => {
@@ -29,11 +36,7 @@ describe('buildIndexColumns', () => {
       ({dayKey}) => dayKey === leapDayKey,
     );
 
-    const {year, month, day} = buildIndexColumns(
-      TWENTY_YEARS,
-      sectionIndex,
-      600,
-    );
+    const {year, month, day} = buildColumns(sectionIndex, 600);
 
     expect([year, month, day].map(({entries}) => entries.length)).toEqual([
       20, 12, 29,
@@ -41,28 +44,56 @@ describe('buildIndexColumns', () => {
   });
 
   it('keeps the months of the last year above the bottom edge', () => {
-    const {month} = buildIndexColumns(TWENTY_YEARS, 7_300, 600);
+    const {month} = buildColumns(7_300, 600);
 
-    expect(month.top + 12 * month.slotHeight).toBe(588);
+    expect(month.frame.y + month.frame.height).toBe(588);
+  });
+
+  it('keeps the months of the first year below the sticky day header', () => {
+    expect(buildColumns(0, 600).month.frame.y).toBe(44);
+  });
+
+  it('keeps a label that is taller than its slot below the top edge', () => {
+    const {year} = buildColumns(0, 140);
+
+    expect(getLabelOffset(year, 0)).toBeCloseTo(11, 0);
+  });
+
+  it('widens the columns for 200% text', () => {
+    const {day} = buildColumns(0, 600, getGridMetrics(2));
+
+    expect(day.frame).toMatchObject({x: 138, width: 72});
+  });
+});
+
+describe('getCalloutFrame', () => {
+  it.each([
+    ['below the sticky day header', 0, 44],
+    ['above the bottom edge', 7_300, 556],
+  ])('stays %s', (_name, sectionIndex, expectedTop) => {
+    const {year} = buildColumns(sectionIndex, 600);
+
+    expect(getCalloutFrame(year, 600, METRICS).top).toBe(expectedTop);
   });
 });
 
 describe('findSectionIndexAt', () => {
-  it('reaches any day of twenty years in three touches, at any height', () => {
+  it('reaches any day of twenty years in three touches, at any height and text size', () => {
     const property = fc.property(
       fc.nat(TWENTY_YEARS.length - 1),
-      fc.integer({min: 150, max: 1_200}),
-      (targetIndex, height) => {
+      fc.integer({min: 0, max: 1_200}),
+      fc.constantFrom(1, 1.35, 2).map(getGridMetrics),
+      (targetIndex, height, metrics) => {
         let sectionIndex = 0;
         for (const level of ['year', 'month', 'day']) {
-          const columns = buildIndexColumns(TWENTY_YEARS, sectionIndex, height);
+          const columns = buildColumns(sectionIndex, height, metrics);
           const column = columns[level];
           const entryIndex = column.entries.findIndex(
             entry => targetIndex < entry.endIndex,
           );
           sectionIndex = findSectionIndexAt(columns, {
-            x: column.left + 20,
-            y: column.top + getLabelOffset(column, entryIndex),
+            x: column.frame.x + 20,
+            y: column.frame.y + getLabelOffset(column, entryIndex),
           });
         }
         return sectionIndex === targetIndex;
@@ -73,26 +104,37 @@ describe('findSectionIndexAt', () => {
   });
 
   it('passes through the days of a year along its track', () => {
-    const columns = buildIndexColumns(createDailySections(2026), 0, 644);
+    const columns = buildIndexColumns(
+      createDailySections(2026),
+      0,
+      644,
+      METRICS,
+    );
 
     expect(findSectionIndexAt(columns, {x: 20, y: 344})).toBe(182);
   });
 
   it('stays on the newest day above the top edge', () => {
-    const columns = buildIndexColumns(TWENTY_YEARS, 4_000, 600);
+    const columns = buildColumns(4_000, 600);
 
     expect(findSectionIndexAt(columns, {x: 20, y: -80})).toBe(0);
   });
 });
 
 describe('isLabelVisible', () => {
-  function listVisibleYearIndices(sectionIndex, height) {
-    const {year} = buildIndexColumns(TWENTY_YEARS, sectionIndex, height);
-    return range(20).filter(entryIndex => isLabelVisible(year, entryIndex));
+  function listVisibleYearIndices(sectionIndex, height, metrics = METRICS) {
+    const {year} = buildColumns(sectionIndex, height, metrics);
+    return range(20).filter(entryIndex =>
+      isLabelVisible(year, entryIndex, metrics),
+    );
   }
 
   it('shows all twenty years in a tall column', () => {
     expect(listVisibleYearIndices(0, 600)).toHaveLength(20);
+  });
+
+  it('shows half of the years with 200% text', () => {
+    expect(listVisibleYearIndices(0, 500, getGridMetrics(2))).toHaveLength(10);
   });
 
   it('shows every third year in a short column', () => {
