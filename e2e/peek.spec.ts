@@ -1,17 +1,28 @@
+import {runWithPausedClock} from '@/e2e/support/clock';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
-const LONG_PRESS_WAIT_MS = 700;
+const LONG_PRESS_DURATION_MS = 400;
+const FRAME_DURATION_MS = 16;
 
 function getSelectedTab(page) {
   return page.getByRole('tab', {selected: true});
 }
 
+/** The clock must be paused, so that the peek cannot time out and open. */
+async function waitForPeek(page) {
+  await page.clock.runFor(LONG_PRESS_DURATION_MS);
+  await page.getByTestId('peek').waitFor();
+}
+
+test.beforeEach(async ({page}) => {
+  await page.clock.setSystemTime('2026-06-28T12:00:00Z');
+});
+
 test.describe('on a Calendar cell', () => {
   let cellCenter;
 
   test.beforeEach(async ({page, openApp}) => {
-    await page.clock.setSystemTime('2026-06-28T12:00:00Z');
     await openApp();
     cellCenter = await getCenter(
       page.getByRole('button', {name: 'June 26, 2026, 6 items'}),
@@ -22,10 +33,11 @@ test.describe('on a Calendar cell', () => {
     page,
     touchscreen,
   }) => {
-    await touchscreen.startTouch(cellCenter);
-    await page.getByTestId('peek').getByText('Friday, June 26').waitFor();
-
-    await touchscreen.endTouch();
+    await runWithPausedClock(page, async () => {
+      await touchscreen.startTouch(cellCenter);
+      await waitForPeek(page);
+      await touchscreen.endTouch();
+    });
 
     await expect(page.getByTestId('peek')).toBeHidden();
     await expect(getSelectedTab(page)).toHaveText('Calendar');
@@ -35,23 +47,29 @@ test.describe('on a Calendar cell', () => {
     page,
   }) => {
     await page.mouse.move(cellCenter.x, cellCenter.y);
-    await page.mouse.down();
-    await page.getByTestId('peek').waitFor();
 
-    await page.mouse.up();
+    await runWithPausedClock(page, async () => {
+      await page.mouse.down();
+      await waitForPeek(page);
+      await page.mouse.up();
+    });
 
     await expect(page.getByTestId('peek')).toBeHidden();
     await expect(getSelectedTab(page)).toHaveText('Calendar');
   });
 
   test('holding on opens the cell', async ({page, touchscreen}) => {
-    await touchscreen.startTouch(cellCenter);
+    await runWithPausedClock(page, async () => {
+      await touchscreen.startTouch(cellCenter);
+      await waitForPeek(page);
+      await page.clock.fastForward(2_000);
+    });
 
     await expect(getSelectedTab(page)).toHaveText('Library');
     await expect(page.getByTestId('peek')).toBeHidden();
   });
 
-  test('a scroll that comes to rest shows no peek', async ({
+  test('holding still after a scroll shows no peek', async ({
     page,
     touchscreen,
   }) => {
@@ -59,9 +77,11 @@ test.describe('on a Calendar cell', () => {
     const firstCard = page.getByRole('button', {name: /^2026, /});
     await expect(firstCard).toBeInViewport({ratio: 1});
 
-    await touchscreen.startTouch({x: 200, y: 620});
-    await touchscreen.moveTouch({x: 200, y: 220});
-    await page.waitForTimeout(LONG_PRESS_WAIT_MS);
+    await runWithPausedClock(page, async () => {
+      await touchscreen.startTouch({x: 200, y: 620});
+      await touchscreen.moveTouch({x: 200, y: 220});
+      await page.clock.runFor(LONG_PRESS_DURATION_MS);
+    });
 
     expect(await page.getByTestId('peek').count()).toBe(0);
     await expect(firstCard).not.toBeInViewport();
@@ -85,19 +105,20 @@ test.describe('on a Library thumbnail', () => {
     page,
     touchscreen,
   }) => {
-    await touchscreen.startTouch(thumbnailCenter);
-    await page.getByTestId('peek').waitFor();
+    const {x, y} = thumbnailCenter;
 
-    await touchscreen.moveTouch({
-      ...thumbnailCenter,
-      y: thumbnailCenter.y - 100,
+    await runWithPausedClock(page, async () => {
+      await touchscreen.startTouch({x, y});
+      await waitForPeek(page);
+      await touchscreen.moveTouch({x, y: y - 100});
+      await page.clock.runFor(FRAME_DURATION_MS);
+      await touchscreen.endTouch();
     });
-    await touchscreen.endTouch();
 
     await expect(page.getByTestId('page-b')).toBeInViewport({ratio: 0.9});
   });
 
-  test('two fingers that rest on different rows can still pinch', async ({
+  test('two fingers held on different rows can still pinch', async ({
     page,
     touchscreen,
   }) => {
@@ -106,7 +127,7 @@ test.describe('on a Library thumbnail', () => {
     const otherCenter = await getCenter(page.getByTestId('thumbnail-older'));
 
     await touchscreen.startTouch(thumbnailCenter, otherCenter);
-    await page.waitForTimeout(LONG_PRESS_WAIT_MS);
+    await page.clock.runFor(LONG_PRESS_DURATION_MS);
     await touchscreen.moveTouch(thumbnailCenter, {x: 80, y: 740});
     await touchscreen.endTouch();
 

@@ -1,5 +1,7 @@
+import {runWithPausedClock} from '@/e2e/support/clock';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 
+const FADE_DURATION_MS = 150;
 const PHOTOS = [
   createLibraryAsset('a', '2025-06-28T10:00:00Z'),
   createLibraryAsset('b', '2024-06-28T10:00:00Z', {uri: '/photos/koala.jpg'}),
@@ -15,6 +17,19 @@ async function storeSettings(page, settings) {
       ),
     settings,
   );
+}
+
+/** Advances the clock by half of the 60 s interval until `locator` is visible. */
+async function fastForwardUntilVisible(page, locator) {
+  await expect
+    .poll(
+      async () => {
+        await page.clock.fastForward(30_000);
+        return locator.isVisible();
+      },
+      {intervals: [100]},
+    )
+    .toBe(true);
 }
 
 test.beforeEach(async ({page}) => {
@@ -51,10 +66,11 @@ test('On this day without looping ends in Preview on its last asset', async ({
   page,
   openApp,
 }) => {
-  await storeSettings(page, {intervalSec: 2, isLooping: false});
+  await storeSettings(page, {intervalSec: 60, isLooping: false});
   await openApp('/', {library: {assets: PHOTOS}});
 
   await page.getByRole('button', {name: 'Play slideshow'}).tap();
+  await fastForwardUntilVisible(page, page.getByTestId('page-c'));
 
   await expect(page.getByTestId('page-c')).toBeInViewport();
   await expect(page.getByTestId('slideshow')).toBeHidden();
@@ -64,13 +80,19 @@ test('Close returns to the Preview below on the asset shown', async ({
   page,
   openApp,
 }) => {
-  await storeSettings(page, {intervalSec: 5});
+  await storeSettings(page, {intervalSec: 60});
   await openApp('/preview', {library: {assets: PHOTOS}, assetId: 'a'});
-  await page.getByRole('button', {name: 'Slideshow'}).tap();
-  await page.getByTestId('slide-b').waitFor();
-  await page.getByRole('button', {name: 'Show controls'}).tap();
+  const slideshowButton = page.getByRole('button', {name: 'Slideshow'});
+  await slideshowButton.tap({trial: true});
 
-  await page.getByRole('button', {name: 'Close'}).tap();
+  await runWithPausedClock(page, async () => {
+    await slideshowButton.tap();
+    await page.getByTestId('slide-a').waitFor();
+    await fastForwardUntilVisible(page, page.getByTestId('slide-b'));
+    await page.getByRole('button', {name: 'Show controls'}).tap();
+    await page.clock.runFor(FADE_DURATION_MS);
+    await page.getByRole('button', {name: 'Close'}).tap();
+  });
 
   await expect(page.getByTestId('page-b')).toBeInViewport({ratio: 0.9});
 });

@@ -1,4 +1,5 @@
 import {test} from '@/e2e/screenshots/screenshotTest';
+import {runWithPausedClock} from '@/e2e/support/clock';
 import {getCenter} from '@/e2e/support/touchscreen';
 
 for (const [name, cellLabel] of [
@@ -8,10 +9,14 @@ for (const [name, cellLabel] of [
   test(name, async ({page, openApp, touchscreen, captureScreen}) => {
     await page.clock.setSystemTime('2026-06-28T12:00:00Z');
     await openApp();
-    await touchscreen.startTouch(
-      await getCenter(page.getByRole('button', {name: cellLabel})),
-    );
-    await page.getByTestId('peek').waitFor();
-    await captureScreen(name);
+    const cell = page.getByRole('button', {name: cellLabel});
+    await cell.scrollIntoViewIfNeeded();
+    await runWithPausedClock(page, async () => {
+      await touchscreen.startTouch(await getCenter(cell));
+      await page.clock.runFor(400);
+      await page.getByTestId('peek').waitFor();
+      await page.clock.runFor(800);
+      await captureScreen(name);
+    });
   });
 }

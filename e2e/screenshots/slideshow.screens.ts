@@ -4,6 +4,7 @@ import {createLibraryAsset} from '@/e2e/support/fixtures';
 test('slideshow', async ({page, openApp, captureScreen}) => {
   await openApp('/slideshow');
   await page.getByRole('button', {name: 'Show controls'}).tap();
+  await page.getByRole('button', {name: 'Pause'}).tap();
   await captureScreen('slideshow-controls');
 
   await page.evaluate(() =>
