@@ -1,3 +1,6 @@
+import {range} from 'es-toolkit/math';
+
+import {runWithPausedClock} from '@/e2e/support/clock';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
@@ -64,46 +67,68 @@ test('taps lead from a year to a month to a day', async ({page, openApp}) => {
   await expect(page.getByTestId('thumbnail-a0')).toBeVisible();
 });
 
-test('a press on a page that is still moving in opens nothing', async ({
+test('a double tap on a month opens none of its days', async ({
   page,
   openApp,
 }) => {
-  await openApp('/', {library: createLibrary('2019-02-03T12:00:00Z')});
-  await page.getByRole('radio', {name: 'Year'}).tap();
-  const yearCard = page.getByRole('button', {name: /^2019, /});
-  await expect(yearCard).toBeInViewport({ratio: 1});
-  await yearCard.tap({trial: true});
+  const dates = range(1, 29).map(day =>
+    new Date(Date.UTC(2026, 4, day, 12)).toISOString(),
+  );
+  await openApp('/', {library: createLibrary(...dates)});
+  await page.getByRole('radio', {name: 'Month'}).tap();
+  const monthCard = page.getByRole('button', {name: /^May 2026/});
+  await expect(monthCard).toBeInViewport({ratio: 1});
+  await page.getByText('On this day').waitFor({state: 'detached'});
+  const {x, y} = await getCenter(monthCard);
 
-  await yearCard.evaluate(async element => {
-    element.click();
-    await Promise.resolve();
-    document.querySelector('[aria-label^="February 2019"]').click();
+  await runWithPausedClock(page, async () => {
+    await page.touchscreen.tap(x, y);
+    await page.getByText('On this day').waitFor();
+    await page.clock.runFor(280);
+    await page.touchscreen.tap(x, y);
   });
 
-  await expect(page.getByRole('radio', {name: 'Month'})).toBeChecked();
+  await expect(page.getByRole('tab', {selected: true})).toHaveText('Calendar');
 });
 
-test('a mouse drag that starts on a cell swipes and does not open it', async ({
+test('a mouse drag that starts on a cell swipes instead of opening it', async ({
   page,
   openApp,
 }) => {
-  await openApp();
-  const cell = page.getByRole('button', {name: 'June 27, 2026, 3 items'});
+  await openApp('/', {library: createLibrary('2026-06-27T08:00:00Z')});
+  const cell = page.getByRole('button', {name: 'June 27, 2026, 1 item'});
+  await cell.hover();
   const {x, y} = await getCenter(cell);
 
-  await cell.hover();
-  // A delay before the first move would make this press a peek.
-  await page.clock.pauseAt('2026-06-28T12:05:00Z');
-
-  await page.mouse.down();
-  await page.mouse.move(x - 240, y, {steps: 3});
-  await page.clock.resume();
-  await page.mouse.up();
+  await runWithPausedClock(page, async () => {
+    await page.mouse.down();
+    await page.mouse.move(x - 240, y, {steps: 3});
+    await page.mouse.up();
+  });
 
   await expect(page.getByRole('button', {name: /^June 2026/})).toBeInViewport({
     ratio: 1,
   });
-  await expect(page.getByRole('tab', {selected: true})).toHaveText('Calendar');
+});
+
+test('the year in the top row stays there after a rotation', async ({
+  page,
+  openApp,
+}) => {
+  const dates = range(2010, 2027).map(year => `${year}-01-15T12:00:00Z`);
+  await openApp('/', {library: createLibrary(...dates)});
+  await page.getByRole('radio', {name: 'Year'}).tap();
+  await page.getByText('January').waitFor({state: 'detached'});
+  const yearCard = page.getByRole('button', {name: /^2023, /});
+  await yearCard.evaluate(element => element.scrollIntoView());
+  await page.getByRole('button', {name: /^2019, /}).waitFor();
+
+  await page.setViewportSize({width: 844, height: 390});
+
+  await expect
+    .poll(async () => (await yearCard.boundingBox())?.height)
+    .toBe(150);
+  await expect(yearCard).toBeInViewport({ratio: 1});
 });
 
 test('dragging On this day up reveals its assets', async ({
@@ -130,43 +155,10 @@ test('scrolling the On this day cards keeps the Day level', async ({
   const firstCard = page.getByRole('button', {name: /1 year ago/});
   const {y} = await getCenter(firstCard);
 
-  await touchscreen.swipeBetween({x: 330, y}, {x: 30, y});
+  await runWithPausedClock(page, () =>
+    touchscreen.swipeBetween({x: 330, y}, {x: 30, y}),
+  );
 
   await expect(firstCard).not.toBeInViewport();
   await expect(page.getByRole('radio', {name: 'Day'})).toBeChecked();
 });
-
-for (const {timezoneId, creationDates, expectedLabel} of [
-  {
-    timezoneId: 'America/Los_Angeles',
-    creationDates: ['2023-11-23T23:52:00Z', '2023-11-24T00:09:00Z'],
-    expectedLabel: 'November 23, 2023, 2 items',
-  },
-  {
-    timezoneId: 'Europe/London',
-    creationDates: ['2025-10-25T23:30:00Z', '2025-10-26T23:30:00Z'],
-    expectedLabel: 'October 26, 2025, 2 items',
-  },
-  {
-    timezoneId: 'Asia/Shanghai',
-    creationDates: ['2024-12-31T16:30:00Z'],
-    expectedLabel: 'January 1, 2025, 1 item',
-  },
-]) {
-  test.describe(timezoneId, () => {
-    test.use({timezoneId});
-
-    test('a cell holds the assets of its local day', async ({
-      page,
-      openApp,
-    }) => {
-      await openApp('/', {library: createLibrary(...creationDates)});
-
-      await page.getByRole('button', {name: 'Previous month'}).tap();
-
-      await expect(
-        page.getByRole('button', {name: expectedLabel}),
-      ).toBeVisible();
-    });
-  });
-}

@@ -17,11 +17,13 @@ const DATE_STYLES = {
   weekdayMonthDay: {weekday: 'long', month: 'long', day: 'numeric'},
   monthDay: {month: 'long', day: 'numeric'},
   monthYear: {month: 'long', year: 'numeric'},
+  shortMonthYear: {month: 'short', year: 'numeric'},
   year: {year: 'numeric'},
   month: {month: 'long'},
   shortMonth: {month: 'short'},
   weekday: {weekday: 'long'},
   shortWeekday: {weekday: 'short'},
+  narrowWeekday: {weekday: 'narrow'},
   time: {hour: 'numeric', minute: '2-digit'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 

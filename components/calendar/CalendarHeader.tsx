@@ -3,23 +3,33 @@ import type {ComponentProps, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button} from '@/components/common/Button';
+import {IconButton} from '@/components/common/IconButton';
 import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {SegmentedControl} from '@/components/common/SegmentedControl';
-import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {MIN_TOUCH_TARGET, SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {CALENDAR_LEVELS} from '@/domain/calendarLevel';
 import type {DayKey} from '@/domain/dayKey';
 import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatDay} from '@/utils/dateFormat';
 
 const LEVEL_LABELS = {day: 'Day', month: 'Month', year: 'Year'};
+/** The level control beside the title; its text at a font scale of 1. */
+const CONTROL_TEXT_WIDTH = 100;
+const CONTROL_PADDING_WIDTH = 150;
 
 type HeaderProps = ComponentProps<typeof ScreenHeader>;
 
-function getHeaderProps(calendar: Calendar, locale: string): HeaderProps {
+function getHeaderProps(
+  calendar: Calendar,
+  monthStyle: 'monthYear' | 'shortMonthYear',
+  locale: string,
+): HeaderProps {
   if (calendar.level === 'year') {
     return {title: 'All years'};
   }
@@ -39,7 +49,7 @@ function getHeaderProps(calendar: Calendar, locale: string): HeaderProps {
   return {
     title: formatDay(
       calendar.selectedDayKey,
-      isDayLevel ? 'monthYear' : 'year',
+      isDayLevel ? monthStyle : 'year',
       locale,
     ),
     leftChevron: createChevron('Previous', calendar.previousDayKey),
@@ -51,13 +61,21 @@ export function CalendarHeader({calendar}: {calendar: Calendar}): ReactNode {
   const {viewPrefsStore} = useStores();
   const {openGrid} = useAssetNavigation();
   const {isWide} = useWindowLayout();
-  const locale = useLocale();
+  const hasLargeText = useHasLargeText();
+  const controlWidth =
+    CONTROL_PADDING_WIDTH + CONTROL_TEXT_WIDTH * useFontScale();
+  const headerProps = getHeaderProps(
+    calendar,
+    hasLargeText ? 'shortMonthYear' : 'monthYear',
+    useLocale(),
+  );
 
   function openLatest(): void {
     const {mediaFilter} = viewPrefsStore.getState().values;
     openGrid({kind: 'latest', mediaFilter});
   }
 
+  const latestProps = {label: 'Latest', icon: Clock, onPress: openLatest};
   const levelControl = (
     <SegmentedControl
       label="Calendar view"
@@ -68,18 +86,40 @@ export function CalendarHeader({calendar}: {calendar: Calendar}): ReactNode {
     />
   );
 
+  // Not children of ScreenHeader, which gives them their own row at large text.
   return (
     <>
-      <ScreenHeader {...getHeaderProps(calendar, locale)}>
-        {isWide && <View style={styles.inlineControl}>{levelControl}</View>}
-        <Button label="Latest" icon={Clock} size="small" onPress={openLatest} />
-      </ScreenHeader>
+      <View style={styles.row}>
+        <View style={styles.title}>
+          <ScreenHeader {...headerProps} />
+        </View>
+        <View style={styles.actions}>
+          {isWide && <View style={{width: controlWidth}}>{levelControl}</View>}
+          {hasLargeText ? (
+            <IconButton
+              {...latestProps}
+              variant="primary"
+              diameter={MIN_TOUCH_TARGET}
+            />
+          ) : (
+            <Button {...latestProps} size="small" />
+          )}
+        </View>
+      </View>
       {!isWide && <View style={styles.controlRow}>{levelControl}</View>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  inlineControl: {width: '36%', maxWidth: 280, marginRight: SPACING.sm},
+  row: {flexDirection: 'row'},
+  title: {flex: 1, marginRight: SPACING.xs - SCREEN_MARGIN},
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: SPACING.xs,
+    marginRight: SCREEN_MARGIN,
+  },
   controlRow: {paddingHorizontal: SCREEN_MARGIN},
 });

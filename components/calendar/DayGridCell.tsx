@@ -1,89 +1,89 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {DayCountBadge} from '@/components/calendar/DayCountBadge';
 import {PeriodCell} from '@/components/calendar/PeriodCell';
 import {AppText} from '@/components/common/AppText';
 import {RADIUS} from '@/constants/theme';
 import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
+import type {DayCellSize} from '@/domain/calendar/dayPageLayout';
 import {getCalendarDate} from '@/domain/dayKey';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
 import {formatNumber} from '@/utils/numberFormat';
 
-type DayCellProps = {
+const RING_OFFSET = 3;
+/** `spread` is for a font scale of 1. */
+const VIGNETTE_SHADOWS = {
+  narrow: {blur: 14, spread: 18},
+  regular: {blur: 22, spread: 27},
+  large: {blur: 36, spread: 38},
+};
+
+type DayGridCellProps = {
   cell: CalendarCell;
+  size: DayCellSize;
   isToday: boolean;
-  isLarge: boolean;
-  onOpen: (cell: CalendarCell) => void;
+  onOpen: () => void;
 };
 
 export function DayGridCell({
   cell,
+  size,
   isToday,
-  isLarge,
   onOpen,
-}: DayCellProps): ReactNode {
+}: DayGridCellProps): ReactNode {
   const {colors} = useTheme();
+  const fontScale = useFontScale();
   const locale = useLocale();
   const {firstDayKey: dayKey, assetCount} = cell;
+  const {blur, spread} = VIGNETTE_SHADOWS[size];
+  const boxShadow = `0 0 ${blur}px ${spread * fontScale}px ${colors.mediaOverlay}`;
 
   return (
-    <View testID={isToday ? 'today-cell' : undefined} style={styles.container}>
+    <View
+      testID={isToday ? 'today-cell' : undefined}
+      style={[styles.container, isToday && styles.today]}
+    >
       {isToday && <View style={[styles.ring, {borderColor: colors.accent}]} />}
       <PeriodCell
         cell={cell}
         label={formatDay(dayKey, 'long', locale)}
         peekTitle={formatDay(dayKey, 'weekdayMonthDay', locale)}
-        isThumbnailSized={!isLarge}
-        onOpen={() => onOpen(cell)}
+        isThumbnailSized={size !== 'large'}
+        onOpen={onOpen}
         style={styles.cell}
       >
         {hasCover(cell) && (
           <View
             style={[
               styles.vignette,
-              {
-                boxShadow: `0 0 ${isLarge ? '36px 38px' : '22px 27px'} ${colors.mediaOverlay}`,
-              },
+              size === 'narrow' && styles.narrowVignette,
+              {boxShadow},
             ]}
           />
         )}
         <AppText
-          variant={isLarge ? 'subheading' : 'control'}
+          variant={size === 'large' ? 'subheading' : 'control'}
           color={hasCover(cell) ? 'textOnMedia' : 'textSecondary'}
-          maxFontSizeMultiplier={isLarge ? 2 : 1.25}
-          style={[styles.dayNumber, isLarge && styles.largeDayNumber]}
+          style={dayNumberStyles[size]}
         >
           {formatNumber(getCalendarDate(dayKey).day, locale)}
         </AppText>
         {assetCount !== null && assetCount > 0 && (
-          <View
-            style={[
-              styles.badge,
-              isLarge && styles.largeBadge,
-              {backgroundColor: colors.mediaOverlay},
-            ]}
-          >
-            <AppText
-              variant={isLarge ? 'control' : 'labelStrong'}
-              color="textOnMedia"
-              maxFontSizeMultiplier={isLarge ? 2 : 1.15}
-              style={!isLarge && assetCount >= 1000 && styles.longCount}
-            >
-              {formatNumber(assetCount, locale)}
-            </AppText>
-          </View>
+          <DayCountBadge assetCount={assetCount} cellSize={size} />
         )}
       </PeriodCell>
     </View>
   );
 }
 
-const RING_OFFSET = 3;
-
 const styles = StyleSheet.create({
   container: {flex: 1},
+  // The ring overlaps the adjacent cells of a narrow grid.
+  today: {zIndex: 1},
   cell: {borderRadius: RADIUS.cell},
   ring: {
     position: 'absolute',
@@ -94,23 +94,11 @@ const styles = StyleSheet.create({
   },
   // Only its shadow is inside the cell, and darkens the corner behind the number.
   vignette: {position: 'absolute', top: -1, left: -1, width: 1, height: 1},
-  dayNumber: {position: 'absolute', top: 3, left: 6},
-  badge: {
-    position: 'absolute',
-    right: 3,
-    bottom: 3,
-    alignItems: 'center',
-    minWidth: 15,
-    paddingHorizontal: 4,
-    paddingVertical: 0.5,
-    borderRadius: RADIUS.round,
-  },
-  longCount: {fontSize: 9, letterSpacing: -0.3},
-  largeDayNumber: {margin: 4},
-  largeBadge: {
-    minWidth: 21,
-    margin: 4,
-    paddingHorizontal: 6,
-    paddingVertical: 2,
-  },
+  narrowVignette: {width: '100%'},
+});
+
+const dayNumberStyles = StyleSheet.create({
+  narrow: {marginTop: 1, textAlign: 'center'},
+  regular: {marginTop: 3, marginLeft: 6},
+  large: {marginTop: 7, marginLeft: 10},
 });

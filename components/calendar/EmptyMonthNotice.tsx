@@ -7,13 +7,18 @@ import {RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import {buildCell} from '@/domain/calendar/calendarCells';
 import {getPeriod} from '@/domain/calendar/period';
 import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
 
-/** Lies over a month without assets and leads to an adjacent one. */
+/**
+ * Links from a month without assets to an adjacent one. It overlays the grid,
+ * or precedes it if large text makes the grid scroll.
+ */
 export function EmptyMonthNotice({calendar}: {calendar: Calendar}): ReactNode {
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const locale = useLocale();
   const month = getPeriod(calendar.selectedDayKey, 'month');
   const isEmpty = buildCell(calendar.source, month).assetCount === 0;
@@ -24,7 +29,7 @@ export function EmptyMonthNotice({calendar}: {calendar: Calendar}): ReactNode {
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.container]}>
+    <View style={hasLargeText ? styles.inline : styles.overlay}>
       <View style={[styles.card, {backgroundColor: colors.cardBackground}]}>
         <AppText variant="bodyStrong" isCentered>
           Nothing from this month
@@ -41,7 +46,11 @@ export function EmptyMonthNotice({calendar}: {calendar: Calendar}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: {
+  inline: {padding: SPACING.md, paddingTop: 0},
+  overlay: {
+    position: 'absolute',
+    inset: 0,
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,
@@ -52,6 +61,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.sheet,
-    boxShadow: SHADOW.control,
+    boxShadow: SHADOW.floating,
   },
 });

@@ -2,19 +2,17 @@ import {chunk} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
-import {
-  PeriodCard,
-  type PeriodCardSize,
-} from '@/components/calendar/PeriodCard';
+import {PeriodCard} from '@/components/calendar/PeriodCard';
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {
   buildMonthCells,
   type CalendarCell,
   type CalendarSource,
 } from '@/domain/calendar/calendarCells';
-import {getMonthColumnCount} from '@/domain/calendar/calendarLayout';
+import {CARD_GAP, getMonthGridLayout} from '@/domain/calendar/cardLayout';
 import type {DayKey} from '@/domain/dayKey';
 import type {Size} from '@/domain/geometry';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay} from '@/utils/dateFormat';
 
@@ -25,15 +23,8 @@ export type CardGridProps = {
   onOpen: (cell: CalendarCell) => void;
 };
 
-const MIN_SMALL_COLUMN_WIDTH = 116;
-const MIN_MEDIUM_COLUMN_WIDTH = 180;
-
-function getCardSize(columnWidth: number): PeriodCardSize {
-  if (columnWidth >= MIN_MEDIUM_COLUMN_WIDTH) {
-    return 'medium';
-  }
-  return columnWidth >= MIN_SMALL_COLUMN_WIDTH ? 'small' : 'compact';
-}
+/** At a font scale of 1. */
+const MIN_ROW_HEIGHT = 84;
 
 /** The months of the year that contains `selectedDayKey`. */
 export function MonthGrid({
@@ -43,7 +34,8 @@ export function MonthGrid({
   onOpen,
 }: CardGridProps): ReactNode {
   const locale = useLocale();
-  const columnCount = getMonthColumnCount(pageSize);
+  const fontScale = useFontScale();
+  const {columnCount, cardSize} = getMonthGridLayout(pageSize, fontScale);
   const rows = chunk(buildMonthCells(source, selectedDayKey), columnCount);
 
   return (
@@ -52,12 +44,15 @@ export function MonthGrid({
       contentContainerStyle={styles.content}
     >
       {rows.map(cells => (
-        <View key={cells[0].firstDayKey} style={styles.row}>
+        <View
+          key={cells[0].firstDayKey}
+          style={[styles.row, {minHeight: MIN_ROW_HEIGHT * fontScale}]}
+        >
           {cells.map(cell => (
             <PeriodCard
               key={cell.firstDayKey}
               cell={cell}
-              size={getCardSize(pageSize.width / columnCount)}
+              size={cardSize}
               label={formatDay(cell.firstDayKey, 'monthYear', locale)}
               title={formatDay(cell.firstDayKey, 'month', locale)}
               onOpen={() => onOpen(cell)}
@@ -72,9 +67,9 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
-    gap: SPACING.sm,
+    gap: CARD_GAP,
     padding: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
   },
-  row: {flex: 1, flexDirection: 'row', gap: SPACING.sm, minHeight: 84},
+  row: {flex: 1, flexDirection: 'row', gap: CARD_GAP},
 });

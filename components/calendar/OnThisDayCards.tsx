@@ -1,10 +1,10 @@
-import type {ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {PeriodCard} from '@/components/calendar/PeriodCard';
 import {Skeleton} from '@/components/common/Skeleton';
 import {RADIUS, SCREEN_MARGIN} from '@/constants/theme';
-import {CARD_GAP} from '@/domain/calendar/calendarLayout';
+import {CARD_GAP} from '@/domain/calendar/cardLayout';
 import type {AnniversaryCell} from '@/domain/calendar/onThisDay';
 import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
 import {useLocale} from '@/hooks/useLocale';
@@ -18,6 +18,8 @@ type OnThisDayCardsProps = {
   isHorizontal: boolean;
   /** A card's size along the scroll direction. */
   cardLength: number;
+  /** Scrolls with the cards. */
+  header?: ReactElement;
 };
 
 /** A list with one card per year. */
@@ -25,6 +27,7 @@ export function OnThisDayCards({
   content,
   isHorizontal,
   cardLength,
+  header,
 }: OnThisDayCardsProps): ReactNode {
   const locale = useLocale();
 
@@ -52,6 +55,7 @@ export function OnThisDayCards({
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={header}
       renderItem={({item: cell}) => (
         <View
           style={[

@@ -10,22 +10,23 @@ import {
   type OnThisDayContent,
 } from '@/hooks/calendar/useOnThisDay';
 
-type OnThisDayHeaderProps = {content: OnThisDayContent};
+type OnThisDayHeaderProps = {content: OnThisDayContent; hasSubtitle: boolean};
 
-export function OnThisDayHeader({content}: OnThisDayHeaderProps): ReactNode {
+export function OnThisDayHeader({
+  content,
+  hasSubtitle,
+}: OnThisDayHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" variant="heading">
           {ON_THIS_DAY_TITLE}
         </AppText>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.3}
-        >
-          {content.subtitle}
-        </AppText>
+        {hasSubtitle && (
+          <AppText variant="caption" color="textSecondary">
+            {content.subtitle}
+          </AppText>
+        )}
       </View>
       {content.cells.length > 0 && (
         <IconButton

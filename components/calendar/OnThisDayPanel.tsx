@@ -23,6 +23,7 @@ export function OnThisDayPanel({
   const {isShort} = useWindowLayout();
   const panelWidth = width - SCREEN_MARGIN;
   const cardWidth = panelWidth - 2 * SCREEN_MARGIN;
+  const header = <OnThisDayHeader content={content} hasSubtitle />;
 
   return (
     <View
@@ -31,14 +32,17 @@ export function OnThisDayPanel({
         {width: panelWidth, backgroundColor: colors.sheetBackground},
       ]}
     >
-      <OnThisDayHeader content={content} />
       {content.isEmpty ? (
-        <OnThisDayEmptyState direction={isShort ? 'row' : 'column'} />
+        <OnThisDayEmptyState
+          direction={isShort ? 'row' : 'column'}
+          header={header}
+        />
       ) : (
         <OnThisDayCards
           content={content}
           isHorizontal={false}
           cardLength={cardWidth / CARD_ASPECT_RATIO}
+          header={header}
         />
       )}
     </View>

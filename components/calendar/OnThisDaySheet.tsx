@@ -5,53 +5,57 @@ import {GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {OnThisDayCards} from '@/components/calendar/OnThisDayCards';
+import {OnThisDayDetails} from '@/components/calendar/OnThisDayDetails';
 import {OnThisDayEmptyState} from '@/components/calendar/OnThisDayEmptyState';
 import {OnThisDayHeader} from '@/components/calendar/OnThisDayHeader';
-import {OnThisDayThumbnails} from '@/components/calendar/OnThisDayThumbnails';
 import {AppPressable} from '@/components/common/AppPressable';
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {SheetHandle} from '@/components/common/SheetHandle';
 import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
-import {
-  getCardWidth,
-  MIN_SUMMARY_HEIGHT,
-} from '@/domain/calendar/calendarLayout';
-import type {Size} from '@/domain/geometry';
-import {useExpandableSheet} from '@/hooks/calendar/useExpandableSheet';
+import {getSheetCardWidth} from '@/domain/calendar/cardLayout';
+import type {DayPageLayout} from '@/domain/calendar/dayPageLayout';
+import type {ExpandableSheet} from '@/hooks/calendar/useExpandableSheet';
 import type {OnThisDayContent} from '@/hooks/calendar/useOnThisDay';
 import {useSystemBack} from '@/hooks/useSystemBack';
 import {useTheme} from '@/hooks/useTheme';
 
-const TOP_MARGIN = SPACING.sm;
+export const SHEET_TOP_MARGIN = SPACING.sm;
 
 type OnThisDaySheetProps = {
   content: OnThisDayContent;
-  pageSize: Size;
-  collapsedHeight: number;
+  layout: DayPageLayout;
+  sheet: ExpandableSheet;
 };
 
 /** On this day under the grid. Dragging it up covers the page. */
 export function OnThisDaySheet({
   content,
-  pageSize,
-  collapsedHeight,
+  layout: {gridSize, sheetHeight, isSheetTitleOnly},
+  sheet,
 }: OnThisDaySheetProps): ReactNode {
+  const {collapsedOffset, isExpandable, expansion, snapSheet} = sheet;
   const {colors} = useTheme();
   const isFocused = useIsFocused();
-  const summaryHeight = Math.max(collapsedHeight, MIN_SUMMARY_HEIGHT);
-  const collapsedOffset = pageSize.height - TOP_MARGIN - collapsedHeight;
-  const travelDistance = content.isEmpty
-    ? summaryHeight - collapsedHeight
-    : collapsedOffset;
-  const {dragGesture, expansion, sheetState, snapSheet} =
-    useExpandableSheet(travelDistance);
-  const isExpanded = sheetState === 'expanded';
-  const sheetStyle = useAnimatedStyle(() => ({
-    transform: [
-      {translateY: collapsedOffset - expansion.get() * travelDistance},
-    ],
-  }));
+  const isExpanded = sheet.state === 'expanded';
+  const sheetStyle = useAnimatedStyle(() => {
+    const progress = isExpandable ? expansion.get() : 0;
+    return {transform: [{translateY: (1 - progress) * collapsedOffset}]};
+  });
 
   useSystemBack(isExpanded && isFocused, () => snapSheet(false));
+
+  const summary = content.isEmpty ? (
+    <OnThisDayEmptyState direction="row" />
+  ) : (
+    <OnThisDayCards
+      content={content}
+      isHorizontal
+      cardLength={getSheetCardWidth(content.cells.length, {
+        width: gridSize.width,
+        height: sheetHeight,
+      })}
+    />
+  );
 
   return (
     <Animated.View
@@ -61,13 +65,13 @@ export function OnThisDaySheet({
         sheetStyle,
       ]}
     >
-      <GestureDetector gesture={dragGesture}>
+      <GestureDetector gesture={sheet.dragGesture}>
         <View
           collapsable={false}
-          style={[styles.summary, {height: summaryHeight}]}
+          style={[styles.dragArea, {height: sheetHeight}]}
         >
-          <OnThisDayHeader content={content} />
-          {travelDistance > 0 && (
+          <OnThisDayHeader content={content} hasSubtitle={!isSheetTitleOnly} />
+          {isExpandable && (
             <AppPressable
               aria-label={isExpanded ? 'Collapse sheet' : 'Expand sheet'}
               onPress={() => snapSheet(!isExpanded)}
@@ -76,22 +80,18 @@ export function OnThisDaySheet({
               <SheetHandle />
             </AppPressable>
           )}
-          {content.isEmpty ? (
-            <OnThisDayEmptyState direction="row" />
-          ) : (
-            <OnThisDayCards
-              content={content}
-              isHorizontal
-              cardLength={getCardWidth(content.cells.length, {
-                width: pageSize.width,
-                height: summaryHeight,
-              })}
-            />
-          )}
+          {!isSheetTitleOnly && summary}
         </View>
       </GestureDetector>
-      {sheetState !== 'collapsed' && content.assets.length > 0 && (
-        <OnThisDayThumbnails content={content} width={pageSize.width} />
+      {sheet.state !== 'collapsed' && (
+        <>
+          <OnThisDayDetails
+            content={content}
+            width={gridSize.width}
+            hasSummary={isSheetTitleOnly}
+          />
+          <DoubleTapGuard />
+        </>
       )}
     </Animated.View>
   );
@@ -100,14 +100,14 @@ export function OnThisDaySheet({
 const styles = StyleSheet.create({
   sheet: {
     position: 'absolute',
-    top: TOP_MARGIN,
+    top: SHEET_TOP_MARGIN,
     right: 0,
     bottom: 0,
     left: 0,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },
-  summary: {paddingTop: 20},
+  dragArea: {paddingTop: 20},
   handle: {
     position: 'absolute',
     top: 0,

@@ -1,21 +1,24 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {formatCellCount, PeriodCell} from '@/components/calendar/PeriodCell';
+import {PeriodCell} from '@/components/calendar/PeriodCell';
 import {AppText} from '@/components/common/AppText';
-import {RADIUS, SPACING, type TextVariant} from '@/constants/theme';
+import {RADIUS, SPACING, type TextVariant, TYPOGRAPHY} from '@/constants/theme';
 import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
+import type {PeriodCardSize} from '@/domain/calendar/cardLayout';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
+import {formatCellCount} from '@/utils/calendarLabels';
 
-const TITLE_VARIANTS = {
+const TITLE_VARIANTS: Record<PeriodCardSize, TextVariant> = {
   compact: 'control',
   small: 'bodyStrong',
   medium: 'heading',
   large: 'title',
-} satisfies Record<string, TextVariant>;
-
-export type PeriodCardSize = keyof typeof TITLE_VARIANTS;
+};
+/** The title and the caption, at a font scale of 1. */
+const TEXT_HEIGHT = 42;
 
 type PeriodCardProps = {
   cell: CalendarCell;
@@ -39,12 +42,11 @@ export function PeriodCard({
 }: PeriodCardProps): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
-  const textProps = {
-    color: hasCover(cell) ? 'textOnMedia' : 'textSecondary',
-    numberOfLines: 1,
-    adjustsFontSizeToFit: true,
-    maxFontSizeMultiplier: 1.6,
-  } as const;
+  const fontScale = useFontScale();
+  const color = hasCover(cell) ? 'textOnMedia' : 'textSecondary';
+  const vignetteSpread = TEXT_HEIGHT * fontScale + SPACING.xl;
+  // Keeps the title in position until the count is known.
+  const captionHeight = TYPOGRAPHY.captionStrong.lineHeight * fontScale;
 
   return (
     <PeriodCell cell={cell} label={label} onOpen={onOpen} style={styles.card}>
@@ -52,16 +54,25 @@ export function PeriodCard({
         <View
           style={[
             styles.vignette,
-            {boxShadow: `0 0 36px 66px ${colors.mediaOverlay}`},
+            {boxShadow: `0 0 36px ${vignetteSpread}px ${colors.mediaOverlay}`},
           ]}
         />
       )}
       <View style={styles[size]}>
-        <AppText variant={TITLE_VARIANTS[size]} {...textProps}>
+        <AppText
+          variant={TITLE_VARIANTS[size]}
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </AppText>
-        <AppText variant="captionStrong" {...textProps} style={styles.caption}>
-          {caption ?? formatCellCount(cell, locale)}
+        <AppText
+          variant="captionStrong"
+          color={color}
+          style={{minHeight: captionHeight}}
+        >
+          {caption ?? formatCellCount(cell.assetCount, locale)}
         </AppText>
       </View>
     </PeriodCell>
@@ -77,11 +88,11 @@ const styles = StyleSheet.create({
   medium: {paddingLeft: SPACING.md, paddingBottom: 10},
   large: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
     alignItems: 'baseline',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.md,
   },
-  // Keeps the title in position until the count is known.
-  caption: {minHeight: 18},
 });

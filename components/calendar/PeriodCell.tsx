@@ -9,9 +9,9 @@ import {PeekPressable} from '@/components/peek/PeekPressable';
 import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
-import {formatCount} from '@/utils/numberFormat';
+import {formatCellCount} from '@/utils/calendarLabels';
 
-/** A centered crop cuts the head off a portrait in a wide cell. */
+/** A centered crop to a wide cell would omit the face in a portrait photo. */
 const PORTRAIT_POSITION = {left: '50%', top: '15%'} as const;
 
 type PeriodCellProps = {
@@ -26,19 +26,6 @@ type PeriodCellProps = {
   children: ReactNode;
 };
 
-/** An empty string while `assetCount` is unknown. */
-export function formatCellCount(
-  {assetCount}: CalendarCell,
-  locale: string,
-): string {
-  if (assetCount === null) {
-    return '';
-  }
-  return assetCount === 0
-    ? 'No items'
-    : formatCount(assetCount, 'item', locale);
-}
-
 /** A period's cover, or a grey or skeleton cell. It fills its parent. */
 export function PeriodCell({
   cell,
@@ -50,7 +37,7 @@ export function PeriodCell({
   children,
 }: PeriodCellProps): ReactNode {
   const {colors} = useTheme();
-  const countLabel = formatCellCount(cell, useLocale());
+  const countLabel = formatCellCount(cell.assetCount, useLocale());
   const isLoading = cell.assetCount === null;
   const accessibilityLabel = `${label}, ${isLoading ? 'Loading' : countLabel}`;
 

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import {range} from 'es-toolkit/math';
-import type {ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {CardGridProps} from '@/components/calendar/MonthGrid';
@@ -8,14 +8,13 @@ import {PeriodCard} from '@/components/calendar/PeriodCard';
 import {Skeleton} from '@/components/common/Skeleton';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {buildYearCells} from '@/domain/calendar/calendarCells';
+import {getYearListLayout} from '@/domain/calendar/cardLayout';
 import {isInPeriod} from '@/domain/calendar/period';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay} from '@/utils/dateFormat';
 
-const MAX_COLUMN_WIDTH = 520;
 const CARD_PADDING = 5;
-const MIN_ROW_HEIGHT = 160;
-const VISIBLE_ROW_COUNT = 3.3;
 
 /** A card for each year that has assets, newest first. */
 export function YearList({
@@ -25,11 +24,7 @@ export function YearList({
   onOpen,
 }: CardGridProps): ReactNode {
   const locale = useLocale();
-  const columnCount = Math.ceil(pageSize.width / MAX_COLUMN_WIDTH);
-  const rowHeight = Math.max(
-    Math.round(pageSize.height / VISIBLE_ROW_COUNT),
-    MIN_ROW_HEIGHT,
-  );
+  const {columnCount, rowHeight} = getYearListLayout(pageSize, useFontScale());
   const cells = buildYearCells(source);
   const visibleCardCount =
     Math.max(Math.floor(pageSize.height / rowHeight), 1) * columnCount;
@@ -39,15 +34,27 @@ export function YearList({
   const selectedIndex = cells.findIndex(cell =>
     isInPeriod(selectedDayKey, cell),
   );
+  // The card that stays in the top row when the layout changes.
+  const [anchorIndex, setAnchorIndex] = useState(
+    selectedIndex >= visibleCardCount ? selectedIndex : 0,
+  );
+
+  function updateAnchor(scrollOffset: number): void {
+    const rowIndex = Math.round(scrollOffset / rowHeight);
+    if (rowIndex !== Math.floor(anchorIndex / columnCount)) {
+      setAnchorIndex(rowIndex * columnCount);
+    }
+  }
 
   return (
     <FlashList
+      // FlashList keeps stale row heights, so each layout gets a new list.
+      key={`${columnCount}x${rowHeight}`}
       data={[...cells, ...skeletons]}
       numColumns={columnCount}
-      initialScrollIndex={
-        selectedIndex >= visibleCardCount ? selectedIndex : undefined
-      }
+      initialScrollIndex={anchorIndex > 0 ? anchorIndex : undefined}
       maintainVisibleContentPosition={{disabled: true}}
+      onScroll={event => updateAnchor(event.nativeEvent.contentOffset.y)}
       contentContainerStyle={styles.content}
       renderItem={({item: cell}) => (
         <View style={{height: rowHeight, padding: CARD_PADDING}}>

@@ -2,7 +2,12 @@ import {chunk} from 'es-toolkit/array';
 import {range} from 'es-toolkit/math';
 
 import type {Asset} from '@/domain/asset';
-import {getPeriod, listYears, type Period} from '@/domain/calendar/period';
+import {
+  getPeriod,
+  listYears,
+  MONTHS_PER_YEAR,
+  type Period,
+} from '@/domain/calendar/period';
 import {createDayKey, type DayKey, getCalendarDate} from '@/domain/dayKey';
 import {findAssetRange, getDaySections} from '@/domain/daySections';
 import {MAX_PEEK_ASSET_COUNT} from '@/domain/peek/peekLayout';
@@ -21,7 +26,6 @@ export type CalendarCell = Period & {
 };
 
 const DAYS_PER_WEEK = 7;
-const MONTHS_PER_YEAR = 12;
 /** Day key 0, 1970-01-01, is a Thursday. */
 const EPOCH_WEEKDAY = 4;
 

@@ -5,6 +5,8 @@ import {type DaySection, findSectionIndex} from '@/domain/daySections';
 /** Consecutive days; both ends are inclusive. */
 export type Period = {firstDayKey: DayKey; lastDayKey: DayKey};
 
+export const MONTHS_PER_YEAR = 12;
+
 /** The day, month or year that contains `dayKey`. */
 export function getPeriod(dayKey: DayKey, unit: CalendarLevel): Period {
   const {year, month} = getCalendarDate(dayKey);

@@ -26,6 +26,18 @@ test('calendar levels', async ({page, openApp, captureScreen}) => {
   await captureScreen('calendar-year');
 });
 
+test('calendar of a large library', async ({page, openApp, captureScreen}) => {
+  await openApp('/', {assetCount: 100_000, libraryShape: 'worstCase'});
+  await page.getByRole('button', {name: 'Play slideshow'}).waitFor();
+  await page.getByTestId('today-cell').scrollIntoViewIfNeeded();
+  await captureScreen('calendar-day-large-library');
+
+  await page.getByRole('radio', {name: 'Month'}).tap();
+  await page.getByText('On this day').waitFor({state: 'detached'});
+  await page.getByRole('button', {name: /^September/}).scrollIntoViewIfNeeded();
+  await captureScreen('calendar-month-large-library');
+});
+
 test('calendar loading and error', async ({page, openApp, captureScreen}) => {
   await openApp('/', {
     assetCount: 14,
@@ -51,11 +63,17 @@ test('calendar with limited access', async ({page, openApp, captureScreen}) => {
     permissionStatus: 'limited',
     library: {assets: [whiteAsset]},
   });
-  await page.getByText('No memories yet').waitFor();
+  await page.getByText('Nothing from this month').waitFor();
   await captureScreen('calendar-empty-month');
 
   await page.getByRole('button', {name: 'Go to August 2026'}).tap();
   await captureScreen('calendar-limited');
+
+  const expandButton = page.getByRole('button', {name: 'Expand sheet'});
+  if (await expandButton.isVisible()) {
+    await expandButton.tap();
+    await captureScreen('calendar-on-this-day-empty');
+  }
 
   await page.getByRole('radio', {name: 'Month'}).tap();
   await captureScreen('calendar-month-limited');

@@ -32,7 +32,7 @@ export type Calendar = AdjacentDays & {
   /** Moves to the period of `dayKey` at the current level. */
   selectPeriod: (dayKey: DayKey) => void;
   /** Shows the period of `cell`, which has assets, at the finer `level`. */
-  openCell: (cell: CalendarCell, level: CalendarLevel) => void;
+  selectCell: (cell: CalendarCell, level: CalendarLevel) => void;
 };
 
 export function useCalendarNavigation(): Calendar {
@@ -74,7 +74,7 @@ export function useCalendarNavigation(): Calendar {
       haptics.playHaptic('selection');
       setFixedDayKey(isCurrent ? null : dayKey);
     },
-    openCell: (cell, nextLevel) => {
+    selectCell: (cell, nextLevel) => {
       setFixedDayKey(getDayKey(cell.newestAssets[0].timeMs));
       selectLevel(nextLevel);
     },

@@ -13,19 +13,27 @@ import {getSwipeSign} from '@/domain/swipe';
 
 type SheetState = 'collapsed' | 'moving' | 'expanded';
 
-type ExpandableSheet = {
+type SheetOptions = {
+  /** How far below its expanded position the collapsed sheet is. */
+  collapsedOffset: number;
+  isExpandable: boolean;
+};
+
+export type ExpandableSheet = SheetOptions & {
   dragGesture: PanGesture;
-  /** 0 when collapsed, 1 when expanded. */
+  /** 0 when collapsed, 1 when expanded. It applies only if `isExpandable`. */
   expansion: SharedValue<number>;
-  sheetState: SheetState;
+  state: SheetState;
   snapSheet: (shouldExpand: boolean) => void;
 };
 
 const MIN_SWIPE_DISTANCE = 56;
 const ACTIVATION_DISTANCE = 10;
 
-/** `travelDistance` is the height that the sheet gains when it expands. */
-export function useExpandableSheet(travelDistance: number): ExpandableSheet {
+export function useExpandableSheet({
+  collapsedOffset,
+  isExpandable,
+}: SheetOptions): ExpandableSheet {
   const expansion = useSharedValue(0);
   const [sheetState, setSheetState] = useState<SheetState>('collapsed');
   const isExpanded = sheetState === 'expanded';
@@ -43,7 +51,7 @@ export function useExpandableSheet(travelDistance: number): ExpandableSheet {
   }
 
   const dragGesture = usePanGesture({
-    enabled: travelDistance > 0,
+    enabled: isExpandable,
     activeOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     failOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {
@@ -52,7 +60,7 @@ export function useExpandableSheet(travelDistance: number): ExpandableSheet {
       }
     },
     onUpdate: event => {
-      const change = -event.changeY / travelDistance;
+      const change = -event.changeY / collapsedOffset;
       expansion.set(clampNumber(expansion.get() + change, 0, 1));
     },
     onDeactivate: event => {
@@ -63,5 +71,12 @@ export function useExpandableSheet(travelDistance: number): ExpandableSheet {
     },
   });
 
-  return {dragGesture, expansion, sheetState, snapSheet};
+  return {
+    collapsedOffset,
+    isExpandable,
+    dragGesture,
+    expansion,
+    state: isExpandable ? sheetState : 'collapsed',
+    snapSheet,
+  };
 }

@@ -8,6 +8,7 @@ import {
 } from '@/domain/calendar/onThisDay';
 import type {DayKey} from '@/domain/dayKey';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay} from '@/utils/dateFormat';
 import {formatCount} from '@/utils/numberFormat';
@@ -37,6 +38,7 @@ export function useOnThisDay(
 ): OnThisDayContent {
   const {openGrid, openPreview, openSlideshow} = useAssetNavigation();
   const locale = useLocale();
+  const separator = useHasLargeText() ? '\n' : ' · ';
   const libraryAssets = source.isComplete ? source.assets : [];
   const {unit, cells} = findOnThisDay(libraryAssets, todayKey);
   const assets = listPeriodAssets(libraryAssets, cells);
@@ -49,7 +51,8 @@ export function useOnThisDay(
   return {
     isLoading: !source.isComplete,
     isEmpty: source.isComplete && cells.length === 0,
-    subtitle: cells.length > 0 ? `${periodLabel} · ${countLabel}` : dateLabel,
+    subtitle:
+      cells.length > 0 ? `${periodLabel}${separator}${countLabel}` : dateLabel,
     cells,
     assets,
     openCell: cell => {

@@ -116,10 +116,15 @@ describe('states', () => {
     ).toHaveTextContent('26');
   });
 
-  it('shows no empty state while loading', async () => {
+  it('labels no day as empty while loading', async () => {
     await renderCalendar([], LOADING);
 
     expect(screen.queryAllByLabelText(/No items/)).toEqual([]);
+  });
+
+  it('shows no empty state while loading', async () => {
+    await renderCalendar([], LOADING);
+
     expect(screen.queryAllByText(/^No |^Nothing/)).toEqual([]);
   });
 

@@ -64,6 +64,25 @@ describe('On this day', () => {
     ).toBeOnTheScreen();
   });
 
+  it('hides the grid from screen readers while it is expanded', async () => {
+    await renderCalendar(['2026-06-26', '2025-06-28']);
+
+    await pressButton('Expand sheet');
+    await screen.findByRole('button', {name: 'Collapse sheet'});
+
+    expect(screen.queryByLabelText('June 26, 2026, 1 item')).toBeNull();
+  });
+
+  it('has its cards in the expanded sheet at 200% text', async () => {
+    await renderCalendar(['2025-06-28'], {fontScale: 2});
+
+    await pressButton('Expand sheet');
+
+    expect(
+      await screen.findByRole('button', {name: '2025, 1 year ago, 1 item'}),
+    ).toBeOnTheScreen();
+  });
+
   it('collapses on system back', async () => {
     const {device} = await renderCalendar(['2025-06-28']);
     await pressButton('Expand sheet');

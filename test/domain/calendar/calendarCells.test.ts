@@ -1,3 +1,4 @@
+/** @jest-environment ./test/support/timeZoneEnvironment.js */
 import {
   buildCell,
   buildMonthCells,
@@ -7,6 +8,7 @@ import {
 import {getPeriod} from '@/domain/calendar/period';
 import {getDaySections} from '@/domain/daySections';
 import {createAssetsOn, parseDayKey} from '@/test/support/calendarDates';
+import {createAsset} from '@/test/support/createAsset';
 
 const JUNE_1 = parseDayKey('2025-06-01');
 const JUNE = getPeriod(JUNE_1, 'month');
@@ -112,5 +114,27 @@ describe('buildYearCells', () => {
       {firstDayKey: parseDayKey('2025-01-01'), assetCount: 2},
       {firstDayKey: parseDayKey('1962-01-01'), assetCount: 1},
     ]);
+  });
+});
+
+describe('a day cell', () => {
+  it.each([
+    [
+      'America/Los_Angeles',
+      '2023-11-23',
+      ['2023-11-24T00:09Z', '2023-11-23T23:52Z'],
+    ],
+    ['Europe/London', '2025-10-26', ['2025-10-26T23:30Z', '2025-10-25T23:30Z']],
+    ['Asia/Shanghai', '2025-01-01', ['2025-01-01T15:30Z', '2024-12-31T16:30Z']],
+  ])('in %s holds both assets of the local day %s', (timeZone, day, dates) => {
+    setTimeZone(timeZone);
+    const assets = dates.map(date => createAsset({date}));
+
+    const cell = buildCell(
+      {assets, isComplete: true},
+      getPeriod(parseDayKey(day), 'day'),
+    );
+
+    expect(cell.assetCount).toBe(2);
   });
 });

@@ -21,27 +21,27 @@ describe('findAdjacentDays', () => {
     createAssetsOn('2076-01-05', '2025-03-09', '2025-03-02', '2019-08-15'),
   );
 
-  function findAroundMonth(date) {
+  function findDaysAroundMonth(date) {
     const month = getPeriod(parseDayKey(date), 'month');
     return findAdjacentDays(sections, month, todayKey);
   }
 
   it('skips the empty months on both sides', () => {
-    expect(findAroundMonth('2026-06-01')).toEqual({
+    expect(findDaysAroundMonth('2026-06-01')).toEqual({
       previousDayKey: parseDayKey('2025-03-09'),
       nextDayKey: parseDayKey('2076-01-05'),
     });
   });
 
   it('stops at the current month although it is empty', () => {
-    expect(findAroundMonth('2025-03-01').nextDayKey).toBe(todayKey);
+    expect(findDaysAroundMonth('2025-03-01').nextDayKey).toBe(todayKey);
   });
 
   it('finds nothing before the oldest month', () => {
-    expect(findAroundMonth('2019-08-01').previousDayKey).toBeNull();
+    expect(findDaysAroundMonth('2019-08-01').previousDayKey).toBeNull();
   });
 
   it('finds nothing after the newest month', () => {
-    expect(findAroundMonth('2076-01-01').nextDayKey).toBeNull();
+    expect(findDaysAroundMonth('2076-01-01').nextDayKey).toBeNull();
   });
 });

@@ -1,0 +1,21 @@
+import {formatCount, formatNumber} from '@/utils/numberFormat';
+
+/** An empty string while `assetCount` is unknown. */
+export function formatCellCount(
+  assetCount: number | null,
+  locale: string,
+): string {
+  if (assetCount === null) {
+    return '';
+  }
+  return assetCount === 0
+    ? 'No items'
+    : formatCount(assetCount, 'item', locale);
+}
+
+/** "999", "5K". Hermes on iOS lacks `notation: 'compact'`. */
+export function formatCompactCount(count: number, locale: string): string {
+  return count < 1_000
+    ? formatNumber(count, locale)
+    : `${formatNumber(Math.floor(count / 1_000), locale)}K`;
+}
