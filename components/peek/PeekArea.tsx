@@ -32,15 +32,15 @@ export function PeekArea({
     isPressed,
     dragOffset,
     dismissPeek,
-    cancelOnMultiTouch,
+    suspendGestureOnMultiTouch,
   } = usePeekGesture(isEnabled);
 
   return (
-    <TouchListenerContext value={cancelOnMultiTouch}>
+    <TouchListenerContext value={suspendGestureOnMultiTouch}>
       <GestureDetector gesture={gesture}>
         <View
           collapsable={false}
-          onTouchStart={cancelOnMultiTouch}
+          onTouchStart={suspendGestureOnMultiTouch}
           style={style}
         >
           {children}

@@ -11,6 +11,7 @@ import {PeekProgress} from '@/components/peek/PeekProgress';
 import {GRID_GAP, RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import {getPeekLayout, MAX_PEEK_ASSET_COUNT} from '@/domain/peek/peekLayout';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useTheme} from '@/hooks/useTheme';
 
 export type PeekTarget = {
@@ -27,14 +28,15 @@ const FOOTER_HEIGHT = 68;
 export function PeekCard({target}: {target: PeekTarget}): ReactNode {
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const {width, height, fontScale} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
+  const fontScale = useFontScale();
   const assets = target.assets.slice(0, MAX_PEEK_ASSET_COUNT);
   const [coverAsset, ...otherAssets] = assets;
   const verticalMargin = Math.max(insets.top, insets.bottom) + SPACING.lg;
+  const maxHeight = height - 2 * verticalMargin;
   const layout = getPeekLayout(assets, {
     width: width - 2 * SPACING.xl,
-    height:
-      height - 2 * verticalMargin - FOOTER_HEIGHT * Math.min(fontScale, 2),
+    height: maxHeight - FOOTER_HEIGHT * fontScale,
   });
   const placeholderStyle = {backgroundColor: colors.controlBackground};
 
@@ -43,10 +45,16 @@ export function PeekCard({target}: {target: PeekTarget}): ReactNode {
       testID="peek"
       style={[
         styles.card,
-        {width: layout.width, backgroundColor: colors.cardBackground},
+        {
+          width: layout.width,
+          maxHeight,
+          backgroundColor: colors.cardBackground,
+        },
       ]}
     >
-      <View style={[placeholderStyle, {height: layout.coverHeight}]}>
+      <View
+        style={[placeholderStyle, styles.cover, {height: layout.coverHeight}]}
+      >
         <CoverImage asset={coverAsset} />
       </View>
       {otherAssets.length > 0 && (
@@ -62,20 +70,17 @@ export function PeekCard({target}: {target: PeekTarget}): ReactNode {
       )}
       <PeekProgress />
       <View style={styles.footer}>
-        <AppText
-          variant="bodyStrong"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          minimumFontScale={0.7}
-        >
-          {target.title}
-        </AppText>
+        <AppText variant="bodyStrong">{target.title}</AppText>
         <View style={styles.captions}>
           <AppText variant="caption" color="textSecondary">
             {target.subtitle}
           </AppText>
           <View style={styles.hint}>
-            <Icon icon={ChevronUp} size={16} color="textSecondary" />
+            <Icon
+              icon={ChevronUp}
+              size={16 * fontScale}
+              color="textSecondary"
+            />
             <AppText variant="caption" color="textSecondary">
               Slide up to open
             </AppText>
@@ -93,6 +98,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: SHADOW.floating,
   },
+  // Shrinks if wrapped text makes the footer taller than FOOTER_HEIGHT.
+  cover: {flexShrink: 1},
   thumbnails: {flexDirection: 'row', gap: GRID_GAP, marginTop: GRID_GAP},
   thumbnail: {flex: 1},
   footer: {paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md},

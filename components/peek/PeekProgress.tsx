@@ -25,7 +25,7 @@ export function PeekProgress(): ReactNode {
       withTiming(1, {
         duration: HOLD_DURATION_MS,
         easing: Easing.linear,
-        // It is information, not decoration.
+        // The bar is the only indication of the remaining hold time.
         reduceMotion: ReduceMotion.Never,
       }),
     );

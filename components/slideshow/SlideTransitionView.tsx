@@ -10,7 +10,7 @@ import Animated, {
 import type {SlideRole} from '@/domain/slideshow/slide';
 import type {SlideTransition} from '@/domain/slideshow/slideshowSettings';
 
-/** Longer than the interface's own motion, because these are for watching. */
+/** Longer than `DURATION_MS`, because no input waits for a transition. */
 export const TRANSITION_DURATION_MS: Record<SlideTransition, number> = {
   none: 0,
   fade: 700,

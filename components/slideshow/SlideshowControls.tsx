@@ -12,6 +12,7 @@ import {Scrim} from '@/components/common/Scrim';
 import {DURATION_MS, SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import {getDayKey} from '@/domain/dayKey';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay} from '@/utils/dateFormat';
 import {formatPosition} from '@/utils/positionFormat';
@@ -34,6 +35,7 @@ export function SlideshowControls({
   onClose,
 }: SlideshowControlsProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
   const locale = useLocale();
 
   return (
@@ -41,7 +43,7 @@ export function SlideshowControls({
       entering={FadeIn.duration(DURATION_MS.short)}
       style={styles.controls}
     >
-      <Scrim edge="top" height={insets.top + SCRIM_HEIGHT} />
+      <Scrim edge="top" height={insets.top + SCRIM_HEIGHT * fontScale} />
       <Scrim edge="bottom" height={insets.bottom + SCRIM_HEIGHT} />
       <View style={[styles.titles, {marginTop: insets.top}]}>
         <AppText variant="bodyStrong" color="textOnMedia" isCentered>
@@ -81,8 +83,10 @@ const styles = StyleSheet.create({
   titles: {padding: SPACING.md, pointerEvents: 'none'},
   buttons: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'center',
     gap: SPACING.md,
+    paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.xl,
     pointerEvents: 'box-none',
   },

@@ -36,7 +36,7 @@ export function SlideshowPlayer({
     hasControls && !isPaused ? CONTROLS_TIMEOUT_MS : null,
   );
 
-  function pauseWithControls(): void {
+  function pauseAndShowControls(): void {
     setIsPaused(true);
     setHasControls(true);
   }
@@ -49,7 +49,7 @@ export function SlideshowPlayer({
         onPress={() => setHasControls(!hasControls)}
         // With a screen reader it also pauses, so the controls do not time out.
         accessibilityActions={hasControls ? [] : [{name: 'activate'}]}
-        onAccessibilityAction={pauseWithControls}
+        onAccessibilityAction={pauseAndShowControls}
         style={StyleSheet.absoluteFill}
       />
       <Slideshow

@@ -44,7 +44,7 @@ export function getPeekLayout(
   );
 
   return {
-    // The images are cropped rather than leaving no room for the title.
+    // Below MIN_WIDTH the footer would wrap, so the images are cropped instead.
     width: Math.floor(clampNumber(fittedWidth, MIN_WIDTH, maxSize.width)),
     coverHeight: Math.floor(fittedWidth * coverRatio),
     thumbnailHeight: Math.floor(fittedWidth * thumbnailRatio),

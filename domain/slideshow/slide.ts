@@ -13,12 +13,12 @@ export type Slide = {
   status: SlideStatus;
 };
 
-export function isSlideOver({status}: Slide): boolean {
+export function hasSlideEnded({status}: Slide): boolean {
   return status === 'finished' || status === 'failed';
 }
 
 /** `slide` at its index in `assets`, or null if its asset was removed. */
-export function relocateSlide(
+export function reindexSlide(
   slide: Slide | null,
   assets: readonly Asset[],
 ): Slide | null {

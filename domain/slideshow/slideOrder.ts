@@ -42,7 +42,7 @@ function findIndexFrom(
   return -1;
 }
 
-function advanceInOrder(
+function advanceOrderedCursor(
   {assets, isLooping}: Playlist,
   cursor: PlaylistCursor,
   {failedIds}: Exclusions,
@@ -56,7 +56,7 @@ function advanceInOrder(
   return assetIndex >= minIndex ? {...cursor, assetIndex} : null;
 }
 
-function advanceShuffled(
+function advanceShuffledCursor(
   {assets, isLooping}: Playlist,
   cursor: PlaylistCursor,
   {failedIds, currentId}: Exclusions,
@@ -96,6 +96,6 @@ export function advanceCursor(
   exclusions: Exclusions,
 ): PlaylistCursor | null {
   return playlist.isShuffled
-    ? advanceShuffled(playlist, cursor, exclusions)
-    : advanceInOrder(playlist, cursor, exclusions);
+    ? advanceShuffledCursor(playlist, cursor, exclusions)
+    : advanceOrderedCursor(playlist, cursor, exclusions);
 }

@@ -1,7 +1,7 @@
 import {clampNumber} from '@/domain/geometry';
 import {
-  isSlideOver,
-  relocateSlide,
+  hasSlideEnded,
+  reindexSlide,
   type Slide,
   type SlideStatus,
 } from '@/domain/slideshow/slide';
@@ -76,11 +76,11 @@ function queueNextSlide(state: SlideshowState): SlideshowState {
   return {...state, cursor, nextSlide, lastKey: key};
 }
 
-function advanceIfReady(state: SlideshowState): SlideshowState {
+function advanceSlideIfReady(state: SlideshowState): SlideshowState {
   const {options, currentSlide, nextSlide} = state;
   if (
     options.isPaused ||
-    !isSlideOver(currentSlide) ||
+    !hasSlideEnded(currentSlide) ||
     nextSlide?.status !== 'ready'
   ) {
     return state;
@@ -114,7 +114,7 @@ function applyStatus(
       : {...state, nextSlide: {...nextSlide, status}};
   }
   // An image reports `ready` again after each resize.
-  if (key !== currentSlide.key || isSlideOver(currentSlide)) {
+  if (key !== currentSlide.key || hasSlideEnded(currentSlide)) {
     return state;
   }
   const nextState = {...state, currentSlide: {...currentSlide, status}};
@@ -127,7 +127,7 @@ function applyStatus(
 function applyAssets(state: SlideshowState): SlideshowState {
   const {assets} = state.options;
   const remainingSlides = [state.currentSlide, state.nextSlide]
-    .map(slide => relocateSlide(slide, assets))
+    .map(slide => reindexSlide(slide, assets))
     .filter(slide => slide !== null);
   if (remainingSlides.length === 0) {
     return restartSlideshow(state);
@@ -136,7 +136,7 @@ function applyAssets(state: SlideshowState): SlideshowState {
   const {assetIndex} = nextSlide ?? currentSlide;
   const nextState = {
     ...state,
-    previousSlide: relocateSlide(state.previousSlide, assets),
+    previousSlide: reindexSlide(state.previousSlide, assets),
     currentSlide,
     nextSlide,
     cursor: {...state.cursor, assetIndex},
@@ -150,11 +150,13 @@ export function reduceSlideshow(
 ): SlideshowState {
   switch (event.type) {
     case 'statusChanged':
-      return advanceIfReady(applyStatus(state, event.key, event.status));
+      return advanceSlideIfReady(applyStatus(state, event.key, event.status));
     case 'transitionEnded':
       return {...state, previousSlide: null};
     case 'optionsChanged':
-      return advanceIfReady(applyAssets({...state, options: event.options}));
+      return advanceSlideIfReady(
+        applyAssets({...state, options: event.options}),
+      );
     case 'retryRequested':
       return restartSlideshow(state);
   }
@@ -164,7 +166,7 @@ export function reduceSlideshow(
 export function getPlaybackStatus(
   state: SlideshowState,
 ): 'playing' | 'ended' | 'unavailable' {
-  if (state.nextSlide || !isSlideOver(state.currentSlide)) {
+  if (state.nextSlide || !hasSlideEnded(state.currentSlide)) {
     return 'playing';
   }
   return state.hasFinishedSlide && !state.options.isLooping

@@ -18,7 +18,7 @@ type PeekGesture = {
   /** The vertical distance moved since activation. */
   dragOffset: SharedValue<number>;
   dismissPeek: () => void;
-  cancelOnMultiTouch: (event: GestureResponderEvent) => void;
+  suspendGestureOnMultiTouch: (event: GestureResponderEvent) => void;
 };
 
 /**
@@ -69,7 +69,7 @@ export function usePeekGesture(isEnabled: boolean): PeekGesture {
     dragOffset,
     dismissPeek,
     // maxPointers misses the second finger of a pinch that lands on another view.
-    cancelOnMultiTouch: event => {
+    suspendGestureOnMultiTouch: event => {
       if (event.nativeEvent.touches.length > 1) {
         setIsSuspended(true);
       }
