@@ -69,7 +69,7 @@ export function createWidgetPublisher(
     async (asset: Asset): Promise<void> => {
       const filename = getThumbnailFilename(asset);
       if (
-        !currentAssets.includes(asset) ||
+        !currentAssets.map(getThumbnailFilename).includes(filename) ||
         storage.listThumbnailFilenames().includes(filename)
       ) {
         return;

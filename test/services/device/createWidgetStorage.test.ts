@@ -91,13 +91,19 @@ describe('createWidgetStorage', () => {
     expect(storage.listThumbnailFilenames()).toEqual([]);
   });
 
-  it('stores the snapshot as one JSON string and reloads the widget', () => {
+  it('stores the snapshot as one JSON string', () => {
     const setValue = jest.spyOn(ExtensionStorage.prototype, 'set');
-    const reloadWidget = jest.spyOn(ExtensionStorage, 'reloadWidget');
 
     createStorageInAppGroup().writeSnapshot({entries: []});
 
     expect(setValue).toHaveBeenCalledWith('widgetSnapshot', '{"entries":[]}');
+  });
+
+  it('reloads the widget after writing a snapshot', () => {
+    const reloadWidget = jest.spyOn(ExtensionStorage, 'reloadWidget');
+
+    createStorageInAppGroup().writeSnapshot({entries: []});
+
     expect(reloadWidget).toHaveBeenCalledTimes(1);
   });
 });
