@@ -28,12 +28,7 @@ export function WidgetContent({assets, size}: WidgetContentProps): ReactNode {
           color="textSecondary"
           strokeWidth={1.75}
         />
-        <AppText
-          variant="captionStrong"
-          color="textSecondary"
-          isCentered
-          maxFontSizeMultiplier={1.3}
-        >
+        <AppText variant="captionStrong" color="textSecondary" isCentered>
           No recent photos
         </AppText>
       </View>

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     boxShadow: SHADOW.floating,
   },
-  small: {width: `${(SMALL_SIDE_LENGTH / FULL_WIDTH) * 100}%`, aspectRatio: 1},
+  small: {width: SMALL_SIDE_LENGTH, aspectRatio: 1},
   medium: {width: '100%', aspectRatio: FULL_WIDTH / SMALL_SIDE_LENGTH},
   large: {width: '100%', aspectRatio: FULL_WIDTH / LARGE_HEIGHT},
 });

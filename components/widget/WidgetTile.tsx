@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppPressable} from '@/components/common/AppPressable';
-import {AssetImage} from '@/components/common/AssetImage';
+import {CoverImage} from '@/components/common/CoverImage';
 import {Icon} from '@/components/common/Icon';
 import {RADIUS, SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
@@ -22,9 +22,9 @@ export function WidgetTile({asset}: {asset: Asset}): ReactNode {
     <AppPressable
       aria-label={formatAssetLabel(asset, locale)}
       onPress={() => openPreview(LIBRARY_SCOPE, asset.id)}
-      style={styles.tile}
+      style={[styles.tile, {backgroundColor: colors.controlBackground}]}
     >
-      <AssetImage asset={asset} style={StyleSheet.absoluteFill} />
+      <CoverImage asset={asset} />
       {asset.mediaType === 'video' && (
         <View
           style={[styles.videoBadge, {backgroundColor: colors.mediaOverlay}]}
@@ -37,7 +37,7 @@ export function WidgetTile({asset}: {asset: Asset}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: {flex: 1},
+  tile: {flex: 1, overflow: 'hidden'},
   videoBadge: {
     position: 'absolute',
     right: SPACING.sm,

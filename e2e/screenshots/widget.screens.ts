@@ -28,6 +28,9 @@ test('widget help without recent photos', async ({
   await openApp('/settings/widget', {assetCount: 0});
   await page.getByText('No recent photos').waitFor();
   await captureScreen('widget-empty');
+
+  await page.getByRole('radio', {name: 'Small'}).tap();
+  await captureScreen('widget-empty-small');
 });
 
 test('widget help with limited access', async ({
