@@ -6,6 +6,8 @@ import {AppText} from '@/components/common/AppText';
 import {Button, type ButtonVariant} from '@/components/common/Button';
 import {IconBadge} from '@/components/common/IconBadge';
 import {SPACING} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type EmptyStateProps = {
@@ -23,13 +25,15 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactNode {
   const {isShort} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const messageWidth = (isShort ? 480 : 320) * useFontScale();
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, isShort && styles.shortContent]}
     >
-      <IconBadge icon={icon} diameter={isShort ? 56 : 72} />
+      {!hasLargeText && <IconBadge icon={icon} diameter={isShort ? 56 : 72} />}
       <AppText
         role="heading"
         variant="heading"
@@ -41,7 +45,7 @@ export function EmptyState({
       <AppText
         color="textSecondary"
         isCentered
-        style={isShort ? styles.shortMessage : styles.message}
+        style={{maxWidth: messageWidth}}
       >
         {message}
       </AppText>
@@ -60,6 +64,4 @@ const styles = StyleSheet.create({
   },
   shortContent: {paddingVertical: SPACING.sm},
   spaced: {marginTop: SPACING.sm},
-  message: {maxWidth: 320},
-  shortMessage: {maxWidth: 480},
 });
