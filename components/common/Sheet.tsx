@@ -1,9 +1,10 @@
 import {Portal} from '@gorhom/portal';
-import {type ReactNode, use, useEffect, useState} from 'react';
+import {type ReactNode, use, useEffect, useId, useState} from 'react';
 
 import {ModalRegistrationContext} from '@/components/common/OverlayHost';
 import {SheetPanel, type SheetProps} from '@/components/common/SheetPanel';
 import {DURATION_MS} from '@/constants/theme';
+import {useStores} from '@/hooks/useStores';
 import {useSystemBack} from '@/hooks/useSystemBack';
 import {ColorSchemeContext, useTheme} from '@/hooks/useTheme';
 import {useTimeout} from '@/hooks/useTimeout';
@@ -15,6 +16,8 @@ import {useTimeout} from '@/hooks/useTimeout';
 export function Sheet(props: SheetProps): ReactNode {
   const {isOpen, onClose} = props;
   const {colorScheme} = useTheme();
+  const {toastStore} = useStores();
+  const sheetId = useId();
   const registerModal = use(ModalRegistrationContext);
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) {
@@ -27,17 +30,21 @@ export function Sheet(props: SheetProps): ReactNode {
 
   useEffect(() => {
     if (isOpen) {
+      // An earlier toast would cover the sheet's content.
+      toastStore.getState().dismissToast();
       return registerModal?.();
     }
-  }, [isOpen, registerModal]);
+  }, [isOpen, registerModal, toastStore]);
 
   if (!isMounted) {
     return null;
   }
 
+  // The host lists its portals without keys, so one sheet would inherit the
+  // scroll offset and the state of another.
   return (
     <Portal>
-      <ColorSchemeContext value={colorScheme}>
+      <ColorSchemeContext key={sheetId} value={colorScheme}>
         <SheetPanel {...props} />
       </ColorSchemeContext>
     </Portal>

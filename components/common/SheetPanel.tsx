@@ -16,7 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
+import {DoubleTapGuard, TouchBlocker} from '@/components/common/DoubleTapGuard';
 import {IconButton} from '@/components/common/IconButton';
 import {SheetHeader} from '@/components/common/SheetHeader';
 import {DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
@@ -77,7 +77,7 @@ export function SheetPanel({
     <View
       aria-hidden={!isOpen}
       accessibilityViewIsModal={isOpen}
-      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+      style={StyleSheet.absoluteFill}
     >
       <Animated.View
         style={[
@@ -139,14 +139,12 @@ export function SheetPanel({
           )}
         </Animated.View>
       </KeyboardAvoidingView>
-      <DoubleTapGuard />
+      {isOpen ? <DoubleTapGuard /> : <TouchBlocker />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The second tap of a double tap must not reach the screen below.
-  closing: {pointerEvents: 'box-only'},
   container: {
     flex: 1,
     alignItems: 'center',
