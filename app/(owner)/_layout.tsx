@@ -38,9 +38,7 @@ export default function OwnerLayout(): ReactNode {
           contentStyle: {backgroundColor: colors.screenBackground},
         }}
         screenLayout={({children, route}) => (
-          <OwnerScreenLayout routeName={route.name}>
-            {children}
-          </OwnerScreenLayout>
+          <OwnerScreenLayout route={route}>{children}</OwnerScreenLayout>
         )}
       >
         <Stack.Screen name="(tabs)" />

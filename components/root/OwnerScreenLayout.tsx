@@ -4,25 +4,27 @@ import {StyleSheet, View} from 'react-native';
 
 import {OverlayHost} from '@/components/common/OverlayHost';
 import {Toast} from '@/components/common/Toast';
+import {ReturnTapGuard} from '@/components/root/ReturnTapGuard';
 
 const MEDIA_ROUTE_NAMES = ['preview', 'editor', 'slideshow'];
 
 /** Wraps each full-window screen of the owner's stack. */
 export function OwnerScreenLayout({
-  routeName,
+  route,
   children,
 }: {
-  routeName: string;
+  route: {key: string; name: string};
   children: ReactNode;
 }): ReactNode {
   const isFocused = useIsFocused();
-  const isMediaScreen = MEDIA_ROUTE_NAMES.includes(routeName);
+  const isMediaScreen = MEDIA_ROUTE_NAMES.includes(route.name);
 
   return (
     <View aria-hidden={!isFocused} collapsable={false} style={styles.screen}>
       <OverlayHost toast={isFocused && <Toast isOverMedia={isMediaScreen} />}>
         {children}
       </OverlayHost>
+      <ReturnTapGuard routeKey={route.key} />
     </View>
   );
 }

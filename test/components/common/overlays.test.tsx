@@ -56,6 +56,15 @@ describe('Sheet', () => {
     ]);
   });
 
+  it('dismisses an earlier toast', async () => {
+    await renderOfflineMap();
+    await pressButton('Try again');
+
+    await pressButton('All years');
+
+    expect(screen.queryByText(TOAST_MESSAGE)).not.toBeOnTheScreen();
+  });
+
   it('closes on Android back', async () => {
     const {device} = await renderOfflineMap();
     await pressButton('All years');
@@ -64,4 +73,24 @@ describe('Sheet', () => {
 
     expect(screen.queryByRole('heading', {name: 'Year'})).not.toBeOnTheScreen();
   });
+});
+
+describe('ReturnTapGuard', () => {
+  it.each([
+    [299, 1],
+    [300, 0],
+  ])(
+    '%p ms after Back, has %p touch blockers',
+    async (elapsedMs, expectedCount) => {
+      await renderOfflineMap();
+      await pressButton('Show all');
+
+      await pressButton('Back');
+      await advanceTime(elapsedMs);
+
+      expect(screen.queryAllByTestId('touch-blocker')).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
 });
