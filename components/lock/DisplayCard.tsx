@@ -15,12 +15,14 @@ import {
   isStartDisabled,
   useLockScopeStatus,
 } from '@/hooks/lock/useLockScopeStatus';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 
 /** Shows what is on display, with the buttons that start each lock mode. */
 export function DisplayCard(): ReactNode {
   const router = useRouter();
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [sheetMode, setSheetMode] = useState<LockMode>('kiosk');
   const kioskScope = useLockScope('kiosk');
@@ -43,7 +45,7 @@ export function DisplayCard(): ReactNode {
   return (
     <View style={[styles.card, {backgroundColor: colors.sheetBackground}]}>
       {hasSeparateScopes && (
-        <View style={styles.upperSummary}>
+        <View style={!hasLargeText && styles.upperSummary}>
           <SourceSummary
             overline="On display in Kiosk"
             scope={kioskScope}
@@ -59,7 +61,7 @@ export function DisplayCard(): ReactNode {
       <View style={styles.buttons}>
         <Button
           label="Start Kiosk"
-          icon={Lock}
+          icon={hasLargeText ? undefined : Lock}
           variant="card"
           isDisabled={isStartDisabled(kioskStatus)}
           onPress={() => openSheet('kiosk')}
@@ -67,7 +69,7 @@ export function DisplayCard(): ReactNode {
         />
         <Button
           label="Start Exhibition"
-          icon={Play}
+          icon={hasLargeText ? undefined : Play}
           isIconFilled
           isDisabled={isStartDisabled(exhibitionStatus)}
           onPress={() => openSheet('exhibition')}
@@ -93,5 +95,5 @@ const styles = StyleSheet.create({
     padding: 14,
     paddingTop: 0,
   },
-  button: {flexGrow: 1, minWidth: '45%'},
+  button: {flexGrow: 1, minWidth: '45%', maxWidth: '100%'},
 });

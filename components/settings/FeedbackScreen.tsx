@@ -9,12 +9,16 @@ import {FormScreen} from '@/components/common/FormScreen';
 import {Notice} from '@/components/common/Notice';
 import {TextField} from '@/components/common/TextField';
 import {useFeedbackForm} from '@/hooks/settings/useFeedbackForm';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useServices} from '@/hooks/useServices';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 export function FeedbackScreen(): ReactNode {
   const {feedbackAddress} = useServices().mailComposer;
   const {isShort, isWide} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  // Otherwise a footer above the keyboard would leave no height for a field.
+  const hasFooter = !isWide && !hasLargeText;
   const {
     draft,
     updateDraft,
@@ -40,14 +44,13 @@ export function FeedbackScreen(): ReactNode {
     />
   );
 
-  // In landscape, a footer above the keyboard would leave no room for a field.
   return (
-    <FormScreen title="Feedback" footer={!isWide && submitButton}>
+    <FormScreen title="Feedback" footer={hasFooter && submitButton}>
       {hasMailAccount ? (
         <Notice
           icon={MessageCircle}
           title="Tell us what you think"
-          message="Ideas, questions and problems are all welcome."
+          message="Ideas and problems are welcome."
         />
       ) : (
         <Notice
@@ -84,7 +87,7 @@ export function FeedbackScreen(): ReactNode {
           : 'Your mail app opens, where you choose the recipient.'}{' '}
         It includes the app version and no photos.
       </AppText>
-      {isWide && submitButton}
+      {!hasFooter && submitButton}
     </FormScreen>
   );
 }

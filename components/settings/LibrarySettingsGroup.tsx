@@ -1,7 +1,7 @@
 import {useRouter} from 'expo-router';
 import FolderInput from 'lucide-react-native/icons/folder-input';
+import Images from 'lucide-react-native/icons/images';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type {ReactNode} from 'react';
 
 import {ListGroup} from '@/components/common/ListGroup';
@@ -31,7 +31,7 @@ export function LibrarySettingsGroup(): ReactNode {
         />
       )}
       <ListRow
-        icon={ShieldCheck}
+        icon={Images}
         label="Photo access"
         value={permissionStatus === 'limited' ? 'Limited' : 'Full'}
         onPress={openSystemSettings}

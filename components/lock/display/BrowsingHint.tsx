@@ -7,19 +7,26 @@ import {useStore} from 'zustand';
 
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
-import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {RADIUS, SCREEN_MARGIN, SPACING, TYPOGRAPHY} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-/** The room that the hint takes at the bottom of a window that is not wide. */
-export const HINT_AREA_HEIGHT = 68;
+/** The height of the hint with its margins. */
+export function getHintAreaHeight(fontScale: number): number {
+  const textHeight = TYPOGRAPHY.captionStrong.lineHeight * fontScale;
+  return textHeight + 2 * (SPACING.sm + SPACING.lg);
+}
 
 /** Shown until the first touch, and whenever the slideshow is paused. */
 export function BrowsingHint(): ReactNode {
   const {lockSessionStore} = useStores();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
+  const hasLargeText = useHasLargeText();
   const {isWide} = useWindowLayout();
   const isPaused = useStore(
     lockSessionStore,
@@ -41,19 +48,22 @@ export function BrowsingHint(): ReactNode {
 
   return (
     <View style={[styles.container, edgeOffset]}>
-      <View style={[styles.pill, {backgroundColor: colors.mediaOverlay}]}>
+      <View style={[styles.pill, {backgroundColor: colors.mediaControl}]}>
         <Icon
           icon={isPaused ? Pause : MoveHorizontal}
-          size={14}
+          size={14 * fontScale}
           color="textOnMedia"
           isFilled={isPaused}
         />
         <AppText
           variant="captionStrong"
           color="textOnMedia"
-          maxFontSizeMultiplier={1.4}
+          isCentered
+          style={styles.label}
         >
-          {isPaused ? 'Paused · swipe to browse' : 'Swipe to browse'}
+          {isPaused && !hasLargeText
+            ? 'Paused · swipe to browse'
+            : 'Swipe to browse'}
         </AppText>
       </View>
     </View>
@@ -72,8 +82,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.round,
   },
+  label: {flexShrink: 1},
 });

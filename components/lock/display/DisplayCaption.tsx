@@ -3,22 +3,21 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '@/components/common/AppText';
-import {HINT_AREA_HEIGHT} from '@/components/lock/display/BrowsingHint';
+import {getHintAreaHeight} from '@/components/lock/display/BrowsingHint';
 import {MAX_FORM_WIDTH, RADIUS, SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import {fitSize} from '@/domain/geometry';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
+import {useFontScale} from '@/hooks/useFontScale';
+import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatCaption} from '@/utils/lockLabels';
 
-/** The height of a two-line caption with its position label. */
-const CAPTION_HEIGHT = 96;
-
 type DisplayCaptionProps = {asset: Asset; positionLabel?: string};
 
-/** Lies below the photo or, where there is no room, on a plate over it. */
+/** Positioned below the photo or, if it does not fit, over it on a backdrop. */
 export function DisplayCaption({
   asset,
   positionLabel,
@@ -28,6 +27,8 @@ export function DisplayCaption({
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const windowLayout = useWindowLayout();
+  const fontScale = useFontScale();
+  const {size, onLayout} = useLayoutSize();
   const caption = formatCaption(asset, settings.captionKind, locale);
 
   if (caption === '' && positionLabel === undefined) {
@@ -36,17 +37,21 @@ export function DisplayCaption({
 
   const {height, isWide, isShort} = windowLayout;
   const photoBottom = (height + fitSize(asset, windowLayout).height) / 2;
+  // The pager shows the position label and the hint for the same sets.
+  const isAboveHint = positionLabel !== undefined && !isWide;
   const paddingBottom =
-    insets.bottom + (isWide ? SPACING.lg : HINT_AREA_HEIGHT);
-  const isOverPhoto = photoBottom + CAPTION_HEIGHT + paddingBottom > height;
+    insets.bottom + (isAboveHint ? getHintAreaHeight(fontScale) : SPACING.lg);
+  const isOverPhoto =
+    photoBottom + (size?.height ?? 0) + paddingBottom > height;
   const isLarge = isWide && !isShort;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.container, {paddingBottom}]}>
       <View style={{height: photoBottom + SPACING.md, flexShrink: 1}} />
       <View
+        onLayout={onLayout}
         style={[
-          styles.plate,
+          styles.caption,
           isOverPhoto && {backgroundColor: colors.mediaOverlay},
         ]}
       >
@@ -54,7 +59,7 @@ export function DisplayCaption({
           <AppText
             variant={isLarge ? 'title' : 'heading'}
             color="textOnMedia"
-            numberOfLines={2}
+            numberOfLines={Math.round(2 * fontScale)}
             isCentered
           >
             {caption}
@@ -80,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     pointerEvents: 'none',
   },
-  plate: {
+  caption: {
     gap: SPACING.xs,
     maxWidth: MAX_FORM_WIDTH,
     paddingHorizontal: SPACING.lg,

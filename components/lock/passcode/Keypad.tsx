@@ -17,6 +17,8 @@ const MIN_KEY_SIZE = 52;
 const MAX_KEY_SIZE = 72;
 /** The key size, as a share of the window's height, at which the sheet fits. */
 const KEY_SIZE_RATIO = 0.088;
+/** The font size, as a share of the key size, at which 200% text still fits. */
+const DIGIT_SIZE_RATIO = 0.39;
 
 /** A key shows its `icon` if it has one, and otherwise its `label`. */
 export type KeypadKey = {label: string; icon?: LucideIcon; onPress: () => void};
@@ -43,6 +45,10 @@ export function Keypad({
     MIN_KEY_SIZE,
     MAX_KEY_SIZE,
   );
+  const digitStyle = {
+    fontFamily: FONT_FAMILY.medium,
+    fontSize: Math.round(keySize * DIGIT_SIZE_RATIO),
+  };
 
   function createDigitKey(digit: string): KeypadKey {
     return {label: digit, onPress: () => onDigit(digit)};
@@ -80,11 +86,7 @@ export function Keypad({
               {key.icon ? (
                 <Icon icon={key.icon} size={26} strokeWidth={1.75} />
               ) : (
-                <AppText
-                  variant="title"
-                  maxFontSizeMultiplier={1.3}
-                  style={styles.digit}
-                >
+                <AppText variant="title" style={digitStyle}>
                   {key.label}
                 </AppText>
               )}
@@ -104,5 +106,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.round,
   },
-  digit: {fontFamily: FONT_FAMILY.medium},
 });

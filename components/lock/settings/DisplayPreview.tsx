@@ -47,7 +47,7 @@ export function DisplayPreview(): ReactNode {
         <AppText
           variant="bodyStrong"
           color="textOnMedia"
-          numberOfLines={1}
+          numberOfLines={2}
           isCentered
         >
           {caption}
@@ -61,10 +61,9 @@ const styles = StyleSheet.create({
   frame: {
     aspectRatio: 4 / 3,
     gap: SPACING.sm,
-    paddingHorizontal: 2 * SPACING.xl,
-    paddingVertical: SPACING.lg,
+    padding: SPACING.lg,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
   },
-  image: {flex: 1},
+  image: {flex: 1, marginHorizontal: 2 * SPACING.lg},
 });

@@ -10,12 +10,14 @@ import {
   MINUTES_PER_DAY,
   SCHEDULE_STEP_MINUTES,
 } from '@/domain/lock/displaySchedule';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatSchedule, formatScheduleMinute} from '@/utils/lockLabels';
 
 const BAR_MINUTES = range(0, MINUTES_PER_DAY, SCHEDULE_STEP_MINUTES);
 const AXIS_MINUTES = [0, MINUTES_PER_DAY / 2, MINUTES_PER_DAY];
+const LARGE_TEXT_AXIS_MINUTES = [0, MINUTES_PER_DAY];
 
 /** One day, with the half hours in which Exhibition plays highlighted. */
 export function ScheduleTimeline({
@@ -25,6 +27,9 @@ export function ScheduleTimeline({
 }): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
+  const axisMinutes = useHasLargeText()
+    ? LARGE_TEXT_AXIS_MINUTES
+    : AXIS_MINUTES;
   const scheduleLabel = formatSchedule(schedule, locale);
 
   return (
@@ -37,9 +42,7 @@ export function ScheduleTimeline({
       <AppText variant="overline" color="textSecondary">
         Exhibition plays
       </AppText>
-      <AppText variant="heading" maxFontSizeMultiplier={1.3}>
-        {scheduleLabel}
-      </AppText>
+      <AppText variant="heading">{scheduleLabel}</AppText>
       <View style={styles.bars}>
         {BAR_MINUTES.map(minute => (
           <View
@@ -54,13 +57,8 @@ export function ScheduleTimeline({
         ))}
       </View>
       <View style={styles.axis}>
-        {AXIS_MINUTES.map(minute => (
-          <AppText
-            key={minute}
-            variant="label"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.4}
-          >
+        {axisMinutes.map(minute => (
+          <AppText key={minute} variant="label" color="textSecondary">
             {formatScheduleMinute(minute, locale)}
           </AppText>
         ))}

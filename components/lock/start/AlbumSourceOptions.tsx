@@ -1,3 +1,6 @@
+import GalleryVerticalEnd from 'lucide-react-native/icons/gallery-vertical-end';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Settings from 'lucide-react-native/icons/settings';
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
@@ -22,6 +25,7 @@ function NoAlbumsRow(): ReactNode {
   if (!hasAccess) {
     return (
       <ListRow
+        icon={Settings}
         label="Open Settings"
         description="Albums need full access to your photos"
         onPress={openSystemSettings}
@@ -31,6 +35,7 @@ function NoAlbumsRow(): ReactNode {
   if (loadStatus === 'error') {
     return (
       <ListRow
+        icon={RotateCw}
         label="Retry"
         description="Couldn't load your albums"
         onPress={() => void albumStore.getState().refreshAlbums()}
@@ -39,6 +44,7 @@ function NoAlbumsRow(): ReactNode {
   }
   return (
     <ListRow
+      icon={GalleryVerticalEnd}
       label="No albums yet"
       description="Create one in Albums, or import a folder with Read In"
     />

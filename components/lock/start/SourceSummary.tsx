@@ -14,6 +14,7 @@ import {
   useLockScopeStatus,
 } from '@/hooks/lock/useLockScopeStatus';
 import {useLockScopeTitle} from '@/hooks/lock/useLockScopeTitle';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useScopeAssets} from '@/hooks/useScopeAssets';
 import {formatNumber} from '@/utils/numberFormat';
@@ -51,6 +52,7 @@ export function SourceSummary({
   onChange,
 }: SourceSummaryProps): ReactNode {
   const locale = useLocale();
+  const hasLargeText = useHasLargeText();
   const {assets} = useScopeAssets(scope);
   const status = useLockScopeStatus(scope);
   const title = useLockScopeTitle(scope);
@@ -67,8 +69,10 @@ export function SourceSummary({
       onPress={() => onChange()}
       style={styles.row}
     >
-      <AlbumCover size={56} assetId={assets[0]?.id ?? null} />
-      <View style={styles.texts}>
+      {!hasLargeText && (
+        <AlbumCover size={56} assetId={assets[0]?.id ?? null} />
+      )}
+      <View style={[styles.texts, !hasLargeText && styles.textsBesideCover]}>
         <AppText variant="overline" color="textSecondary">
           {overline}
         </AppText>
@@ -94,5 +98,6 @@ const styles = StyleSheet.create({
     padding: 14,
     paddingRight: 10,
   },
-  texts: {flex: 1, gap: 1, marginLeft: SPACING.md},
+  texts: {flex: 1, gap: 1},
+  textsBesideCover: {marginLeft: SPACING.md},
 });
