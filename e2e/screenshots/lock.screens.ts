@@ -4,7 +4,7 @@ import {createLibraryAsset} from '@/e2e/support/fixtures';
 import {
   enterPasscode,
   getButton,
-  holdCorner,
+  longPressCorner,
   PASSCODE,
   pressDigits,
   startLock,
@@ -91,16 +91,18 @@ test('starting a lock', async ({page, openApp, captureScreen}) => {
 });
 
 test('exhibition', async ({page, openApp, touchscreen, captureScreen}) => {
-  await storeLockSettings(page, {...CATALOG_SETTINGS, idleSec: 10});
+  await page.clock.install();
+  await storeLockSettings(page, CATALOG_SETTINGS);
   await openApp('/settings', {library, passcode: PASSCODE});
   await startLock(page, 'Start Exhibition');
+  await page.clock.fastForward(60_000);
   await page.getByTestId('slideshow').waitFor();
   await captureScreen('lock-playing');
 
   await page.getByTestId('locked-screen').tap();
   await captureScreen('lock-paused');
 
-  await holdCorner(page, touchscreen);
+  await longPressCorner(page, touchscreen);
   await getButton(page, 'No Match').tap();
   await pressDigits(page, '135');
   await captureScreen('lock-unlock');
@@ -117,6 +119,22 @@ test('exhibition', async ({page, openApp, touchscreen, captureScreen}) => {
   );
   await page.getByText('Nothing to show').waitFor();
   await captureScreen('lock-empty');
+});
+
+test('offline kiosk', async ({page, openApp, captureScreen}) => {
+  const portraitAsset = {
+    ...library.assets[1],
+    filename: 'Hand-carved bird ornament, limewood.jpg',
+    isCloudOnly: true,
+  };
+  await storeLockSettings(page, {captionKind: 'filename'});
+  await openApp('/settings', {
+    library: {assets: [portraitAsset, library.assets[2]]},
+    passcode: PASSCODE,
+    networkState: 'offline',
+  });
+  await startLock(page, 'Start Kiosk');
+  await captureScreen('lock-offline');
 });
 
 test('empty source', async ({page, openApp, captureScreen}) => {

@@ -14,6 +14,12 @@ test('settings and feedback', async ({page, openApp, captureScreen}) => {
   await page.getByLabel('Reply address').fill('maria@');
   await page.getByRole('button', {name: 'Send feedback'}).tap();
   await captureScreen('feedback-invalid');
+
+  await page.getByLabel('Message').fill('Thank you for the opening hours.');
+  await page.getByLabel('Reply address').fill('maria@example.com');
+  await page.getByRole('button', {name: 'Send feedback'}).tap();
+  await page.getByRole('button', {name: 'Send', exact: true}).tap();
+  await captureScreen('feedback-sent');
 });
 
 test('feedback without a mail account', async ({

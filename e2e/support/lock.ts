@@ -1,15 +1,39 @@
+import {createLibraryAsset} from '@/e2e/support/fixtures';
+
 export const PASSCODE = '2468';
+export const WINDOW_CENTER = {x: 195, y: 420};
+export const SHOP_SOURCE = {kind: 'album', albumId: 'shop'};
+
+/** A device with a passcode. The album Shop holds a, b and c; z is private. */
+export const SHOP_PARAMETERS = {
+  passcode: PASSCODE,
+  library: {
+    assets: [
+      createLibraryAsset('z', '2026-06-27T10:00:00Z'),
+      createLibraryAsset('a', '2026-06-26T10:00:00Z'),
+      createLibraryAsset('b', '2026-06-25T10:00:00Z'),
+      createLibraryAsset('c', '2026-06-24T10:00:00Z'),
+    ],
+    albums: [
+      {id: 'shop', title: 'Shop', kind: 'user', assetIds: ['a', 'b', 'c']},
+    ],
+  },
+};
 
 export function getButton(page, name) {
   return page.getByRole('button', {name, exact: true});
 }
 
-/** Stores lock settings for the next page load. */
-export async function storeLockSettings(page, settings) {
+/** Stores a settings record for the next page load. */
+export async function storeSettings(page, recordName, settings) {
   await page.addInitScript(
-    record => localStorage.setItem('vitrine.lockSettings', record),
-    JSON.stringify({version: 1, state: settings}),
+    ([key, record]) => localStorage.setItem(key, record),
+    [`vitrine.${recordName}`, JSON.stringify({version: 1, state: settings})],
   );
+}
+
+export function storeLockSettings(page, settings) {
+  return storeSettings(page, 'lockSettings', settings);
 }
 
 export async function startLock(page, buttonName) {
@@ -18,7 +42,15 @@ export async function startLock(page, buttonName) {
   await page.getByTestId('locked-screen').waitFor();
 }
 
-export async function holdCorner(page, touchscreen) {
+export function swipeToNextPage(touchscreen) {
+  return touchscreen.swipeBetween({x: 340, y: 420}, {x: 50, y: 420});
+}
+
+export async function getContentWidth(page, assetId) {
+  return (await page.getByTestId(`content-${assetId}`).boundingBox()).width;
+}
+
+export async function longPressCorner(page, touchscreen) {
   await touchscreen.startTouch({x: 30, y: 60});
   await page.getByText('Enter passcode').waitFor();
   await touchscreen.endTouch();

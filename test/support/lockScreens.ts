@@ -28,9 +28,15 @@ export async function renderLocked({
   return result;
 }
 
-export async function longPressCorner(corner = 'top-left') {
-  await act(() => fireGestureHandler(getByGestureTestId(`unlock-${corner}`)));
+export async function longPressPoint(point) {
+  await act(() =>
+    fireGestureHandler(getByGestureTestId('unlock-long-press'), [point]),
+  );
   await advanceTime(0);
+}
+
+export function longPressCorner() {
+  return longPressPoint({x: 20, y: 20});
 }
 
 export async function enterPasscode(passcode, submitLabel = 'Unlock') {

@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type {ReactNode} from 'react';
-import {Pressable, StyleSheet} from 'react-native';
+import type {LongPressGesture} from 'react-native-gesture-handler';
 import {useStore} from 'zustand';
 
 import {EmptyState} from '@/components/common/EmptyState';
@@ -11,7 +11,12 @@ import {DURATION_MS} from '@/constants/theme';
 import {useDelayedValue} from '@/hooks/lock/useDelayedValue';
 import {useStores} from '@/hooks/useStores';
 
-export function LockedDisplay(): ReactNode {
+type LockedDisplayProps = {
+  /** A drag must not cancel it: a finger drifts during a 3 s press. */
+  unlockGesture: LongPressGesture;
+};
+
+export function LockedDisplay({unlockGesture}: LockedDisplayProps): ReactNode {
   const {lockedAssetsStore, lockSessionStore} = useStores();
   const lockState = useStore(lockSessionStore, state => state.session.state);
   const isEmpty = useStore(
@@ -22,14 +27,7 @@ export function LockedDisplay(): ReactNode {
   const isFading = useDelayedValue(isPlaying, DURATION_MS.long) !== isPlaying;
 
   if (lockState === 'standby') {
-    return (
-      <Pressable
-        role="button"
-        aria-label="Wake the display"
-        onPress={lockSessionStore.getState().recordTouch}
-        style={StyleSheet.absoluteFill}
-      />
-    );
+    return null;
   }
 
   if (isEmpty) {
@@ -45,8 +43,10 @@ export function LockedDisplay(): ReactNode {
   // Unmounting the pager while the slideshow plays also resets its zoom.
   return (
     <>
-      <SlideshowSwipeArea />
-      {(!isPlaying || isFading) && <LockedPager />}
+      <SlideshowSwipeArea unlockGesture={unlockGesture} />
+      {(!isPlaying || isFading) && (
+        <LockedPager unlockGesture={unlockGesture} />
+      )}
       {(isPlaying || isFading) && <ExhibitionSlideshow isPlaying={isPlaying} />}
     </>
   );

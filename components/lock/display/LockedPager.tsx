@@ -1,4 +1,5 @@
 import {type ReactNode, useState} from 'react';
+import type {LongPressGesture} from 'react-native-gesture-handler';
 import {useStore} from 'zustand';
 
 import {BrowsingHint} from '@/components/lock/display/BrowsingHint';
@@ -10,7 +11,11 @@ import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
 import {formatPosition} from '@/utils/positionFormat';
 
-export function LockedPager(): ReactNode {
+export function LockedPager({
+  unlockGesture,
+}: {
+  unlockGesture: LongPressGesture;
+}): ReactNode {
   const {lockedAssetsStore, lockSessionStore} = useStores();
   const {assets, assetIndex, setAssetIndex} = useStore(lockedAssetsStore);
   const {recordTouch} = lockSessionStore.getState();
@@ -36,6 +41,7 @@ export function LockedPager(): ReactNode {
         assets={assets}
         assetIndex={assetIndex}
         isLocked
+        simultaneousGesture={unlockGesture}
         onIndexChange={showAsset}
         onZoomChange={setIsZoomed}
         // An active gesture cancels the touch events that LockedScreen observes.

@@ -3,10 +3,8 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {OverlayHost} from '@/components/common/OverlayHost';
-import {LockedDisplay} from '@/components/lock/display/LockedDisplay';
+import {LockedContent} from '@/components/lock/display/LockedContent';
 import {LockedErrorBoundary} from '@/components/lock/display/LockedErrorBoundary';
-import {UnlockTriggers} from '@/components/lock/display/UnlockTriggers';
-import {UnlockSheet} from '@/components/lock/passcode/UnlockSheet';
 import {useExitGuards} from '@/hooks/lock/useExitGuards';
 import {useStores} from '@/hooks/useStores';
 import {ColorSchemeContext, useTheme} from '@/hooks/useTheme';
@@ -37,12 +35,7 @@ export function LockedScreen(): ReactNode {
       <ColorSchemeContext value="dark">
         <LockedErrorBoundary>
           <OverlayHost>
-            {/* This inner boundary keeps the unlock controls mounted. */}
-            <LockedErrorBoundary>
-              <LockedDisplay />
-            </LockedErrorBoundary>
-            <UnlockTriggers />
-            <UnlockSheet />
+            <LockedContent />
           </OverlayHost>
         </LockedErrorBoundary>
       </ColorSchemeContext>

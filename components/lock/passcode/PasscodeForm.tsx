@@ -1,5 +1,5 @@
 import {type ReactNode, useState} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
@@ -15,6 +15,7 @@ type PasscodeFormProps = {
   errorMessage: string | null;
   isDisabled?: boolean;
   accessoryKey?: KeypadKey;
+  onChange?: () => void;
   /** Returns whether the passcode was accepted. */
   onSubmit: (passcode: string) => boolean;
   onCancel: () => void;
@@ -25,6 +26,7 @@ export function PasscodeForm({
   errorMessage,
   isDisabled = false,
   accessoryKey,
+  onChange,
   onSubmit,
   onCancel,
 }: PasscodeFormProps): ReactNode {
@@ -33,13 +35,22 @@ export function PasscodeForm({
   const [passcode, setPasscode] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
 
+  function appendDigit(digit: string): void {
+    setPasscode(digits => (digits + digit).slice(0, MAX_PASSCODE_LENGTH));
+    onChange?.();
+  }
+
+  function deleteDigit(): void {
+    setPasscode(digits => digits.slice(0, -1));
+    onChange?.();
+  }
+
   function submitPasscode(): void {
     setPasscode('');
     const isAccepted = onSubmit(passcode);
     haptics.playHaptic(isAccepted ? 'success' : 'error');
     if (!isAccepted) {
       setRejectionCount(rejectionCount + 1);
-      AccessibilityInfo.announceForAccessibility('Passcode not accepted');
     }
   }
 
@@ -63,10 +74,8 @@ export function PasscodeForm({
     <Keypad
       accessoryKey={accessoryKey}
       isDisabled={isDisabled}
-      onDigit={digit =>
-        setPasscode(digits => (digits + digit).slice(0, MAX_PASSCODE_LENGTH))
-      }
-      onDelete={() => setPasscode(digits => digits.slice(0, -1))}
+      onDigit={appendDigit}
+      onDelete={deleteDigit}
     />
   );
   const buttons = (
@@ -108,10 +117,10 @@ export function PasscodeForm({
 }
 
 const styles = StyleSheet.create({
-  column: {gap: SPACING.sm},
+  column: {gap: SPACING.md},
   columns: {flexDirection: 'row', gap: SPACING.xl},
   sideColumn: {flex: 1, justifyContent: 'center'},
-  status: {gap: SPACING.sm, paddingTop: SPACING.sm},
+  status: {gap: SPACING.md, paddingTop: SPACING.xs},
   errorMessage: {
     minHeight: TYPOGRAPHY.captionStrong.lineHeight,
     fontVariant: ['tabular-nums'],
@@ -122,7 +131,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     width: '100%',
     maxWidth: 300,
-    marginTop: SPACING.md,
+    marginTop: SPACING.sm,
   },
   button: {flex: 1},
 });

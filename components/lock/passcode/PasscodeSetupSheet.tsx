@@ -3,6 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {Sheet} from '@/components/common/Sheet';
 import {PasscodeForm} from '@/components/lock/passcode/PasscodeForm';
 import {MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH} from '@/domain/lock/passcode';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 
@@ -24,6 +25,7 @@ export function PasscodeSetupSheet({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
   const isConfirming = firstEntry !== null;
+  useAnnouncement(errorMessage);
 
   async function savePasscode(passcode: string): Promise<void> {
     setIsSaving(true);

@@ -10,7 +10,7 @@ import {
   renderLocked,
   unlockDisplay,
 } from '@/test/support/lockScreens';
-import {advanceTime} from '@/test/support/renderApp';
+import {advanceTime, pressButton} from '@/test/support/renderApp';
 import {
   createStoredSettings,
   getCurrentAssetId,
@@ -44,6 +44,15 @@ describe('slideshow', () => {
 
     expect(screen.getByTestId('page-b')).toBeOnTheScreen();
     expect(screen.queryByTestId('slideshow')).toBeNull();
+  });
+
+  it('pauses for a screen reader', async () => {
+    await renderExhibition();
+    await waitForIdleTimeout();
+
+    await pressButton('Pause the slideshow');
+
+    expect(screen.getByText('Paused · swipe to browse')).toBeOnTheScreen();
   });
 
   it('resumes from the asset that the visitor paged to', async () => {
@@ -142,6 +151,12 @@ describe('outside the schedule', () => {
 
   it('wakes on a touch', async () => {
     await touchScreen();
+
+    expect(screen.getByTestId('page-a')).toBeOnTheScreen();
+  });
+
+  it('wakes for a screen reader', async () => {
+    await pressButton('Wake the display');
 
     expect(screen.getByTestId('page-a')).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {act, screen} from 'expo-router/testing-library';
+import {act, fireEvent, screen} from 'expo-router/testing-library';
 
 import {redirectSystemPath} from '@/app/+native-intent';
 import {createRawAsset} from '@/test/support/createAsset';
@@ -102,6 +102,16 @@ describe('while locked on assets a and b', () => {
 
     expect(screen.getByTestId('video').props.isMuted).toBe(true);
     expect(screen.getAllByRole('button')).toHaveLength(1);
+  });
+
+  it('resumes a video that the system paused', async () => {
+    await renderLocked({assets: VIDEO_AND_PHOTO});
+    await fireEvent(screen.getByTestId('video'), 'interruption');
+    expect(screen.getByTestId('video').props.isPlaying).toBe(false);
+
+    await advanceTime(1_000);
+
+    expect(screen.getByTestId('video').props.isPlaying).toBe(true);
   });
 
   it("does not show the owner's toast", async () => {
