@@ -21,12 +21,27 @@ test('check 8: adding 2 photos to Trip raises its count by 2', async ({
   ).toBeVisible();
 });
 
-test('an album opens a grid of its members', async ({page, openApp}) => {
-  await openApp('/albums');
+test('the same album stays in view after a rotation', async ({
+  page,
+  openApp,
+}) => {
+  const albums = Array.from({length: 80}, (_, index) => ({
+    id: `album${index}`,
+    title: `Album ${index}`,
+    assetIds: [],
+  }));
+  await openApp('/albums', {library: {assets: [], albums}});
+  await page.getByText('Album 0').waitFor();
+  await page.getByTestId('album-grid').evaluate(grid => {
+    grid.scrollTop = 3_600;
+  });
+  const card = page.getByRole('button', {name: 'Album 31, 0 items'});
+  await expect(card).toBeInViewport();
 
-  await tapButton(page, 'India, 8 items');
+  await page.setViewportSize({width: 844, height: 390});
 
-  await expect(page.getByTestId(/^thumbnail-/)).toHaveCount(8);
+  await expect.poll(() => card.boundingBox()).toMatchObject({x: 634});
+  await expect(card).toBeInViewport();
 });
 
 test('a sheet closes when its header is dragged down', async ({

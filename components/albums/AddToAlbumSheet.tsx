@@ -39,7 +39,7 @@ export function AddToAlbumSheet({
         </AppText>
       )}
       <AlbumPicker
-        isDisabled={addition.isPending}
+        isDisabled={addition.isPending || !isOpen}
         onSelect={addition.runAction}
       />
     </Sheet>

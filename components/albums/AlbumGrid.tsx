@@ -10,6 +10,7 @@ import {Notice} from '@/components/common/Notice';
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import type {Album} from '@/domain/album';
 import {ALBUM_GAP} from '@/domain/albumGridLayout';
+import {useAlbumGridAnchor} from '@/hooks/albums/useAlbumGridAnchor';
 import {useAlbumGridLayout} from '@/hooks/albums/useAlbumGridLayout';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {usePhotoAccess} from '@/hooks/usePhotoAccess';
@@ -29,6 +30,7 @@ export function AlbumGrid({albums}: {albums: readonly Album[]}): ReactNode {
   const {openGrid} = useAssetNavigation();
   const isAccessLimited = usePhotoAccess().permissionStatus === 'limited';
   const listRef = useRef<FlashListRef<Album>>(null);
+  const anchorFirstRow = useAlbumGridAnchor(listRef, {columnCount, coverSize});
   const smartAlbums = albums.filter(album => album.kind === 'smart');
 
   useScrollToTop(listRef);
@@ -40,10 +42,13 @@ export function AlbumGrid({albums}: {albums: readonly Album[]}): ReactNode {
   return (
     <FlashList
       ref={listRef}
+      testID="album-grid"
       data={albums.filter(album => album.kind === 'user')}
       keyExtractor={album => album.id}
       numColumns={columnCount}
+      maintainVisibleContentPosition={{disabled: true}}
       contentContainerStyle={styles.content}
+      onScroll={anchorFirstRow}
       renderItem={({item: album}) => (
         <View style={styles.cell}>
           <AlbumCard album={album} coverSize={coverSize} onOpen={openAlbum} />

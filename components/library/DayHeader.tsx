@@ -9,6 +9,7 @@ import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import type {DayKey} from '@/domain/dayKey';
 import {useGridMetrics} from '@/hooks/library/useGridMetrics';
+import {useIsGridCompact} from '@/hooks/library/useIsGridCompact';
 import {useLocale} from '@/hooks/useLocale';
 import {useServices} from '@/hooks/useServices';
 import {useTheme} from '@/hooks/useTheme';
@@ -33,6 +34,7 @@ export function DayHeader({
   const {colors} = useTheme();
   const locale = useLocale();
   const {headerHeight} = useGridMetrics();
+  const isCompact = useIsGridCompact();
   const isSelecting = useStore(selectionStore, state => state.isSelecting);
   const isDaySelected = useStore(selectionStore, state =>
     assets.every(asset => state.selectedIds.has(asset.id)),
@@ -56,7 +58,7 @@ export function DayHeader({
           aria-label={formatCount(assets.length, 'item', locale)}
           variant="caption"
           color="textSecondary"
-          style={styles.count}
+          style={isCompact ? styles.compactCount : styles.count}
         >
           {formatNumber(assets.length, locale)}
         </AppText>
@@ -75,4 +77,5 @@ export function DayHeader({
 const styles = StyleSheet.create({
   header: {flexDirection: 'row', alignItems: 'center'},
   count: {marginLeft: SPACING.sm, marginRight: SPACING.lg},
+  compactCount: {marginLeft: SPACING.xs, marginRight: SPACING.sm},
 });
