@@ -6,6 +6,8 @@ import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {SPACING} from '@/constants/theme';
 import {useGoBack} from '@/hooks/useGoBack';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type EditorHeaderProps = {
   isCancelDisabled?: boolean;
@@ -19,11 +21,14 @@ export function EditorHeader({
 }: EditorHeaderProps): ReactNode {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const {isWide} = useWindowLayout();
+  const hasRoomForTitle = !useHasLargeText() || isWide;
 
   return (
     <View
       style={[
         styles.header,
+        !hasRoomForTitle && styles.headerWithoutTitle,
         {
           marginTop: insets.top,
           marginLeft: insets.left,
@@ -40,15 +45,16 @@ export function EditorHeader({
           onPress={goBack}
         />
       </View>
-      <AppText
-        role="heading"
-        variant="bodyStrong"
-        maxFontSizeMultiplier={1.4}
-        isCentered
-        style={styles.title}
-      >
-        Edit
-      </AppText>
+      {hasRoomForTitle && (
+        <AppText
+          role="heading"
+          variant="bodyStrong"
+          isCentered
+          style={styles.title}
+        >
+          Edit
+        </AppText>
+      )}
       <View style={styles.trailing}>{children}</View>
     </View>
   );
@@ -60,6 +66,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.xs,
+  },
+  headerWithoutTitle: {
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.sm,
   },
   title: {flex: 1},
   // Equal sides center the title until large text widens a button.

@@ -3,9 +3,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {SPACING} from '@/constants/theme';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import type {DetailRow} from '@/utils/exifFormat';
 
 export function ExposureRow({settings}: {settings: DetailRow[]}): ReactNode {
+  const hasLargeText = useHasLargeText();
+
   return (
     <View style={styles.row}>
       {settings.map(({label, value}) => (
@@ -13,7 +16,7 @@ export function ExposureRow({settings}: {settings: DetailRow[]}): ReactNode {
           key={label}
           accessible
           aria-label={`${label}, ${value}`}
-          style={styles.setting}
+          style={[styles.setting, hasLargeText && styles.twoColumnSetting]}
         >
           <AppText variant="bodyStrong">{value}</AppText>
           <AppText variant="label" color="textSecondary">
@@ -33,4 +36,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
   },
   setting: {flexGrow: 1, alignItems: 'center'},
+  twoColumnSetting: {minWidth: '45%'},
 });

@@ -12,7 +12,9 @@ import {InfoContent} from '@/components/info/InfoContent';
 import {RADIUS, SCREEN_MARGIN} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import {getDayKey} from '@/domain/dayKey';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
+import {useScreenReaderFocus} from '@/hooks/useScreenReaderFocus';
 import {useSheetDrag} from '@/hooks/useSheetDrag';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -35,17 +37,21 @@ export function InfoPanel({
   const locale = useLocale();
   const insets = useSafeAreaInsets();
   const {isNarrow} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const titleRef = useScreenReaderFocus(placement);
   const isSheet = placement === 'bottom';
   const {dragGesture, dragOffset} = useSheetDrag(onClose);
   const dragStyle = useAnimatedStyle(() => ({
     transform: [{translateY: dragOffset.get()}],
   }));
 
-  const dateStyle = isNarrow ? 'long' : 'full';
+  const regularDateStyle = isNarrow ? 'long' : 'full';
+  const dateStyle = hasLargeText ? 'medium' : regularDateStyle;
   const time = formatTime(asset.timeMs, locale);
   const header = (
     <SheetHeader
       title={formatDay(getDayKey(asset.timeMs), dateStyle, locale)}
+      titleRef={titleRef}
       subtitle={compact([time, asset.filename]).join(' · ')}
       hasHandle={isSheet}
     >

@@ -10,6 +10,8 @@ import {Button} from '@/components/common/Button';
 import {Icon} from '@/components/common/Icon';
 import {PagerOverlay} from '@/components/pager/PagerOverlay';
 import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 
 const STATUS_CONTENT = {
@@ -54,6 +56,7 @@ export function MediaStatus({
   onRetry,
 }: MediaStatusProps): ReactNode {
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const {icon, message, isRetryable} = STATUS_CONTENT[status];
   const hasProgress = status === 'downloading' && progress !== null;
   const colorStyle = {backgroundColor: colors.mediaControl};
@@ -62,6 +65,8 @@ export function MediaStatus({
   ) : (
     <ActivityIndicator color={colors.textOnMedia} />
   );
+
+  useAnnouncement(isRetryable && !isLocked ? message : null);
 
   if (isLocked) {
     return (
@@ -81,7 +86,8 @@ export function MediaStatus({
   return (
     <PagerOverlay slot="status">
       <View style={[styles.pill, colorStyle]}>
-        {indicator}
+        {/* Beside Retry, a large message needs the icon's width. */}
+        {!(hasLargeText && isRetryable) && indicator}
         <AppText variant="control" color="textOnMedia" style={styles.message}>
           {hasProgress ? `${message} ${Math.round(progress * 100)}%` : message}
         </AppText>
@@ -90,7 +96,7 @@ export function MediaStatus({
             label="Retry"
             size="small"
             onPress={onRetry}
-            style={styles.retryButton}
+            style={hasLargeText ? styles.largeRetryButton : styles.retryButton}
           />
         )}
       </View>
@@ -111,7 +117,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.round,
+    borderRadius: MIN_TOUCH_TARGET / 2,
   },
   message: {
     flexShrink: 1,
@@ -119,4 +125,5 @@ const styles = StyleSheet.create({
     fontVariant: ['tabular-nums'],
   },
   retryButton: {marginLeft: SPACING.xs, marginRight: -SPACING.md},
+  largeRetryButton: {marginRight: -SPACING.xs},
 });

@@ -8,6 +8,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {IconButton} from '@/components/common/IconButton';
 import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDuration} from '@/utils/numberFormat';
 
@@ -22,16 +23,47 @@ type VideoControlsProps = {
   children: ReactNode;
 };
 
+type TimelineProps = Pick<
+  VideoControlsProps,
+  'positionMs' | 'durationMs' | 'children'
+>;
+
 function TimeLabel({timeMs}: {timeMs: number}): ReactNode {
   return (
-    <AppText
-      variant="captionStrong"
-      color="textOnMedia"
-      maxFontSizeMultiplier={1.2}
-      style={styles.time}
-    >
+    <AppText variant="captionStrong" color="textOnMedia" style={styles.time}>
       {formatDuration(timeMs)}
     </AppText>
+  );
+}
+
+/** Large labels move below the seek bar, which they would leave too short. */
+function Timeline({
+  positionMs,
+  durationMs,
+  children,
+}: TimelineProps): ReactNode {
+  const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
+  const colorStyle = {backgroundColor: colors.mediaControl};
+
+  if (hasLargeText) {
+    return (
+      <View style={[styles.stackedTimeline, colorStyle]}>
+        <View style={styles.row}>{children}</View>
+        <View style={styles.labels}>
+          <TimeLabel timeMs={positionMs} />
+          <TimeLabel timeMs={durationMs} />
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.timeline, colorStyle]}>
+      <TimeLabel timeMs={positionMs} />
+      {children}
+      <TimeLabel timeMs={durationMs} />
+    </View>
   );
 }
 
@@ -44,8 +76,6 @@ export function VideoControls({
   onToggleMuted,
   children,
 }: VideoControlsProps): ReactNode {
-  const {colors} = useTheme();
-
   return (
     <View style={styles.row}>
       <IconButton
@@ -56,11 +86,9 @@ export function VideoControls({
         isIconFilled
         onPress={onTogglePlayback}
       />
-      <View style={[styles.timeline, {backgroundColor: colors.mediaControl}]}>
-        <TimeLabel timeMs={positionMs} />
+      <Timeline positionMs={positionMs} durationMs={durationMs}>
         {children}
-        <TimeLabel timeMs={durationMs} />
-      </View>
+      </Timeline>
       <IconButton
         label={isMuted ? 'Unmute' : 'Mute'}
         icon={isMuted ? VolumeX : Volume2}
@@ -73,7 +101,7 @@ export function VideoControls({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: SPACING.sm},
+  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   timeline: {
     flex: 1,
     flexDirection: 'row',
@@ -81,6 +109,20 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.round,
+  },
+  stackedTimeline: {
+    flex: 1,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xs,
+    borderRadius: RADIUS.sheet,
+  },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.md,
+    pointerEvents: 'none',
   },
   time: {fontVariant: ['tabular-nums']},
 });

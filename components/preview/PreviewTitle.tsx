@@ -1,8 +1,10 @@
+import {compact} from 'es-toolkit/array';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {getDayKey} from '@/domain/dayKey';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay, formatTime} from '@/utils/dateFormat';
 
@@ -12,13 +14,18 @@ type PreviewTitleProps = {
   isCentered: boolean;
 };
 
+/** Large text gets shorter labels, so that the header leaves the photo visible. */
 export function PreviewTitle({
   timeMs,
   positionLabel,
   isCentered,
 }: PreviewTitleProps): ReactNode {
   const locale = useLocale();
+  const hasLargeText = useHasLargeText();
   const timeLabel = formatTime(timeMs, locale);
+  const subtitle = hasLargeText
+    ? (positionLabel ?? timeLabel)
+    : compact([timeLabel, positionLabel]).join(' · ');
 
   return (
     <View style={styles.container}>
@@ -26,18 +33,12 @@ export function PreviewTitle({
         role="heading"
         variant="bodyStrong"
         color="textOnMedia"
-        maxFontSizeMultiplier={1.4}
         isCentered={isCentered}
       >
-        {formatDay(getDayKey(timeMs), 'long', locale)}
+        {formatDay(getDayKey(timeMs), hasLargeText ? 'medium' : 'long', locale)}
       </AppText>
-      <AppText
-        variant="caption"
-        color="textOnMedia"
-        maxFontSizeMultiplier={1.4}
-        isCentered={isCentered}
-      >
-        {positionLabel ? `${timeLabel} · ${positionLabel}` : timeLabel}
+      <AppText variant="caption" color="textOnMedia" isCentered={isCentered}>
+        {subtitle}
       </AppText>
     </View>
   );

@@ -24,6 +24,7 @@ import {
   usePreviewTransition,
 } from '@/hooks/preview/usePreviewTransition';
 import {useVerticalSwipe} from '@/hooks/preview/useVerticalSwipe';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import {useSystemBack} from '@/hooks/useSystemBack';
 import {ColorSchemeContext} from '@/hooks/useTheme';
@@ -47,6 +48,7 @@ export function PreviewViewer({
 
   const windowLayout = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const fontScale = useFontScale();
   const screen = useLayoutSize();
   const header = useLayoutSize();
   const footer = useLayoutSize();
@@ -55,6 +57,7 @@ export function PreviewViewer({
     {width, height},
     insets,
     windowLayout.isWide,
+    fontScale,
   );
   const hasInfoSheet = infoLayout.placement === 'bottom';
   const isSheetOpen = isInfoOpen && hasInfoSheet;

@@ -11,12 +11,14 @@ export type InfoLayout = {
 
 const SIDE_PANEL_WIDTH = 360;
 const PHOTO_ASPECT_RATIO = 3 / 2;
+/** At font scale 1. Larger text takes its room from the photo. */
 const MAX_PHOTO_HEIGHT_FRACTION = 0.32;
 
 export function getInfoLayout(
   {width, height}: Size,
   insets: {top: number; right: number},
   isWide: boolean,
+  fontScale: number,
 ): InfoLayout {
   if (isWide) {
     const panelWidth = SIDE_PANEL_WIDTH + insets.right;
@@ -30,13 +32,13 @@ export function getInfoLayout(
         height: height - insets.top,
       },
       pagerFrame: {x: 0, y: 0, width: width - panelWidth, height},
-      hasRoomForControls: width - panelWidth >= MAX_FORM_WIDTH,
+      hasRoomForControls: width - panelWidth >= MAX_FORM_WIDTH * fontScale,
     };
   }
 
   const photoHeight = Math.min(
     width / PHOTO_ASPECT_RATIO,
-    height * MAX_PHOTO_HEIGHT_FRACTION,
+    (height * MAX_PHOTO_HEIGHT_FRACTION) / fontScale,
   );
   // The photo continues behind the sheet's rounded corners.
   const panelTop = insets.top + photoHeight - RADIUS.sheet;

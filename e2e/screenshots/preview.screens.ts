@@ -13,6 +13,7 @@ test('photo', async ({page, viewport, openApp, touchscreen, captureScreen}) => {
   await captureScreen('preview-info');
   await page.evaluate(() => window.fakeDevice.backListeners.at(-1)());
   await page.getByText('Show this day').waitFor({state: 'detached'});
+  await page.getByRole('button', {name: 'Info'}).tap({trial: true});
 
   await touchscreen.pinchAt(center, 40, 280);
   await captureScreen('preview-zoomed');
@@ -37,7 +38,11 @@ test('swipe down', async ({
 });
 
 test('video', async ({page, openApp, captureScreen}) => {
-  await openApp('/preview', {assetId: 'a3'});
+  await openApp('/preview', {assetId: 'a3', stalledCalls: 'loadVideo'});
+  await page.getByText('Preparing video…').waitFor();
+  await captureScreen('preview-video-preparing');
+
+  await setDeviceState(page, {stalledCalls: []});
   await page.getByText(/0:0[2-7]/).waitFor();
   await page.getByRole('button', {name: 'Pause'}).tap();
   await captureScreen('preview-video');
