@@ -1,117 +1,95 @@
-import {createRawAsset} from '@/test/support/createAsset';
-import {
-  createAndroidDevice,
-  startLocationIndex,
-} from '@/test/support/startLocationIndex';
-import {
-  flushDeviceEvents,
-  returnToForeground,
-} from '@/test/support/startStores';
+import {NO_LOCATION} from '@/domain/map/assetLocation';
+import {createLocationCache} from '@/store/locationCache';
+import {createAsset} from '@/test/support/createAsset';
+import {createTestDevice} from '@/test/support/createTestDevice';
 
-jest.useFakeTimers();
+const LOCATION = {latitude: 48.137, longitude: 11.575};
+const ASSET = createAsset({
+  id: 'a0',
+  date: '2026-06-26T12:00:00Z',
+  modificationTimeMs: 5_000,
+});
+const SHARD_KEY = 'locations-47';
+const SHARD_TEXT = '{"version":1,"rows":[["a0",5000,48.137,11.575]]}';
+
+async function restoreCache(shardText) {
+  const {storage} = createTestDevice({storedItems: {[SHARD_KEY]: shardText}});
+  const cache = createLocationCache({
+    locationCacheStorage: storage,
+    logger: {logError: jest.fn()},
+  });
+  await cache.restoreEntries();
+  return {cache, storage};
+}
 
 describe('location cache', () => {
-  it('restores locations after a relaunch without reading a file', async () => {
-    const device = createAndroidDevice(1);
-    device.mediaStore.addRecord(createRawAsset({id: 'unlocated'}));
-    const {cacheFiles} = await startLocationIndex(device);
+  it('reads a version 1 shard', async () => {
+    const {cache} = await restoreCache(SHARD_TEXT);
 
-    const {getReadIds, findLocation} = await startLocationIndex(
-      device,
-      cacheFiles,
-    );
-
-    expect(getReadIds()).toEqual([]);
-    expect(findLocation('a0')).toMatchObject({latitude: 48.137});
+    expect(cache.findLocation(ASSET)).toMatchObject(LOCATION);
   });
 
-  it('resumes an interrupted index from its last checkpoint', async () => {
-    const {cacheFiles} = await startLocationIndex(
-      createAndroidDevice(600, {parameters: {locationReadDurationMs: '2'}}),
-    );
+  it('writes a version 1 shard', async () => {
+    const {cache, storage} = await restoreCache(null);
+    cache.setLocation(ASSET, LOCATION);
 
-    const {getReadIds} = await startLocationIndex(
-      createAndroidDevice(600),
-      new Map(cacheFiles),
-    );
+    await cache.saveChanges();
 
-    expect(getReadIds()).toHaveLength(400);
+    expect(await storage.getItem(SHARD_KEY)).toBe(SHARD_TEXT);
   });
 
   it.each([
-    ['is truncated', text => text.slice(0, -5)],
-    ['has another version', text => text.replace('"version":1', '"version":2')],
-    ['has an invalid row', text => text.replace('48.137', '"north"')],
-  ])('rebuilds a shard that %s', async (_description, corruptText) => {
-    const device = createAndroidDevice(1);
-    const {cacheFiles} = await startLocationIndex(device);
-    cacheFiles.forEach((text, key) => cacheFiles.set(key, corruptText(text)));
+    ['is truncated', SHARD_TEXT.slice(0, -5)],
+    ['has another version', SHARD_TEXT.replace('"version":1', '"version":2')],
+    ['has an invalid row', SHARD_TEXT.replace('48.137', '"north"')],
+  ])('ignores a shard that %s', async (_description, shardText) => {
+    const {cache} = await restoreCache(shardText);
 
-    const {getReadIds} = await startLocationIndex(device, cacheFiles);
-
-    expect(getReadIds()).toEqual(['a0']);
+    expect(cache.findLocation(ASSET)).toBeUndefined();
   });
 
-  it('removes a deleted asset', async () => {
-    const device = createAndroidDevice(2);
-    const {getCachedIds} = await startLocationIndex(device);
+  it('has no entry for an asset with another modification time', async () => {
+    const {cache} = await restoreCache(SHARD_TEXT);
 
-    device.mediaStore.removeRecords(['a0']);
-    await flushDeviceEvents();
+    const location = cache.findLocation({...ASSET, modificationTimeMs: 6_000});
 
-    expect(getCachedIds()).toEqual(['a1']);
+    expect(location).toBeUndefined();
   });
 
-  it('removes an asset that is revoked from limited access', async () => {
-    const device = createAndroidDevice(150, {permissionStatus: 'limited'});
-    const {getCachedIds} = await startLocationIndex(device);
+  it('stores (0, 0) as no location', async () => {
+    const {cache} = await restoreCache(null);
 
-    device.mediaStore.changeLimitedSelection(['a3', 'a4'], ['a0']);
-    await returnToForeground(device);
+    cache.setLocation(ASSET, {latitude: 0, longitude: 0});
 
-    expect(getCachedIds()).toEqual(['a1', 'a2', 'a3', 'a4']);
+    expect(cache.findLocation(ASSET)).toMatchObject(NO_LOCATION);
   });
 
-  it('removes every file when photo access is denied', async () => {
-    const {cacheFiles} = await startLocationIndex(createAndroidDevice(2));
+  it('does not rewrite an unchanged shard', async () => {
+    const {cache, storage} = await restoreCache(SHARD_TEXT);
+    const setItem = jest.spyOn(storage, 'setItem');
 
-    await startLocationIndex(
-      createAndroidDevice(2, {permissionStatus: 'denied'}),
-      cacheFiles,
-    );
+    await cache.saveChanges();
 
-    expect(cacheFiles.size).toBe(0);
+    expect(setItem).not.toHaveBeenCalled();
   });
 
-  it('keeps its entries when the listing fails', async () => {
-    const {cacheFiles} = await startLocationIndex(createAndroidDevice(2));
+  it('writes a shard again after a failed write', async () => {
+    const {cache, storage} = await restoreCache(null);
+    jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('ENOSPC'));
+    cache.setLocation(ASSET, LOCATION);
+    await cache.saveChanges();
 
-    const {getCachedIds} = await startLocationIndex(
-      createAndroidDevice(2, {failingCalls: ['listAssetPage']}),
-      cacheFiles,
-    );
+    await cache.saveChanges();
 
-    expect(getCachedIds()).toEqual(['a0', 'a1']);
+    expect(await storage.getItem(SHARD_KEY)).toBe(SHARD_TEXT);
   });
 
-  it('stores nothing while media location access is denied', async () => {
-    const device = createAndroidDevice(2, {
-      parameters: {mediaLocationAccess: 'denied'},
-    });
+  it('deletes a shard whose last entry is stale', async () => {
+    const {cache, storage} = await restoreCache(SHARD_TEXT);
+    cache.removeStaleEntries(new Map());
 
-    const {getCachedIds} = await startLocationIndex(device);
+    await cache.saveChanges();
 
-    expect(getCachedIds()).toEqual([]);
-  });
-
-  it('does not store an unreadable file as having no location', async () => {
-    const device = createAndroidDevice(1);
-    const {readLocations, getCachedIds} = await startLocationIndex(device);
-    readLocations.mockResolvedValue(new Map());
-
-    device.mediaStore.addRecord(createRawAsset({id: 'unreadable'}));
-    await flushDeviceEvents();
-
-    expect(getCachedIds()).toEqual(['a0']);
+    expect(await storage.getItem(SHARD_KEY)).toBeNull();
   });
 });
