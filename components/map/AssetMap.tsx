@@ -2,15 +2,17 @@ import {type ReactNode, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {ScreenHeader} from '@/components/common/ScreenHeader';
+import {CameraButtons} from '@/components/map/CameraButtons';
 import {ClusterPin} from '@/components/map/ClusterPin';
+import {LimitedAccessRow} from '@/components/map/LimitedAccessRow';
 import {MapFrame} from '@/components/map/MapFrame';
-import {MapHeader} from '@/components/map/MapHeader';
 import {MapOverlay} from '@/components/map/MapOverlay';
 import {MapPlaceholder} from '@/components/map/MapPlaceholder';
 import {MapSummary} from '@/components/map/MapSummary';
 import {MapSurface} from '@/components/map/MapSurface';
 import {YearFilter} from '@/components/map/YearFilter';
-import {ZoomButtons} from '@/components/map/ZoomButtons';
+import {LimitedAccessBanner} from '@/components/permission/LimitedAccessBanner';
 import {RADIUS, SPACING} from '@/constants/theme';
 import type {MapSource} from '@/domain/map/mapSource';
 import type {PinLayout} from '@/domain/map/pinLayout';
@@ -19,6 +21,7 @@ import {useHasSidePanel} from '@/hooks/map/useHasSidePanel';
 import {useMapCamera} from '@/hooks/map/useMapCamera';
 import {useMapLoad} from '@/hooks/map/useMapLoad';
 import {usePinLayout} from '@/hooks/map/usePinLayout';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
 import type {MapMarker, MapViewHandle} from '@/services/mapView';
 
@@ -43,6 +46,7 @@ export function AssetMap({
 }): ReactNode {
   const insets = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
+  const hasLargeText = useHasLargeText();
   const {size, onLayout} = useLayoutSize();
   const [year, setYear] = useState<number | null>(null);
   const source = filterByYear(librarySource, year);
@@ -84,23 +88,28 @@ export function AssetMap({
           />
         )}
         <MapOverlay isOpaque={!isReady} bottomInset={sheetOverlap}>
-          <MapHeader
-            onFit={isReady ? () => fitSource(source) : undefined}
-            yearFilter={
-              <YearFilter
-                librarySource={librarySource}
-                selectedYear={year}
-                onSelect={selectYear}
-              />
-            }
-          />
+          <ScreenHeader title="Map">
+            <YearFilter
+              librarySource={librarySource}
+              selectedYear={year}
+              onSelect={selectYear}
+            />
+          </ScreenHeader>
+          {/* With large text the banner would cover most of the map. */}
+          {!hasLargeText && <LimitedAccessBanner />}
           <MapPlaceholder mapLoad={mapLoad} />
           {isReady && layout && (
-            <ZoomButtons viewport={layout.viewport} onChangeZoom={changeZoom} />
+            <CameraButtons
+              viewport={layout.viewport}
+              onFit={() => fitSource(source)}
+              onChangeZoom={changeZoom}
+            />
           )}
         </MapOverlay>
       </View>
-      <MapSummary source={source} layout={isAvailable ? layout : null} />
+      <MapSummary source={source} layout={isAvailable ? layout : null}>
+        {hasLargeText && <LimitedAccessRow />}
+      </MapSummary>
     </MapFrame>
   );
 }

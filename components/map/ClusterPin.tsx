@@ -1,24 +1,20 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {AppText} from '@/components/common/AppText';
+import {PinBadge} from '@/components/map/PinBadge';
 import {PinPressable} from '@/components/map/PinPressable';
 import {PinThumbnail} from '@/components/map/PinThumbnail';
 import {PinTransition} from '@/components/map/PinTransition';
 import {PeekArea, type PeekTarget} from '@/components/peek/PeekArea';
-import {RADIUS, SPACING} from '@/constants/theme';
 import {getMapScope, getPinAssets} from '@/domain/map/mapScope';
 import type {Pin, PinLayout} from '@/domain/map/pinLayout';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
-import {useTheme} from '@/hooks/useTheme';
-import {formatCompactCount, formatDateRange} from '@/utils/mapLabels';
+import {formatDateRange} from '@/utils/mapLabels';
 import {formatCount} from '@/utils/numberFormat';
 
 type ClusterPinProps = {pin: Pin; layout: PinLayout};
 
 export function ClusterPin({pin, layout}: ClusterPinProps): ReactNode {
-  const {colors} = useTheme();
   const locale = useLocale();
   const {openGrid} = useAssetNavigation();
   const {assetCount} = pin.cluster;
@@ -47,36 +43,9 @@ export function ClusterPin({pin, layout}: ClusterPinProps): ReactNode {
           onPress={openPin}
         >
           <PinThumbnail asset={pin.newestAsset} />
-          {assetCount > 1 && (
-            <View
-              style={[styles.badge, {backgroundColor: colors.buttonBackground}]}
-            >
-              <AppText
-                variant="labelStrong"
-                color="buttonLabel"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {formatCompactCount(assetCount, locale)}
-              </AppText>
-            </View>
-          )}
+          {assetCount > 1 && <PinBadge assetCount={assetCount} />}
         </PinPressable>
       </PeekArea>
     </PinTransition>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: -SPACING.sm,
-    right: -SPACING.sm,
-    minWidth: 21,
-    minHeight: 21,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: RADIUS.round,
-  },
-});

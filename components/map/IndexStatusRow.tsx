@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {AppText} from '@/components/common/AppText';
-import {Button} from '@/components/common/Button';
 import {ProgressBar} from '@/components/common/ProgressBar';
+import {SheetRow} from '@/components/map/SheetRow';
 import {SPACING} from '@/constants/theme';
 import {useIndexFailure} from '@/hooks/map/useIndexFailure';
 import {useStores} from '@/hooks/useStores';
@@ -23,12 +23,9 @@ export function IndexStatusRow(): ReactNode {
 
   if (indexFailure) {
     return (
-      <View style={styles.row}>
-        <AppText variant="captionStrong" style={styles.label}>
-          {indexFailure.title}
-        </AppText>
-        <Button {...indexFailure.action} variant="card" size="small" />
-      </View>
+      <SheetRow action={{...indexFailure.action, variant: 'card'}}>
+        <AppText variant="captionStrong">{indexFailure.title}</AppText>
+      </SheetRow>
     );
   }
   if (percentage === null) {

@@ -2,11 +2,11 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
-import {Button} from '@/components/common/Button';
 import {AreaThumbnails} from '@/components/map/AreaThumbnails';
 import {IndexStatusRow} from '@/components/map/IndexStatusRow';
 import {MapSheet} from '@/components/map/MapSheet';
-import {SPACING} from '@/constants/theme';
+import {SheetRow} from '@/components/map/SheetRow';
+import {SummaryTitle} from '@/components/map/SummaryTitle';
 import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
 import {
@@ -17,7 +17,7 @@ import {
 import type {MapSource} from '@/domain/map/mapSource';
 import type {PinLayout} from '@/domain/map/pinLayout';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
-import {useHasLargeText} from '@/hooks/useHasLargeText';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatCount} from '@/utils/numberFormat';
@@ -26,12 +26,18 @@ type MapSummaryProps = {
   source: MapSource;
   /** Null while the map is unavailable: the summary then covers every location. */
   layout: PinLayout | null;
+  /** More rows, below the counts. */
+  children?: ReactNode;
 };
 
-export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
+export function MapSummary({
+  source,
+  layout,
+  children,
+}: MapSummaryProps): ReactNode {
   const locale = useLocale();
-  const {isWide} = useWindowLayout();
-  const hasLargeText = useHasLargeText();
+  const {width, isWide} = useWindowLayout();
+  const fontScale = useFontScale();
   const {openGrid, openPreview} = useAssetNavigation();
   const assetCount = layout ? layout.assetCount : source.locatedCount;
   const hasAssets = assetCount > 0;
@@ -58,31 +64,27 @@ export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
 
   return (
     <MapSheet onExpand={hasAssets ? openAllAssets : undefined}>
-      <View style={hasLargeText ? styles.column : styles.row}>
-        <View accessible aria-live="polite" style={styles.texts}>
-          {/* A second line would resize the map, which can change the count again. */}
-          <AppText
-            variant="subheading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.6}
-          >
-            {`${countLabel} ${layout ? 'in this area' : 'with location'}`}
-          </AppText>
+      <SheetRow
+        action={{
+          label: 'Show all',
+          isDisabled: !hasAssets,
+          onPress: openAllAssets,
+        }}
+      >
+        <View accessible aria-live="polite" style={styles.counts}>
+          <SummaryTitle
+            key={`${width}x${fontScale}`}
+            title={`${countLabel} ${layout ? 'in this area' : 'with location'}`}
+          />
           {source.unlocatedCount > 0 && (
             <AppText variant="caption" color="textSecondary">
               {`${formatCount(source.unlocatedCount, 'item', locale)} without location`}
             </AppText>
           )}
         </View>
-        <Button
-          label="Show all"
-          size="small"
-          isDisabled={!hasAssets}
-          onPress={openAllAssets}
-        />
-      </View>
+      </SheetRow>
       <IndexStatusRow />
+      {children}
       {isWide && (
         <AreaThumbnails
           listNewestAssets={listAssets}
@@ -93,8 +95,4 @@ export function MapSummary({source, layout}: MapSummaryProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
-  column: {gap: SPACING.xs},
-  texts: {flexGrow: 1, flexShrink: 1, gap: 2},
-});
+const styles = StyleSheet.create({counts: {gap: 2}});

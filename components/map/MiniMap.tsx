@@ -79,5 +79,10 @@ export function MiniMap({asset, coordinate}: MiniMapProps): ReactNode {
 
 const styles = StyleSheet.create({
   frame: {height: MAP_HEIGHT},
-  notice: {alignItems: 'center', justifyContent: 'center', gap: SPACING.sm},
+  notice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+  },
 });

@@ -8,10 +8,12 @@ import {LoadErrorState} from '@/components/common/LoadErrorState';
 import {Screen} from '@/components/common/Screen';
 import {MapHeader} from '@/components/map/MapHeader';
 import {MapSkeleton} from '@/components/map/MapSkeleton';
+import {LimitedAccessEmptyState} from '@/components/permission/LimitedAccessEmptyState';
 import type {MapSource} from '@/domain/map/mapSource';
 import {useIndexFailure} from '@/hooks/map/useIndexFailure';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
+import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 import {useStores} from '@/hooks/useStores';
 import {formatCount} from '@/utils/numberFormat';
 
@@ -23,8 +25,9 @@ export function NoLocationsScreen({source}: {source: MapSource}): ReactNode {
   const {assets, unlocatedCount} = source;
   const {libraryStore} = useStores();
   const locale = useLocale();
-  const {openLibrary} = useAssetNavigation();
+  const {openImport, openLibrary} = useAssetNavigation();
   const loadStatus = useStore(libraryStore, state => state.loadStatus);
+  const {permissionStatus} = usePhotoAccess();
   const indexFailure = useIndexFailure();
   const isIndexing = unlocatedCount < assets.length && !indexFailure;
 
@@ -35,12 +38,16 @@ export function NoLocationsScreen({source}: {source: MapSource}): ReactNode {
     if (indexFailure) {
       return <EmptyState icon={TriangleAlert} {...indexFailure} />;
     }
-    if (unlocatedCount === 0) {
+    if (assets.length === 0 && permissionStatus === 'limited') {
+      return <LimitedAccessEmptyState />;
+    }
+    if (assets.length === 0) {
       return (
         <EmptyState
           icon={MapPinOff}
           title="No places yet"
           message={EMPTY_MESSAGE}
+          action={{label: 'Import files', onPress: openImport}}
         />
       );
     }

@@ -11,7 +11,10 @@ import {
 } from '@/domain/map/projection';
 import {createCamera, getMinZoom, type MapCamera} from '@/domain/map/viewport';
 
-const SAMPLE_COUNT = 200;
+/** Enough to find where most assets are, without delaying the first pins. */
+const COARSE_SAMPLE_COUNT = 200;
+/** Enough to include a day trip in one year of a large library. */
+export const FINE_SAMPLE_COUNT = 5_000;
 /** A town and its surroundings. */
 const MAX_FIT_ZOOM = 10;
 /** As a fraction of the world's width: about 1,000 km in Europe. */
@@ -20,8 +23,11 @@ const REGION_RADIUS = 0.04;
 const FIT_WIDTH_FRACTION = 0.75;
 const FIT_HEIGHT_FRACTION = 0.5;
 
-function samplePoints({locations, locatedCount}: MapSource): WorldPoint[] {
-  const stride = Math.ceil(locatedCount / SAMPLE_COUNT);
+function samplePoints(
+  {locations, locatedCount}: MapSource,
+  sampleCount: number,
+): WorldPoint[] {
+  const stride = Math.ceil(locatedCount / sampleCount);
   const points: WorldPoint[] = [];
   let assetIndex = 0;
   while (assetIndex < locations.length) {
@@ -62,10 +68,15 @@ function fitPoints(
 
 /**
  * The camera that shows the located assets in a map of `size`, or the region
- * with the most of them if no zoom shows all. A large source is sampled.
+ * with the most of them if no zoom shows all. It considers about `sampleCount`
+ * of them.
  */
-export function fitCamera(source: MapSource, size: Size): MapCamera {
-  const sampledPoints = samplePoints(source);
+export function fitCamera(
+  source: MapSource,
+  size: Size,
+  sampleCount = COARSE_SAMPLE_COUNT,
+): MapCamera {
+  const sampledPoints = samplePoints(source, sampleCount);
   const origin = findDensestPoint(sampledPoints);
   if (!origin) {
     return createCamera({x: 0.5, y: 0.5}, 0, size);

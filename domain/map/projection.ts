@@ -69,12 +69,14 @@ export function getScreenOffset(
 }
 
 export function getWorldBounds(points: readonly WorldPoint[]): WorldBounds {
-  const xValues = points.map(point => point.x);
-  const yValues = points.map(point => point.y);
-  return {
-    left: Math.min(...xValues),
-    right: Math.max(...xValues),
-    top: Math.min(...yValues),
-    bottom: Math.max(...yValues),
-  };
+  // Spreading a long array into Math.min would overflow the stack.
+  return points.reduce(
+    ({left, right, top, bottom}, {x, y}) => ({
+      left: Math.min(left, x),
+      right: Math.max(right, x),
+      top: Math.min(top, y),
+      bottom: Math.max(bottom, y),
+    }),
+    {left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity},
+  );
 }

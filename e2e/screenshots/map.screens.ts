@@ -3,6 +3,8 @@ import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
+const CREATION_DATE = '2026-06-26T07:42:00Z';
+
 async function waitForMap(page) {
   await page.getByTestId('map-outlines').waitFor();
   await page.getByTestId('cluster-pin').first().waitFor();
@@ -27,6 +29,30 @@ test('map', async ({page, openApp, captureScreen}) => {
   await captureScreen('map-offline');
 });
 
+test('map of a large library', async ({page, openApp, captureScreen}) => {
+  await openApp('/map', {assetCount: 30_000});
+  await waitForMap(page);
+  await captureScreen('map-large-library');
+});
+
+test('map of an area without assets', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  const assets = [-9, 24].map(longitude =>
+    createLibraryAsset(`a${longitude}`, CREATION_DATE, {
+      latitude: 39,
+      longitude,
+    }),
+  );
+  await openApp('/map', {library: {assets}});
+  await waitForMap(page);
+  await page.getByRole('button', {name: 'Zoom in'}).tap();
+  await page.getByText('No items in this area').waitFor();
+  await captureScreen('map-empty-area');
+});
+
 test('map with limited access', async ({page, openApp, captureScreen}) => {
   await openApp('/map', {permissionStatus: 'limited'});
   await waitForMap(page);
@@ -34,10 +60,27 @@ test('map with limited access', async ({page, openApp, captureScreen}) => {
 });
 
 test('map without locations', async ({page, openApp, captureScreen}) => {
-  const assets = [createLibraryAsset('a1', '2026-06-26T07:42:00Z')];
+  const assets = [createLibraryAsset('a1', CREATION_DATE)];
   await openApp('/map', {library: {assets}});
   await page.getByText('No places yet').waitFor();
+  await captureScreen('map-no-locations');
+
+  await page.evaluate(() => window.fakeDevice.mediaStore.removeRecords(['a1']));
+  await page.getByRole('button', {name: 'Import files'}).waitFor();
   await captureScreen('map-empty');
+});
+
+test('map without media location access', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/map', {
+    devicePlatform: 'android',
+    mediaLocationAccess: 'denied',
+  });
+  await page.getByText('Photo locations are hidden').waitFor();
+  await captureScreen('map-index-denied');
 });
 
 test('map while Android indexes', async ({page, openApp, captureScreen}) => {
@@ -69,9 +112,10 @@ test('map while Android indexes', async ({page, openApp, captureScreen}) => {
 test('map peek', async ({page, openApp, touchscreen, captureScreen}) => {
   await openApp('/map');
   await waitForMap(page);
-  await touchscreen.startTouch(
-    await getCenter(page.getByTestId('cluster-pin').first()),
-  );
+  const largestPin = page
+    .getByTestId('cluster-pin')
+    .filter({hasText: /^([5-9]\d|\d{3})$/});
+  await touchscreen.startTouch(await getCenter(largestPin));
   await page.getByTestId('peek').waitFor();
   await captureScreen('map-peek');
 });

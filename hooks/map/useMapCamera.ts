@@ -4,7 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {DURATION_MS} from '@/constants/theme';
 import type {Size} from '@/domain/geometry';
-import {fitCamera} from '@/domain/map/fitCamera';
+import {FINE_SAMPLE_COUNT, fitCamera} from '@/domain/map/fitCamera';
 import type {MapSource} from '@/domain/map/mapSource';
 import {projectCoordinate} from '@/domain/map/projection';
 import {createCamera, type MapCamera} from '@/domain/map/viewport';
@@ -70,7 +70,7 @@ export function useMapCamera(
 
   function fitSource(source: MapSource): void {
     if (size) {
-      const targetCamera = fitCamera(source, size);
+      const targetCamera = fitCamera(source, size, FINE_SAMPLE_COUNT);
       // No map is mounted to report this camera while the device is offline.
       commitCamera(targetCamera);
       mapRef.current?.moveCamera(targetCamera, durationMs);

@@ -1,0 +1,70 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {IconButton} from '@/components/common/IconButton';
+import {FloatingControl} from '@/components/map/FloatingControl';
+import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
+import {getMinZoom, MAX_ZOOM, type Viewport} from '@/domain/map/viewport';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
+
+type CameraButtonsProps = {
+  viewport: Viewport;
+  onFit: () => void;
+  onChangeZoom: (zoomDelta: number) => void;
+};
+
+/** Lies in its parent's bottom right corner. */
+export function CameraButtons({
+  viewport: {camera, size},
+  onFit,
+  onChangeZoom,
+}: CameraButtonsProps): ReactNode {
+  const {isShort} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  // Both leave too little height for a column below the header.
+  const flexDirection = isShort || hasLargeText ? 'row' : 'column';
+
+  return (
+    <View style={[styles.corner, {flexDirection}]}>
+      <FloatingControl>
+        <IconButton
+          label="Fit map to photos"
+          icon={Scan}
+          variant="card"
+          onPress={onFit}
+        />
+      </FloatingControl>
+      <FloatingControl>
+        <View style={{flexDirection}}>
+          <IconButton
+            label="Zoom in"
+            icon={Plus}
+            variant="card"
+            isDisabled={camera.zoom >= MAX_ZOOM}
+            onPress={() => onChangeZoom(1)}
+          />
+          <IconButton
+            label="Zoom out"
+            icon={Minus}
+            variant="card"
+            isDisabled={camera.zoom <= getMinZoom(size)}
+            onPress={() => onChangeZoom(-1)}
+          />
+        </View>
+      </FloatingControl>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: SPACING.md,
+    gap: SPACING.sm,
+  },
+});
