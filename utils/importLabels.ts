@@ -1,4 +1,10 @@
-import type {FailureReason, ImportResult} from '@/domain/import/importJob';
+import {compact} from 'es-toolkit/array';
+
+import type {
+  FailureReason,
+  ImportOutcome,
+  ImportResult,
+} from '@/domain/import/importJob';
 import {formatCount, formatNumber} from '@/utils/numberFormat';
 
 export const ROOT_GROUP_LABEL = 'Not in an album';
@@ -7,7 +13,8 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   empty: 'The file is empty. Left in the folder.',
   undecodable: "The file is damaged and can't be opened. Left in the folder.",
   unreadable: "Couldn't be read. It may have moved, or storage may be full.",
-  albumNotCreated: "Couldn't create its album. Left in the folder.",
+  albumNotCreated:
+    "Couldn't create its album. Try again, or rename its folder.",
   assetNotCreated:
     "The library didn't accept it. It may be damaged, or storage may be full.",
   notAddedToAlbum:
@@ -15,6 +22,11 @@ export const FAILURE_MESSAGES: Record<FailureReason, string> = {
   sourceChanged: 'Changed during the import. The new version is in the folder.',
   sourceNotDeleted:
     "In your library, but couldn't be removed. Import again to finish.",
+};
+
+const INTERRUPTION_MESSAGES: Partial<Record<ImportOutcome, string>> = {
+  accessChanged: 'Photo access changed during the import.',
+  libraryUnavailable: 'The photo library stopped answering.',
 };
 
 /** Common formats that are skipped although they are photos or videos. */
@@ -36,6 +48,23 @@ export function formatImportSummary(
   return failures.length > 0
     ? `${itemCount} imported, ${formatNumber(failures.length, locale)} failed`
     : `${itemCount} imported`;
+}
+
+/** Why the job ended, and what it left in the directory that `directoryLabel` names. */
+export function formatImportOutcome(
+  {outcome, importedCount, failures, remainingFiles}: ImportResult,
+  directoryLabel: string,
+  locale: string,
+): string {
+  if (outcome === 'completed' && importedCount > 0) {
+    return `Imported files were removed from ${directoryLabel}`;
+  }
+  const unfinishedCount = failures.length + remainingFiles.length;
+  return compact([
+    INTERRUPTION_MESSAGES[outcome],
+    unfinishedCount > 0 &&
+      `${formatCount(unfinishedCount, 'file', locale)} stayed in ${directoryLabel}.`,
+  ]).join(' ');
 }
 
 export function getSkipMessage(filename: string): string {

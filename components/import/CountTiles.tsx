@@ -3,44 +3,49 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {RADIUS, SPACING} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatNumber} from '@/utils/numberFormat';
 
 type CountTile = {label: string; count: number; isError?: boolean};
 
 /** A longer number does not fit a third of a narrow window at title size. */
 const MAX_TITLE_SIZE_COUNT = 999;
+/** The window width that three tiles in a row need at the default text size. */
+const MIN_ROW_WINDOW_WIDTH = 300;
 
+/** Tiles in a row, or stacked where large text needs the width. */
 export function CountTiles({tiles}: {tiles: readonly CountTile[]}): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
+  const {width} = useWindowLayout();
+  const isStacked = width < MIN_ROW_WINDOW_WIDTH * useFontScale();
   const hasLongCount = tiles.some(tile => tile.count > MAX_TITLE_SIZE_COUNT);
 
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {tiles.map(({label, count, isError}) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label} ${formatNumber(count, locale)}`}
-          style={[styles.tile, {backgroundColor: colors.cardBackground}]}
+          style={[
+            styles.tile,
+            isStacked ? styles.stackedTile : styles.rowTile,
+            {backgroundColor: colors.cardBackground},
+          ]}
         >
           <AppText
-            variant={hasLongCount ? 'heading' : 'title'}
+            variant={hasLongCount || isStacked ? 'heading' : 'title'}
             color={isError && count > 0 ? 'destructive' : 'textPrimary'}
-            maxFontSizeMultiplier={1.2}
             style={styles.count}
           >
             {formatNumber(count, locale)}
           </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}
-            isCentered
-          >
+          <AppText variant="caption" color="textSecondary" isCentered>
             {label}
           </AppText>
         </View>
@@ -51,11 +56,16 @@ export function CountTiles({tiles}: {tiles: readonly CountTile[]}): ReactNode {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: SPACING.sm},
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: 10,
-    borderRadius: RADIUS.card,
+  stack: {gap: SPACING.sm},
+  tile: {alignItems: 'center', borderRadius: RADIUS.card},
+  rowTile: {flex: 1, paddingVertical: 10},
+  stackedTile: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
   },
   count: {fontVariant: ['tabular-nums']},
 });

@@ -38,8 +38,8 @@ export function ImportButton({
         onClose={() => setIsConfirming(false)}
       >
         <AppText color="textSecondary">
-          Each file is removed from “{pickedPath}” once it is safely in your
-          library. Skipped and failed files stay where they are.
+          Each file is removed from the folder {pickedPath} once it is safely in
+          your library. Skipped and failed files stay where they are.
         </AppText>
         <Button label="Import and remove" size="large" onPress={onImport} />
       </Sheet>

@@ -1,9 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FileX from 'lucide-react-native/icons/file-x';
 import FolderInput from 'lucide-react-native/icons/folder-input';
-import Pause from 'lucide-react-native/icons/pause';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type {ReactNode} from 'react';
 
 import {Button} from '@/components/common/Button';
@@ -13,72 +10,22 @@ import {ListGroup} from '@/components/common/ListGroup';
 import {ListRow} from '@/components/common/ListRow';
 import {ButtonRow} from '@/components/import/ButtonRow';
 import {ImportedGroupRow} from '@/components/import/ImportedGroupRow';
-import {JobCountTiles} from '@/components/import/JobCountTiles';
+import {ImportResultCard} from '@/components/import/ImportResultCard';
 import {PagedListGroup} from '@/components/import/PagedListGroup';
 import {SkippedFileList} from '@/components/import/SkippedFileList';
-import {StatusCard, type StatusCardProps} from '@/components/import/StatusCard';
 import type {ImportResult} from '@/domain/import/importJob';
-import {useDirectoryLabel} from '@/hooks/import/useDirectoryLabel';
 import {useGoBack} from '@/hooks/useGoBack';
-import {useLocale} from '@/hooks/useLocale';
 import {FAILURE_MESSAGES} from '@/utils/importLabels';
-import {formatCount} from '@/utils/numberFormat';
 
 type ImportResultScreenProps = {result: ImportResult; onDismiss: () => void};
-
-function describeResult(
-  {outcome, importedCount, failures, remainingFiles}: ImportResult,
-  directoryLabel: string,
-  locale: string,
-): StatusCardProps {
-  const remainder = `${formatCount(remainingFiles.length + failures.length, 'file', locale)} stayed in ${directoryLabel}.`;
-  const error = {icon: TriangleAlert, isError: true, title: 'Import failed'};
-
-  if (outcome === 'accessChanged') {
-    return {
-      ...error,
-      message: `Photo access changed during the import. ${remainder}`,
-    };
-  }
-  if (outcome === 'libraryUnavailable') {
-    return {
-      ...error,
-      message: `The photo library stopped answering. ${remainder}`,
-    };
-  }
-  if (outcome === 'stopped') {
-    return {icon: Pause, title: 'Import stopped', message: remainder};
-  }
-  if (importedCount === 0) {
-    return {...error, message: remainder};
-  }
-  return {
-    icon: failures.length > 0 ? TriangleAlert : Check,
-    title: 'Import finished',
-    message: `Imported files were removed from ${directoryLabel}`,
-  };
-}
 
 export function ImportResultScreen({
   result,
   onDismiss,
 }: ImportResultScreenProps): ReactNode {
-  const locale = useLocale();
-  const directoryLabel = useDirectoryLabel();
   const goBack = useGoBack('/settings');
-  const {
-    importedCount,
-    importedGroups,
-    failures,
-    remainingFiles,
-    skippedFiles,
-  } = result;
+  const {importedGroups, failures, remainingFiles, skippedFiles} = result;
   const isIncomplete = failures.length + remainingFiles.length > 0;
-
-  function closeScreen(): void {
-    goBack();
-    onDismiss();
-  }
 
   const footer = (
     <ButtonRow>
@@ -90,19 +37,13 @@ export function ImportResultScreen({
           onPress={onDismiss}
         />
       )}
-      <Button label="Done" size="large" onPress={closeScreen} />
+      <Button label="Done" size="large" onPress={goBack} />
     </ButtonRow>
   );
 
   return (
     <FormScreen title="Read In" footer={footer}>
-      <StatusCard {...describeResult(result, directoryLabel, locale)}>
-        <JobCountTiles
-          importedCount={importedCount}
-          skippedCount={skippedFiles.length}
-          failedCount={failures.length}
-        />
-      </StatusCard>
+      <ImportResultCard result={result} />
       <PagedListGroup
         title="Failed"
         rows={failures}

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {IconBadge} from '@/components/common/IconBadge';
 import {RADIUS, SPACING} from '@/constants/theme';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
@@ -26,16 +27,19 @@ export function StatusCard({
 }: StatusCardProps): ReactNode {
   const {colors} = useTheme();
   const {isShort} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
 
   return (
     <View style={[styles.card, {backgroundColor: colors.sheetBackground}]}>
       <View style={[styles.header, isShort && styles.shortHeader]}>
-        <IconBadge
-          icon={icon}
-          diameter={isShort ? 40 : 52}
-          color="buttonLabel"
-          backgroundColor={isError ? 'destructive' : 'accent'}
-        />
+        {!hasLargeText && (
+          <IconBadge
+            icon={icon}
+            diameter={isShort ? 40 : 52}
+            color="buttonLabel"
+            backgroundColor={isError ? 'destructive' : 'accent'}
+          />
+        )}
         <View style={styles.texts}>
           <AppText role="heading" variant="heading" isCentered={!isShort}>
             {title}

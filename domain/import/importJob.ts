@@ -38,3 +38,8 @@ export type ImportResult = {
   /** The photos and videos that were still pending when the job ended. */
   remainingFiles: ImportFile[];
 };
+
+/** Whether a change of access or a library error ended the job. */
+export function isJobAborted({outcome}: ImportResult): boolean {
+  return outcome === 'accessChanged' || outcome === 'libraryUnavailable';
+}

@@ -4,6 +4,6 @@ import {useServices} from '@/hooks/useServices';
 export function useDirectoryLabel(): string {
   const {importDirectory} = useServices();
   return importDirectory.sharedDirectoryUri === null
-    ? 'the folder you chose'
+    ? 'your folder'
     : 'the shared folder';
 }

@@ -1,6 +1,10 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
-import type {ImportProgress, ImportResult} from '@/domain/import/importJob';
+import {
+  type ImportProgress,
+  type ImportResult,
+  isJobAborted,
+} from '@/domain/import/importJob';
 import type {ImportPlan} from '@/domain/import/importPlan';
 import type {Services} from '@/services/services';
 import type {Stores} from '@/store/createStores';
@@ -79,9 +83,7 @@ export function createImportJobStore(
     }
 
     function publishResult(result: ImportResult): void {
-      const isFailed =
-        result.outcome === 'accessChanged' ||
-        result.outcome === 'libraryUnavailable';
+      const isFailed = isJobAborted(result);
       const hasProblem = isFailed || result.failures.length > 0;
       set({job: {status: isFailed ? 'failed' : 'done', result}});
       services.haptics.playHaptic(hasProblem ? 'error' : 'success');

@@ -1,4 +1,5 @@
 import {act, screen} from 'expo-router/testing-library';
+import {AccessibilityInfo} from 'react-native';
 
 import {
   createImportFiles,
@@ -96,7 +97,44 @@ describe('Read In', () => {
     expect(await screen.findByText('2 items imported')).toBeOnTheScreen();
   });
 
-  it('says that photo access changed during the job', async () => {
+  it('keeps the result of a job that ended while its screen was closed', async () => {
+    const {device} = await renderImport(['a.jpg'], {
+      stalledCalls: ['stageFile'],
+    });
+    await pressButton('Import');
+    await pressButton('Back');
+    await resumeCalls(device);
+
+    await pressButton('Read In');
+
+    expect(await screen.findByText('Import finished')).toBeOnTheScreen();
+  });
+
+  it('lists new files, not the earlier result, when it is opened again', async () => {
+    const {device} = await renderImport(['a.jpg']);
+    await pressButton('Import');
+    await screen.findByText('Import finished');
+    await pressButton('Back');
+    device.importFiles = createImportFiles(['b.jpg', 'c.jpg']);
+
+    await pressButton('Read In');
+
+    expect(await screen.findByText('2 files found')).toBeOnTheScreen();
+  });
+
+  it('announces the result to a screen reader', async () => {
+    await renderImport(['a.jpg']);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton('Import');
+    await screen.findByText('Import finished');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Import finished',
+    );
+  });
+
+  it('reports that photo access changed during the job', async () => {
     const {device} = await renderImport(['Shop/a.jpg'], {
       stalledCalls: ['stageFile'],
     });
@@ -124,20 +162,28 @@ describe('Read In on Android', () => {
     expect(screen.queryByRole('button', {name: 'Import'})).toBeNull();
   });
 
-  it('removes files only after a confirmation', async () => {
+  it('removes no file before the confirmation', async () => {
     const {device} = await renderImport(['a.jpg'], {platform: 'android'});
     await pressButton('Choose folder');
 
     await pressButton('Import');
-    const pathsBeforeConfirmation = listSourcePaths(device);
+    await advanceTime(200);
+
+    expect(listSourcePaths(device)).toEqual(['a.jpg']);
+  });
+
+  it('imports and removes the files after the confirmation', async () => {
+    const {device} = await renderImport(['a.jpg'], {platform: 'android'});
+    await pressButton('Choose folder');
+    await pressButton('Import');
+
     await pressButton('Import and remove');
     await screen.findByText('Import finished');
 
-    expect(pathsBeforeConfirmation).toEqual(['a.jpg']);
     expect(listSourcePaths(device)).toEqual([]);
   });
 
-  it('remembers the directory after a relaunch', async () => {
+  it('restores the picked directory after a relaunch', async () => {
     const {device} = await renderImport([], {platform: 'android'});
     await pressButton('Choose folder');
     await screen.unmount();
