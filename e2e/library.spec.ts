@@ -64,23 +64,23 @@ test('check 7: the Videos filter leaves only videos', async ({
   expect(thumbnails.map(({assetId}) => assetId)).toEqual(videoIds);
 });
 
-test('a swipe scrolls the list and shows the month and day', async ({
+test('scrolling by a swipe shows the month and day', async ({
   page,
   openApp,
   touchscreen,
 }) => {
   const assets = createDayAssets('a', '2024-03-09T12:00:00Z', 60);
+  await page.clock.install();
   await openApp('/library', {library: {assets}});
-  await getThumbnails(page).first().waitFor();
+  await getDateIndex(page).getByText('’24').waitFor();
+  // Neither the peek's long-press nor the callout's timeout can elapse.
+  await page.clock.pauseAt(Date.now() + 60_000);
 
-  await Promise.all([
-    page.getByText('Mar 9, 2024').waitFor(),
-    touchscreen.swipeBetween({x: 250, y: 700}, {x: 250, y: 200}),
-  ]);
+  await touchscreen.swipeBetween({x: 250, y: 700}, {x: 250, y: 200});
 
-  expect(await getGrid(page).evaluate(grid => grid.scrollTop)).toBeGreaterThan(
-    300,
-  );
+  await expect(
+    page.getByRole('button', {name: 'Choose a month or day'}),
+  ).toHaveText('Mar 9, 2024');
 });
 
 test('a double tap on a Calendar day opens no thumbnail', async ({

@@ -39,17 +39,20 @@ export function useDragSelection(
 
   function startDrag(point: Point): void {
     const viewport = getViewport();
+    if (!viewport) {
+      return;
+    }
+    const {assets} = viewport.layout;
     const {selectedIds: initialIds, setSelectedIds} = selectionStore.getState();
 
     function selectRange(originIndex: number, currentIndex: number): void {
       haptics.playHaptic('selection');
       setSelectedIds(
-        getDragSelection(initialIds, layout.assets, originIndex, currentIndex),
+        getDragSelection(initialIds, assets, originIndex, currentIndex),
       );
     }
 
-    dragRef.current =
-      viewport && startSelectionDrag(viewport, point, selectRange);
+    dragRef.current = startSelectionDrag(viewport, point, selectRange);
   }
 
   function moveDrag(point: Point): void {

@@ -44,6 +44,18 @@ describe('permission gate', () => {
     ).toBeOnTheScreen();
   });
 
+  it('opens the system picker from the large-text banner', async () => {
+    const {device} = await renderApp({
+      url: '/library',
+      permissionStatus: 'limited',
+      fontScale: 2,
+    });
+
+    await pressButton('Manage selection');
+
+    expect(device.showPrompt.mock.lastCall[0].title).toBe('Select Photos');
+  });
+
   it('detects access that was revoked while the app was in the background', async () => {
     const {device} = await renderApp();
 

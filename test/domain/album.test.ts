@@ -3,6 +3,7 @@ import {validateAlbumTitle, validateNewAlbumTitle} from '@/domain/album';
 describe('validateAlbumTitle', () => {
   it.each([
     ['  ', 'empty'],
+    ['旅'.repeat(85), null],
     ['旅'.repeat(86), 'tooLong'],
     ['.hidden', 'invalidCharacter'],
     ['Spring/Summer', 'invalidCharacter'],

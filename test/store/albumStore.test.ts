@@ -1,3 +1,5 @@
+import {delay} from 'es-toolkit/promise';
+
 import {createRawAsset} from '@/test/support/createAsset';
 import {
   flushDeviceEvents,
@@ -64,6 +66,48 @@ describe('albumStore', () => {
     await getState().createAlbum('Trip');
 
     expect(getState().albums).toMatchObject([{title: 'Trip', assetCount: 0}]);
+  });
+
+  it('counts the assets that a failed addition has already moved', async () => {
+    const {device, getState, services} = await startAlbums();
+    jest
+      .spyOn(services.albumLibrary, 'addAssetsToAlbum')
+      .mockImplementation(async () => {
+        device.mediaStore.albums[0].assetIds.push('b');
+        throw new Error('Failed to move assetId=c');
+      });
+
+    await expect(getState().addAssets('trip', ['b', 'c'])).rejects.toThrow();
+
+    expect(getState().albums[0].assetCount).toBe(2);
+  });
+
+  it.each(['listAlbums', 'listAlbumAssetIds'])(
+    'ignores a %s result that arrives after a newer one',
+    async methodName => {
+      const {getState, services} = await startAlbums();
+      jest
+        .spyOn(services.albumLibrary, methodName)
+        .mockReturnValueOnce(delay(100).then(() => []));
+
+      void getState().refreshAlbums();
+      void getState().refreshAlbums();
+      await flushDeviceEvents();
+
+      expect(getState()).toMatchObject({
+        albums: [{id: 'trip'}],
+        membershipsByAlbumId: {trip: {assetIds: ['a']}},
+      });
+    },
+  );
+
+  it('keeps a membership until its last observer is removed', async () => {
+    const {getState} = await startAlbums();
+    const removeObserver = getState().observeMembership('trip');
+
+    removeObserver();
+
+    expect(getState().membershipsByAlbumId.trip.assetIds).toEqual(['a']);
   });
 
   it('updates a count when a member is deleted elsewhere', async () => {

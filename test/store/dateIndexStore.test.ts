@@ -40,13 +40,16 @@ describe('dateIndexStore', () => {
     expect(store.getState().mode).toBe('expanded');
   });
 
-  it('collapses 3 s after it is released', () => {
+  it.each([
+    [2_999, 'expanded'],
+    [3_000, 'idle'],
+  ])('%d ms after its release, is %s', (elapsedMs, expectedMode) => {
     const store = createDateIndexStore();
     store.getState().expandIndex(15_000);
     store.getState().releaseIndex();
 
-    jest.advanceTimersByTime(3_000);
+    jest.advanceTimersByTime(elapsedMs);
 
-    expect(store.getState().mode).toBe('idle');
+    expect(store.getState().mode).toBe(expectedMode);
   });
 });

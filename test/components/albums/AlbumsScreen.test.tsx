@@ -101,6 +101,17 @@ describe('Albums', () => {
     ).toBeOnTheScreen();
   });
 
+  it('explains that limited access hides albums on Android', async () => {
+    await renderAlbums({
+      albums: [{id: 'trip', title: 'Trip', kind: 'user', assetIds: ['b']}],
+      permissionStatus: 'limited',
+      platform: 'android',
+      limitedAssetIds: ['a'],
+    });
+
+    expect(await screen.findByText('No albums to show')).toBeOnTheScreen();
+  });
+
   it('does not list the albums for a favorite in Preview', async () => {
     const {services} = await renderAlbums();
     await pressButton('Trip, 2 items');

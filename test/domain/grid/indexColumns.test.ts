@@ -114,6 +114,17 @@ describe('findSectionIndexAt', () => {
     expect(findSectionIndexAt(columns, {x: 20, y: 344})).toBe(182);
   });
 
+  it('stays on the oldest day below the bottom edge', () => {
+    const columns = buildIndexColumns(
+      createDailySections(2026),
+      0,
+      644,
+      METRICS,
+    );
+
+    expect(findSectionIndexAt(columns, {x: 20, y: 700})).toBe(364);
+  });
+
   it('stays on the newest day above the top edge', () => {
     const columns = buildColumns(4_000, 600);
 
