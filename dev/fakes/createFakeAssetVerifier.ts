@@ -1,4 +1,8 @@
-import {beginLibraryCall, type FakeDevice} from '@/dev/fakes/fakeDevice';
+import {
+  beginLibraryCall,
+  type FakeDevice,
+  getAccessibleRecord,
+} from '@/dev/fakes/fakeDevice';
 import type {AssetRecord} from '@/dev/library/assetRecord';
 import type {AssetVerifier} from '@/services/assetVerifier';
 
@@ -11,9 +15,14 @@ export function createFakeAssetVerifier(device: FakeDevice): AssetVerifier {
   const {mediaStore} = device;
 
   return {
-    hasAsset: async assetId => {
+    hasAsset: async (assetId, file) => {
       await beginLibraryCall(device, 'hasAsset');
-      return device.isAccessible(assetId);
+      // Android's ids can be reassigned, so its adapter compares the content.
+      return (
+        device.isAccessible(assetId) &&
+        (device.info.platform === 'ios' ||
+          getRecordDigest(getAccessibleRecord(device, assetId)) === file.digest)
+      );
     },
     findCopies: async (file, sinceTimeMs) => {
       await beginLibraryCall(device, 'findCopies');

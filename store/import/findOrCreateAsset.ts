@@ -25,7 +25,7 @@ async function findUnrecordedAsset(
     stagedFile,
     startTimeMs,
   )) {
-    // Adopting a copy from another directory would move it out of that album.
+    // Reusing a copy from another directory would move it out of that album.
     if (
       !isCreatedInAlbum ||
       (await assetVerifier.isInAlbum(assetId, albumId))
@@ -67,7 +67,7 @@ async function createAsset(
       ? await albumLibrary.createAssetInAlbum(stagedFile.uri, albumId)
       : await photoLibrary.createAsset(stagedFile.uri);
   } catch (error) {
-    // The call can reject after it took effect. Settling that now compares a
+    // The call can reject after it took effect. Checking that now compares a
     // few assets; the next job would compare every asset written since.
     const assetId = await findUnrecordedAsset(services, request, startTimeMs);
     if (assetId !== null) {

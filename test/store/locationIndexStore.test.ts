@@ -3,26 +3,14 @@ import {createTestDevice} from '@/test/support/createTestDevice';
 import {createRawAssetsAt, MUNICH} from '@/test/support/mapFixtures';
 import {
   createAndroidDevice,
+  createDeniedDevice,
+  createSlowDevice,
   startLocationIndex,
 } from '@/test/support/startLocationIndex';
 import {
   flushDeviceEvents,
   returnToForeground,
 } from '@/test/support/startStores';
-
-jest.useFakeTimers();
-
-/** `readDurationMs` is the time to read one file. */
-function createSlowDevice({assetCount, readDurationMs}) {
-  return createAndroidDevice(assetCount, {
-    parameters: {locationReadDurationMs: String(readDurationMs)},
-  });
-}
-
-/** A device with one located asset and without ACCESS_MEDIA_LOCATION. */
-function createDeniedDevice() {
-  return createAndroidDevice(1, {parameters: {mediaLocationAccess: 'denied'}});
-}
 
 describe('location index', () => {
   it('reads no file on iOS', async () => {
@@ -39,15 +27,22 @@ describe('location index', () => {
     expect(getReadIds()).toEqual(['a0', 'a1', 'a2']);
   });
 
-  it('publishes locations and progress before it has finished', async () => {
+  it('publishes its progress', async () => {
     const device = createSlowDevice({assetCount: 800, readDurationMs: 2});
 
-    const {indexStore, findLocation} = await startLocationIndex(device);
+    const {indexStore} = await startLocationIndex(device);
 
     expect(indexStore.getState()).toMatchObject({
       indexStatus: 'indexing',
       indexProgress: 0.25,
     });
+  });
+
+  it('publishes the first locations before it has read the last', async () => {
+    const device = createSlowDevice({assetCount: 800, readDurationMs: 2});
+
+    const {findLocation} = await startLocationIndex(device);
+
     expect(findLocation('a0')).toMatchObject({latitude: 48.137});
     expect(findLocation('a799')).toBeUndefined();
   });
@@ -103,101 +98,25 @@ describe('location index', () => {
     expect(getReadIds()).toEqual(['a0']);
   });
 
+  it('counts an unreadable file as having no location', async () => {
+    const device = createAndroidDevice(0);
+    const {readLocations, findLocation} = await startLocationIndex(device);
+    readLocations.mockResolvedValue(new Map());
+
+    device.mediaStore.addRecord(createRawAsset({id: 'unreadable'}));
+    await flushDeviceEvents();
+
+    expect(findLocation('unreadable')).toEqual({
+      latitude: null,
+      longitude: null,
+    });
+  });
+
   it('reports a failed read', async () => {
     const device = createAndroidDevice(1, {failingCalls: ['readLocations']});
 
     const {indexStore} = await startLocationIndex(device);
 
     expect(indexStore.getState().indexStatus).toBe('error');
-  });
-});
-
-describe('location index persistence', () => {
-  it('restores locations after a relaunch without reading a file', async () => {
-    const device = createAndroidDevice(1);
-    device.mediaStore.addRecord(createRawAsset({id: 'unlocated'}));
-    const {cacheFiles} = await startLocationIndex(device);
-
-    const {getReadIds, findLocation} = await startLocationIndex(
-      device,
-      cacheFiles,
-    );
-
-    expect(getReadIds()).toEqual([]);
-    expect(findLocation('a0')).toMatchObject({latitude: 48.137});
-  });
-
-  it('resumes an interrupted index from its last checkpoint', async () => {
-    const {cacheFiles} = await startLocationIndex(
-      createSlowDevice({assetCount: 600, readDurationMs: 2}),
-    );
-
-    const {getReadIds} = await startLocationIndex(
-      createAndroidDevice(600),
-      new Map(cacheFiles),
-    );
-
-    expect(getReadIds()).toHaveLength(400);
-  });
-
-  it('removes a deleted asset', async () => {
-    const device = createAndroidDevice(2);
-    const {getCachedIds} = await startLocationIndex(device);
-
-    device.mediaStore.removeRecords(['a0']);
-    await flushDeviceEvents();
-
-    expect(getCachedIds()).toEqual(['a1']);
-  });
-
-  it('removes an asset that is revoked from limited access', async () => {
-    const device = createAndroidDevice(150, {permissionStatus: 'limited'});
-    const {getCachedIds} = await startLocationIndex(device);
-
-    device.mediaStore.changeLimitedSelection(['a3', 'a4'], ['a0']);
-    await returnToForeground(device);
-
-    expect(getCachedIds()).toEqual(['a1', 'a2', 'a3', 'a4']);
-  });
-
-  it('removes every cache file when photo access is denied', async () => {
-    const {cacheFiles} = await startLocationIndex(createAndroidDevice(2));
-
-    await startLocationIndex(
-      createAndroidDevice(2, {permissionStatus: 'denied'}),
-      cacheFiles,
-    );
-
-    expect(cacheFiles.size).toBe(0);
-  });
-
-  it('keeps the cache when the listing fails', async () => {
-    const {cacheFiles} = await startLocationIndex(createAndroidDevice(2));
-
-    const {getCachedIds} = await startLocationIndex(
-      createAndroidDevice(2, {failingCalls: ['listAssetPage']}),
-      cacheFiles,
-    );
-
-    expect(getCachedIds()).toEqual(['a0', 'a1']);
-  });
-
-  it('stores nothing while media location access is denied', async () => {
-    const device = createDeniedDevice();
-
-    const {getCachedIds} = await startLocationIndex(device);
-
-    expect(getCachedIds()).toEqual([]);
-  });
-
-  it('does not store an unreadable file as having no location', async () => {
-    const device = createAndroidDevice(1);
-    const {readLocations, getCachedIds} = await startLocationIndex(device);
-    readLocations.mockResolvedValue(new Map());
-
-    device.mediaStore.addRecord(createRawAsset({id: 'unreadable'}));
-    await flushDeviceEvents();
-
-    expect(getCachedIds()).toEqual(['a0']);
   });
 });

@@ -12,8 +12,21 @@ export function createAndroidDevice(locatedCount, options = {}) {
   return createTestDevice({platform: 'android', assets, ...options});
 }
 
+/** `readDurationMs` is the time to read one file. */
+export function createSlowDevice({assetCount, readDurationMs}) {
+  return createAndroidDevice(assetCount, {
+    parameters: {locationReadDurationMs: String(readDurationMs)},
+  });
+}
+
+/** A device with one located asset and without ACCESS_MEDIA_LOCATION. */
+export function createDeniedDevice() {
+  return createAndroidDevice(1, {parameters: {mediaLocationAccess: 'denied'}});
+}
+
 /** Launches the stores on `device`. Pass an earlier `cacheFiles` to relaunch. */
 export async function startLocationIndex(device, cacheFiles = new Map()) {
+  jest.useFakeTimers();
   const services = {
     ...createTestServices(device),
     locationCacheStorage: {

@@ -14,7 +14,7 @@ function fitCoordinates(coordinates) {
 }
 
 describe('fitCamera', () => {
-  it('centers a single location at the zoom of a town', () => {
+  it('centers a single location at zoom 10', () => {
     const {center, zoom} = fitCoordinates([MUNICH]);
 
     expect(center.latitude).toBeCloseTo(48.137);
@@ -22,7 +22,7 @@ describe('fitCamera', () => {
     expect(zoom).toBe(10);
   });
 
-  it('takes the short way across longitude 180', () => {
+  it('fits the shorter span across longitude 180', () => {
     const {center} = fitCoordinates([
       [-17, 177],
       [-17, -179],

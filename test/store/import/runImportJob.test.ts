@@ -144,6 +144,16 @@ describe.each(['ios', 'android'])('runImportJob on %s', platform => {
     expect(listSourcePaths(device)).toEqual(['a.jpg']);
   });
 
+  it('keeps the source when adding its asset to the album is refused', async () => {
+    const {device, services} = createFixture(['Shop/a.jpg']);
+    services.assetVerifier.isInAlbum = async () => false;
+    services.albumLibrary.addAssetsToAlbum = async () => 'cancelled';
+
+    await runImport(services);
+
+    expect(listSourcePaths(device)).toEqual(['Shop/a.jpg']);
+  });
+
   it('keeps a source that is replaced while it imports', async () => {
     const {device, services} = createFixture(['a.jpg']);
     device.mediaStore.subscribeToChanges(() => {
@@ -173,5 +183,14 @@ describe.each(['ios', 'android'])('runImportJob on %s', platform => {
       failures: [],
       remainingFiles: [{path: 'b.jpg'}, {path: 'c.jpg'}],
     });
+  });
+
+  it('ends when the permission status cannot be read', async () => {
+    const {services} = createFixture(['a.jpg', 'b.jpg']);
+    services.photoPermission.getStatus = () => Promise.reject(new Error('EIO'));
+
+    const result = await runImport(services);
+
+    expect(result.outcome).toBe('libraryUnavailable');
   });
 });

@@ -12,10 +12,14 @@ import {
   showSystemPrompt,
 } from '@/test/support/mediaLibrary/nativeLibrary';
 
-function listIosAlbums({isSmart}) {
+function requireFullAccess() {
   if (nativeLibrary.permission.accessPrivileges !== 'all') {
     throw createNativeError('ERR_FAILED_TO_GRANT_PERMISSIONS');
   }
+}
+
+function listIosAlbums({isSmart}) {
+  requireFullAccess();
   return nativeLibrary.albums.filter(
     album => Boolean(album.isSmart) === isSmart,
   );
@@ -43,6 +47,7 @@ function createAndroidDirectory(title, contents) {
 }
 
 function createIosAlbum(title) {
+  requireFullAccess();
   const id = `ALBUM-${nativeLibrary.albums.length + 1}/L0/040`;
   nativeLibrary.albums.push({id, title, assetIds: []});
   return id;
@@ -96,6 +101,10 @@ export class Album {
         return;
       }
       const album = requireIosAlbum(this.id);
+      const rowIds = new Set(listRows().map(row => row.id));
+      if (assets.some(asset => !rowIds.has(asset.id))) {
+        throw createNativeError('ERR_ASSET_COULD_NOT_BE_ADDED_TO_ALBUM');
+      }
       if (!album.isReadOnly) {
         album.assetIds.push(...assets.map(asset => asset.id));
       }

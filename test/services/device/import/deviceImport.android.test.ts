@@ -57,7 +57,7 @@ describe('an import through the Android adapters', () => {
     ]);
   });
 
-  it('does not trust a recorded id that now has other content', async () => {
+  it('does not reuse a recorded id that now has other content', async () => {
     await runKilledImport(services, 'deleteFile', {hasEffect: false});
     writeMockFile(getRowFileUri(nativeLibrary.rows[1]), 'bowl');
 

@@ -59,7 +59,7 @@ describe('an import through the iOS adapters', () => {
     expect(nativeLibrary.rows).toHaveLength(1);
   });
 
-  it('does not adopt an asset of the same name and size', async () => {
+  it('does not reuse an asset of the same name and size', async () => {
     await runKilledImport(services, 'createAsset', {hasEffect: false});
     const row = addRow({filename: 'vase.jpg', modificationTime: Date.now()});
     writeMockFile(getRowFileUri(row), 'bowl');

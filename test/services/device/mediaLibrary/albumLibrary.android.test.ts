@@ -64,7 +64,7 @@ describe('album listing on Android', () => {
 });
 
 describe('pending albums on Android', () => {
-  it('survive a relaunch, also when created concurrently', async () => {
+  it('persist across a relaunch, also when created concurrently', async () => {
     await Promise.all(['Shop', 'Art'].map(albumLibrary.createAlbum));
 
     expect(await listSummaries(createAdapters(storage).albumLibrary)).toEqual([

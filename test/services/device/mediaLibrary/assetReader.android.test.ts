@@ -11,7 +11,7 @@ describe('assetReader on Android', () => {
     ['isCloudOnly', false],
     ['getLivePhotoVideoUri', null],
   ])(
-    'answers %s without the iOS-only call',
+    'resolves %s without the iOS-only call',
     async (methodName, expectedValue) => {
       expect(await assetReader[methodName](addRow().id)).toBe(expectedValue);
     },

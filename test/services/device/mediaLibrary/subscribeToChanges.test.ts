@@ -61,6 +61,11 @@ describe('subscribeToChanges', () => {
     jest.advanceTimersByTime(100);
 
     expect(listener).not.toHaveBeenCalled();
+  });
+
+  it('removes the native listener on unsubscribe', () => {
+    unsubscribe();
+
     expect(nativeLibrary.listeners.size).toBe(0);
   });
 });
