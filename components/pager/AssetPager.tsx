@@ -16,6 +16,7 @@ import {VideoLayer} from '@/components/pager/VideoLayer';
 import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import {fitSize} from '@/domain/geometry';
+import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {getMountedPages} from '@/domain/preview/paging';
 import {
   useDragAndPinch,
@@ -30,7 +31,7 @@ import {useLayoutSize} from '@/hooks/useLayoutSize';
 
 type AssetPagerProps = {
   /** Not empty, in any order. */
-  assets: readonly Asset[];
+  assets: AssetList;
   assetIndex: number;
   onIndexChange: (assetIndex: number) => void;
   /** Leaves only paging and zooming. Videos loop, muted. */
@@ -71,7 +72,7 @@ export function AssetPager({
   onZoomChange,
   onReady,
 }: AssetPagerProps): ReactNode {
-  const asset = assets[assetIndex];
+  const asset = getAssetAt(assets, assetIndex);
   const [displayedAsset, setDisplayedAsset] = useState<Asset | null>(null);
   const isReady = displayedAsset !== null;
   const livePhoto = useLivePhoto(asset.id, isActive);

@@ -15,15 +15,15 @@ import {
 
 import {FilmstripCell} from '@/components/preview/FilmstripCell';
 import {SPACING} from '@/constants/theme';
-import type {Asset} from '@/domain/asset';
 import {clampNumber} from '@/domain/geometry';
+import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {CELL_STRIDE} from '@/domain/preview/filmstrip';
 import {useFilmstripScrub} from '@/hooks/preview/useFilmstripScrub';
 import {useServices} from '@/hooks/useServices';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type FilmstripProps = {
-  assets: readonly Asset[];
+  assets: AssetList;
   assetIndex: number;
   positionLabel: string | undefined;
   width: number;
@@ -45,7 +45,7 @@ export function Filmstrip({
 }: FilmstripProps): ReactNode {
   const {haptics} = useServices();
   const {isShort} = useWindowLayout();
-  const listRef = useAnimatedRef<FlatList<Asset>>();
+  const listRef = useAnimatedRef<FlatList<unknown>>();
   const [initialIndex] = useState(assetIndex);
   const edgePadding = (width - CELL_STRIDE) / 2;
   const sideCellCount = Math.ceil(edgePadding / CELL_STRIDE);
@@ -102,11 +102,12 @@ export function Filmstrip({
           showsHorizontalScrollIndicator={false}
           // Cells are drawn up to half a cell outside their layout.
           removeClippedSubviews={false}
+          // Array-like: the list takes its length, and cells read by index.
           data={assets}
-          keyExtractor={asset => asset.id}
-          renderItem={({item, index}) => (
+          keyExtractor={(_item, index) => getAssetAt(assets, index).id}
+          renderItem={({index}) => (
             <FilmstripCell
-              asset={item}
+              asset={getAssetAt(assets, index)}
               assetIndex={index}
               stripOffset={stripOffset}
             />

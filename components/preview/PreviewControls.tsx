@@ -15,8 +15,8 @@ import {
   PreviewHeader,
 } from '@/components/preview/PreviewHeader';
 import {PreviewTitle} from '@/components/preview/PreviewTitle';
-import type {Asset} from '@/domain/asset';
 import type {AssetScope} from '@/domain/assetScope';
+import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -24,7 +24,7 @@ import {formatPosition} from '@/utils/positionFormat';
 
 export type PreviewContent = {
   scope: AssetScope;
-  assets: readonly Asset[];
+  assets: AssetList;
   assetIndex: number;
   /** False while `assets` is still loading, so that no total is shown. */
   isComplete: boolean;
@@ -61,7 +61,7 @@ export function PreviewControls({
   const {isNarrow, isShort, isWide} = useWindowLayout();
   const insets = useSafeAreaInsets();
   const hasActionsInHeader = isShort && isWide;
-  const asset = assets[assetIndex];
+  const asset = getAssetAt(assets, assetIndex);
   const barStyle = {width, backgroundColor: colors.mediaOverlay};
   const positionLabel = isComplete
     ? formatPosition(assetIndex, assets.length, locale)

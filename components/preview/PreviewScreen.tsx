@@ -6,6 +6,7 @@ import {PreviewPlaceholder} from '@/components/preview/PreviewPlaceholder';
 import {PreviewViewer} from '@/components/preview/PreviewViewer';
 import {findAssetIndex} from '@/domain/assetOrder';
 import type {AssetScope} from '@/domain/assetScope';
+import {createAssetList} from '@/domain/preview/assetList';
 import {includeAsset} from '@/domain/preview/previewAssets';
 import {
   type PreviewRequest,
@@ -67,7 +68,7 @@ export function PreviewScreen({scope, request}: PreviewScreenProps): ReactNode {
   return (
     <PreviewViewer
       scope={scope}
-      assets={assets}
+      assets={createAssetList(assets)}
       assetIndex={findAssetIndex(assets, asset)}
       isComplete={isComplete}
       onIndexChange={assetIndex => selectAsset(assets[assetIndex] ?? asset)}

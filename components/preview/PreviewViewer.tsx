@@ -18,6 +18,7 @@ import {
   PreviewControls,
 } from '@/components/preview/PreviewControls';
 import {fitSize} from '@/domain/geometry';
+import {getAssetAt} from '@/domain/preview/assetList';
 import {getInfoLayout} from '@/domain/preview/infoLayout';
 import {
   TRANSITION_TIMING,
@@ -41,7 +42,7 @@ export function PreviewViewer({
   ...content
 }: PreviewViewerProps): ReactNode {
   const {assets, assetIndex, onIndexChange} = content;
-  const asset = assets[assetIndex];
+  const asset = getAssetAt(assets, assetIndex);
   const isFocused = useIsFocused();
   const [isImmersive, setIsImmersive] = useState(false);
   const [isInfoOpen, setIsInfoOpen] = useState(false);

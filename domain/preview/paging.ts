@@ -1,5 +1,6 @@
 import type {Asset} from '@/domain/asset';
 import type {Point} from '@/domain/geometry';
+import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {
   getMaxOffset,
   isZoomedIn,
@@ -38,17 +39,20 @@ export function getDragMode(
  * screen is never blank, and no neighbor is mounted.
  */
 export function getMountedPages(
-  assets: readonly Asset[],
+  assets: AssetList,
   assetIndex: number,
   displayedAsset: Asset | null,
 ): Page[] {
-  const currentPage = {asset: assets[assetIndex], pageIndex: assetIndex};
+  const currentPage = {
+    asset: getAssetAt(assets, assetIndex),
+    pageIndex: assetIndex,
+  };
   if (!displayedAsset) {
     return [currentPage];
   }
   const adjacentPages = [assetIndex - 1, assetIndex, assetIndex + 1]
     .filter(pageIndex => pageIndex >= 0 && pageIndex < assets.length)
-    .map(pageIndex => ({asset: assets[pageIndex], pageIndex}));
+    .map(pageIndex => ({asset: getAssetAt(assets, pageIndex), pageIndex}));
   return adjacentPages.some(page => page.asset.id === displayedAsset.id)
     ? adjacentPages
     : [{asset: displayedAsset, pageIndex: assetIndex}, currentPage];

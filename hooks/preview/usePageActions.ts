@@ -1,6 +1,6 @@
 import {AccessibilityInfo, type ViewProps} from 'react-native';
 
-import type {Asset} from '@/domain/asset';
+import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {useLocale} from '@/hooks/useLocale';
 import {formatAssetLabel} from '@/utils/assetLabels';
 
@@ -14,7 +14,7 @@ type HandlersByLabel = Record<string, (() => void) | undefined>;
 
 /** A screen reader's equivalents of the pager's gestures. */
 export function usePageActions(
-  assets: readonly Asset[],
+  assets: AssetList,
   assetIndex: number,
   onIndexChange: (assetIndex: number) => void,
   otherHandlers: HandlersByLabel,
@@ -24,7 +24,7 @@ export function usePageActions(
   function showPage(index: number): void {
     onIndexChange(index);
     AccessibilityInfo.announceForAccessibility(
-      formatAssetLabel(assets[index], locale),
+      formatAssetLabel(getAssetAt(assets, index), locale),
     );
   }
 
