@@ -12,6 +12,7 @@ import {
   MAX_MEGAPIXEL_COUNT,
 } from '@/domain/editor/outputSize';
 import type {Size} from '@/domain/geometry';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useTheme} from '@/hooks/useTheme';
 
 type CopyNoticeProps = {asset: Asset; sourceSize: Size};
@@ -19,6 +20,7 @@ type CopyNoticeProps = {asset: Asset; sourceSize: Size};
 /** Says before saving what the copy will lose, if anything. */
 export function CopyNotice({asset, sourceSize}: CopyNoticeProps): ReactNode {
   const {colors} = useTheme();
+  const hasLargeText = useHasLargeText();
   const sentences = [
     isOverPixelLimit(sourceSize) &&
       `This photo is over ${MAX_MEGAPIXEL_COUNT} megapixels, so the copy will be smaller.`,
@@ -31,7 +33,7 @@ export function CopyNotice({asset, sourceSize}: CopyNoticeProps): ReactNode {
 
   return (
     <View style={[styles.notice, {backgroundColor: colors.sheetBackground}]}>
-      <Icon icon={Info} size={16} color="accent" />
+      {!hasLargeText && <Icon icon={Info} size={16} color="accent" />}
       <AppText variant="caption" style={styles.message}>
         {sentences.join(' ')}
       </AppText>

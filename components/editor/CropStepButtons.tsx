@@ -11,9 +11,10 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/common/AppText';
 import {IconButton} from '@/components/common/IconButton';
 import type {EditControlProps} from '@/components/editor/editControlProps';
-import {SPACING} from '@/constants/theme';
+import {RADIUS, SPACING} from '@/constants/theme';
 import {type EditAction, isCropChangedBy} from '@/domain/editor/imageEdit';
 import type {Point} from '@/domain/geometry';
+import {useTheme} from '@/hooks/useTheme';
 
 type CropStep = {label: string; icon: LucideIcon; action: EditAction};
 
@@ -63,6 +64,9 @@ export function CropStepButtons({
   isDisabled,
   onAction,
 }: EditControlProps): ReactNode {
+  const {colors} = useTheme();
+  const groupColorStyle = {backgroundColor: colors.emptyCellBackground};
+
   return (
     <View style={styles.groups}>
       {Object.entries(STEPS_BY_TITLE).map(([title, steps]) => (
@@ -70,7 +74,7 @@ export function CropStepButtons({
           <AppText variant="overline" color="textSecondary" isCentered>
             {title}
           </AppText>
-          <View style={styles.buttons}>
+          <View style={[styles.buttons, groupColorStyle]}>
             {steps.map(({label, icon, action}) => (
               <IconButton
                 key={label}
@@ -97,5 +101,9 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     paddingVertical: SPACING.xs,
   },
-  buttons: {flexDirection: 'row', justifyContent: 'center'},
+  buttons: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    borderRadius: RADIUS.round,
+  },
 });

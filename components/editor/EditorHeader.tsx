@@ -5,8 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {SPACING} from '@/constants/theme';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useGoBack} from '@/hooks/useGoBack';
-import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type EditorHeaderProps = {
@@ -15,14 +15,18 @@ type EditorHeaderProps = {
   children?: ReactNode;
 };
 
+/** Of both buttons and the title, at font scale 1. */
+const MIN_WIDTH_WITH_TITLE = 260;
+
 export function EditorHeader({
   isCancelDisabled,
   children,
 }: EditorHeaderProps): ReactNode {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const {isWide} = useWindowLayout();
-  const hasRoomForTitle = !useHasLargeText() || isWide;
+  const {width} = useWindowLayout();
+  const fontScale = useFontScale();
+  const hasRoomForTitle = width >= MIN_WIDTH_WITH_TITLE * fontScale;
 
   return (
     <View

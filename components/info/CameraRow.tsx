@@ -6,13 +6,17 @@ import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {SPACING} from '@/constants/theme';
 import type {AssetDetail} from '@/domain/exif/assetDetail';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 
 export function CameraRow({detail}: {detail: AssetDetail}): ReactNode {
   const {cameraName, lensName} = detail;
+  const hasLargeText = useHasLargeText();
 
   return (
     <View accessible style={styles.row}>
-      <Icon icon={Camera} color="accent" strokeWidth={1.75} />
+      {!hasLargeText && (
+        <Icon icon={Camera} color="accent" strokeWidth={1.75} />
+      )}
       <View style={styles.names}>
         {cameraName !== null && (
           <AppText variant="bodyStrong">{cameraName}</AppText>

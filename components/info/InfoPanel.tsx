@@ -52,7 +52,9 @@ export function InfoPanel({
     <SheetHeader
       title={formatDay(getDayKey(asset.timeMs), dateStyle, locale)}
       titleRef={titleRef}
-      subtitle={compact([time, asset.filename]).join(' · ')}
+      subtitle={compact([time, asset.filename]).join(
+        hasLargeText ? '\n' : ' · ',
+      )}
       hasHandle={isSheet}
     >
       <IconButton

@@ -77,7 +77,7 @@ export function VideoControls({
   children,
 }: VideoControlsProps): ReactNode {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, styles.container]}>
       <IconButton
         label={isPlaying ? 'Pause' : 'Play'}
         icon={isPlaying ? Pause : Play}
@@ -101,6 +101,7 @@ export function VideoControls({
 }
 
 const styles = StyleSheet.create({
+  container: {marginTop: SPACING.sm},
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
   timeline: {
     flex: 1,

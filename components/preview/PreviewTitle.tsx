@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
+import {SPACING} from '@/constants/theme';
 import {getDayKey} from '@/domain/dayKey';
 import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
@@ -28,7 +29,7 @@ export function PreviewTitle({
     : compact([timeLabel, positionLabel]).join(' · ');
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isCentered && styles.centered]}>
       <AppText
         role="heading"
         variant="bodyStrong"
@@ -44,4 +45,8 @@ export function PreviewTitle({
   );
 }
 
-const styles = StyleSheet.create({container: {flex: 1}});
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  // Takes the gaps beside the buttons, so that a large date fits one line.
+  centered: {marginHorizontal: -SPACING.sm},
+});
