@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {Screen} from '@/components/common/Screen';
 import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {MAX_FORM_WIDTH, SCREEN_MARGIN, SPACING} from '@/constants/theme';
@@ -38,6 +39,7 @@ export function FormScreen({
         </ScrollView>
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Screen>
   );
 }
