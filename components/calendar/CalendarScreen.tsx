@@ -9,14 +9,17 @@ import {LoadErrorState} from '@/components/common/LoadErrorState';
 import {Screen} from '@/components/common/Screen';
 import {ScreenHeader} from '@/components/common/ScreenHeader';
 import {LimitedAccessBanner} from '@/components/permission/LimitedAccessBanner';
+import {LimitedAccessEmptyState} from '@/components/permission/LimitedAccessEmptyState';
 import {useCalendarNavigation} from '@/hooks/calendar/useCalendarNavigation';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
+import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 
 export function CalendarScreen(): ReactNode {
   const {openImport} = useAssetNavigation();
   const calendar = useCalendarNavigation();
   const {size, onLayout} = useLayoutSize();
+  const isLimited = usePhotoAccess().permissionStatus === 'limited';
   const hasError = calendar.loadStatus === 'error';
   const isEmpty =
     calendar.source.isComplete && calendar.source.assets.length === 0;
@@ -32,7 +35,8 @@ export function CalendarScreen(): ReactNode {
       <LimitedAccessBanner />
       <View testID="calendar-body" onLayout={onLayout} style={styles.body}>
         {hasError && <LoadErrorState />}
-        {isEmpty && (
+        {isEmpty && isLimited && <LimitedAccessEmptyState />}
+        {isEmpty && !isLimited && (
           <EmptyState
             icon={CalendarDays}
             title="No photos yet"

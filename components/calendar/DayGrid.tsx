@@ -16,10 +16,12 @@ import {formatDay} from '@/utils/dateFormat';
 
 /** A day number above a count, at a font scale of 1. */
 const MIN_WEEK_HEIGHTS: Record<DayCellSize, number> = {
-  narrow: 40,
+  narrow: 36,
   regular: 33,
   large: 46,
 };
+const REGULAR_SPACING = {gap: SPACING.xs, paddingHorizontal: SPACING.md};
+const NARROW_SPACING = {gap: GRID_GAP, paddingHorizontal: SPACING.xs};
 
 type DayGridProps = {calendar: Calendar; cellSize: DayCellSize};
 
@@ -30,17 +32,13 @@ export function DayGrid({calendar, cellSize}: DayGridProps): ReactNode {
   const {openDay} = useAssetNavigation();
   const minHeight = MIN_WEEK_HEIGHTS[cellSize] * useFontScale();
   const isNarrow = cellSize === 'narrow';
-  const rowStyle = [styles.row, isNarrow && styles.narrowRow];
+  const spacing = isNarrow ? NARROW_SPACING : REGULAR_SPACING;
   const month = getPeriod(selectedDayKey, 'month');
   const weeks = listWeeks(month, firstWeekday);
 
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      contentContainerStyle={[styles.content, isNarrow && styles.narrowContent]}
-    >
-      <EmptyMonthNotice calendar={calendar} />
-      <View aria-hidden style={[rowStyle, styles.weekdays]}>
+    <>
+      <View aria-hidden style={[styles.weekdays, spacing]}>
         {weeks[0].map(dayKey => (
           <AppText
             key={dayKey}
@@ -48,7 +46,7 @@ export function DayGrid({calendar, cellSize}: DayGridProps): ReactNode {
             color="textSecondary"
             numberOfLines={1}
             isCentered
-            style={styles.fill}
+            style={styles.column}
           >
             {formatDay(
               dayKey,
@@ -58,38 +56,39 @@ export function DayGrid({calendar, cellSize}: DayGridProps): ReactNode {
           </AppText>
         ))}
       </View>
-      {weeks.map(week => (
-        <View key={week[0]} style={[rowStyle, styles.fill, {minHeight}]}>
-          {week.map(dayKey =>
-            isInPeriod(dayKey, month) ? (
-              <DayGridCell
-                key={dayKey}
-                cell={buildCell(source, getPeriod(dayKey, 'day'))}
-                size={cellSize}
-                isToday={dayKey === todayKey}
-                onOpen={() => openDay(dayKey)}
-              />
-            ) : (
-              <View key={dayKey} style={styles.fill} />
-            ),
-          )}
-        </View>
-      ))}
-    </ScrollView>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.weeks, spacing]}
+      >
+        <EmptyMonthNotice calendar={calendar} />
+        {weeks.map(week => (
+          <View
+            key={week[0]}
+            style={[styles.week, {gap: spacing.gap, minHeight}]}
+          >
+            {week.map(dayKey =>
+              isInPeriod(dayKey, month) ? (
+                <DayGridCell
+                  key={dayKey}
+                  cell={buildCell(source, getPeriod(dayKey, 'day'))}
+                  size={cellSize}
+                  isToday={dayKey === todayKey}
+                  onOpen={() => openDay(dayKey)}
+                />
+              ) : (
+                <View key={dayKey} style={styles.column} />
+              ),
+            )}
+          </View>
+        ))}
+      </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.md,
-  },
-  narrowContent: {gap: GRID_GAP, paddingHorizontal: SPACING.xs},
-  row: {flexDirection: 'row', gap: SPACING.xs},
-  narrowRow: {gap: GRID_GAP},
-  weekdays: {paddingBottom: 2},
-  fill: {flex: 1},
+  weekdays: {flexDirection: 'row', paddingTop: SPACING.sm, paddingBottom: 2},
+  weeks: {flexGrow: 1, paddingTop: SPACING.xs, paddingBottom: SPACING.md},
+  week: {flex: 1, flexDirection: 'row'},
+  column: {flex: 1},
 });

@@ -17,7 +17,7 @@ import {formatNumber} from '@/utils/numberFormat';
 const RING_OFFSET = 3;
 /** `spread` is for a font scale of 1. */
 const VIGNETTE_SHADOWS = {
-  narrow: {blur: 14, spread: 18},
+  narrow: {blur: 14, spread: 19},
   regular: {blur: 22, spread: 27},
   large: {blur: 36, spread: 38},
 };

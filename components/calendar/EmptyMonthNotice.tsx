@@ -12,13 +12,11 @@ import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatDay} from '@/utils/dateFormat';
 
-/**
- * Links from a month without assets to an adjacent one. It overlays the grid,
- * or precedes it if large text makes the grid scroll.
- */
+/** Overlays a month without assets and links to an adjacent one. */
 export function EmptyMonthNotice({calendar}: {calendar: Calendar}): ReactNode {
   const {colors} = useTheme();
   const hasLargeText = useHasLargeText();
+  const monthStyle = hasLargeText ? 'shortMonthYear' : 'monthYear';
   const locale = useLocale();
   const month = getPeriod(calendar.selectedDayKey, 'month');
   const isEmpty = buildCell(calendar.source, month).assetCount === 0;
@@ -29,13 +27,13 @@ export function EmptyMonthNotice({calendar}: {calendar: Calendar}): ReactNode {
   }
 
   return (
-    <View style={hasLargeText ? styles.inline : styles.overlay}>
+    <View style={[styles.overlay, hasLargeText && styles.largeTextOverlay]}>
       <View style={[styles.card, {backgroundColor: colors.cardBackground}]}>
         <AppText variant="bodyStrong" isCentered>
           Nothing from this month
         </AppText>
         <Button
-          label={`Go to ${formatDay(targetDayKey, 'monthYear', locale)}`}
+          label={`Go to ${formatDay(targetDayKey, monthStyle, locale)}`}
           variant="tinted"
           size="small"
           onPress={() => calendar.selectPeriod(targetDayKey)}
@@ -46,7 +44,6 @@ export function EmptyMonthNotice({calendar}: {calendar: Calendar}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  inline: {padding: SPACING.md, paddingTop: 0},
   overlay: {
     position: 'absolute',
     inset: 0,
@@ -56,6 +53,8 @@ const styles = StyleSheet.create({
     padding: SPACING.xl,
     pointerEvents: 'box-none',
   },
+  // The middle of the grid may be outside the viewport.
+  largeTextOverlay: {justifyContent: 'flex-start', padding: SPACING.md},
   card: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

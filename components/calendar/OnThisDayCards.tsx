@@ -56,6 +56,7 @@ export function OnThisDayCards({
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
       renderItem={({item: cell}) => (
         <View
           style={[
@@ -76,6 +77,8 @@ const styles = StyleSheet.create({
     paddingRight: SCREEN_MARGIN - CARD_GAP,
     paddingBottom: SCREEN_MARGIN - CARD_GAP,
   },
+  // The header has its own margins.
+  header: {marginLeft: -SCREEN_MARGIN, marginRight: CARD_GAP - SCREEN_MARGIN},
   card: {marginRight: CARD_GAP, marginBottom: CARD_GAP},
   skeleton: {flex: 1, borderRadius: RADIUS.card},
 });

@@ -23,7 +23,11 @@ export function OnThisDayPanel({
   const {isShort} = useWindowLayout();
   const panelWidth = width - SCREEN_MARGIN;
   const cardWidth = panelWidth - 2 * SCREEN_MARGIN;
-  const header = <OnThisDayHeader content={content} hasSubtitle />;
+  const header = (
+    <View style={styles.header}>
+      <OnThisDayHeader content={content} hasSubtitle />
+    </View>
+  );
 
   return (
     <View
@@ -55,8 +59,8 @@ const styles = StyleSheet.create({
     top: SPACING.sm,
     right: SCREEN_MARGIN,
     bottom: SPACING.md,
-    paddingTop: SPACING.md,
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
+  header: {paddingTop: SPACING.md},
 });

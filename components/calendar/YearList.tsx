@@ -30,7 +30,7 @@ export function YearList({
     Math.max(Math.floor(pageSize.height / rowHeight), 1) * columnCount;
   const skeletons = source.isComplete
     ? []
-    : range(visibleCardCount).map(() => null);
+    : range(visibleCardCount + columnCount).map(() => null);
   const selectedIndex = cells.findIndex(cell =>
     isInPeriod(selectedDayKey, cell),
   );

@@ -1,3 +1,5 @@
+import {range} from 'es-toolkit/math';
+
 import {test} from '@/e2e/screenshots/screenshotTest';
 import {setDeviceState} from '@/e2e/support/deviceState';
 import {createLibraryAsset} from '@/e2e/support/fixtures';
@@ -26,16 +28,21 @@ test('calendar levels', async ({page, openApp, captureScreen}) => {
   await captureScreen('calendar-year');
 });
 
-test('calendar of a large library', async ({page, openApp, captureScreen}) => {
-  await openApp('/', {assetCount: 100_000, libraryShape: 'worstCase'});
-  await page.getByRole('button', {name: 'Play slideshow'}).waitFor();
-  await page.getByTestId('today-cell').scrollIntoViewIfNeeded();
-  await captureScreen('calendar-day-large-library');
+test('calendar with long counts', async ({page, openApp, captureScreen}) => {
+  const countsByDay = {10: 1_204, 11: 388, 12: 48, 28: 200};
+  const assets = Object.entries(countsByDay).flatMap(([day, count]) =>
+    range(count).map(index =>
+      createLibraryAsset(`${day}-${index}`, `2026-09-${day}T10:00:00Z`),
+    ),
+  );
+  await openApp('/', {library: {assets}});
+  await page.getByRole('button', {name: /1,204 items/}).waitFor();
+  await captureScreen('calendar-day-long-counts');
 
   await page.getByRole('radio', {name: 'Month'}).tap();
   await page.getByText('On this day').waitFor({state: 'detached'});
   await page.getByRole('button', {name: /^September/}).scrollIntoViewIfNeeded();
-  await captureScreen('calendar-month-large-library');
+  await captureScreen('calendar-month-long-counts');
 });
 
 test('calendar loading and error', async ({page, openApp, captureScreen}) => {
@@ -66,7 +73,7 @@ test('calendar with limited access', async ({page, openApp, captureScreen}) => {
   await page.getByText('Nothing from this month').waitFor();
   await captureScreen('calendar-empty-month');
 
-  await page.getByRole('button', {name: 'Go to August 2026'}).tap();
+  await page.getByRole('button', {name: /^Go to Aug/}).tap();
   await captureScreen('calendar-limited');
 
   const expandButton = page.getByRole('button', {name: 'Expand sheet'});
@@ -83,4 +90,8 @@ test('calendar without assets', async ({page, openApp, captureScreen}) => {
   await openApp('/', {assetCount: 0});
   await page.getByRole('heading', {name: 'Calendar'}).waitFor();
   await captureScreen('calendar-empty');
+
+  await openApp('/', {assetCount: 0, permissionStatus: 'limited'});
+  await page.getByText('No photos chosen').waitFor();
+  await captureScreen('calendar-empty-limited');
 });

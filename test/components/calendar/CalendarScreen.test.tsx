@@ -157,6 +157,14 @@ describe('states', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers Choose photos for an empty limited selection', async () => {
+    await renderCalendar([], {permissionStatus: 'limited'});
+
+    expect(
+      screen.getByRole('button', {name: 'Choose photos'}),
+    ).toBeOnTheScreen();
+  });
+
   it('offers Manage selection under limited access', async () => {
     await renderCalendar(['2026-06-26'], {permissionStatus: 'limited'});
 
