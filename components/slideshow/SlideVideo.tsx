@@ -30,6 +30,7 @@ export function SlideVideo({
   return (
     <VideoView
       uri={slide.asset.uri}
+      modificationTimeMs={slide.asset.modificationTimeMs}
       isPlaying={isPlaying}
       isMuted={isMuted}
       onProgress={reportProgress}

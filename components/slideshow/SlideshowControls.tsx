@@ -18,6 +18,8 @@ import {formatDay} from '@/utils/dateFormat';
 import {formatPosition} from '@/utils/positionFormat';
 
 const SCRIM_HEIGHT = 160;
+const BUTTON_WIDTH = 120;
+const LARGE_TEXT_BUTTON_WIDTH = 156;
 
 type SlideshowControlsProps = {
   assets: readonly Asset[];
@@ -37,6 +39,10 @@ export function SlideshowControls({
   const insets = useSafeAreaInsets();
   const fontScale = useFontScale();
   const locale = useLocale();
+  const buttonStyle = {
+    flex: 1,
+    maxWidth: fontScale > 1 ? LARGE_TEXT_BUTTON_WIDTH : BUTTON_WIDTH,
+  };
 
   return (
     <Animated.View
@@ -59,14 +65,14 @@ export function SlideshowControls({
           icon={X}
           variant="overlay"
           onPress={onClose}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           label={isPaused ? 'Play' : 'Pause'}
           icon={isPaused ? Play : Pause}
           isIconFilled
           onPress={onTogglePause}
-          style={styles.button}
+          style={buttonStyle}
         />
       </View>
     </Animated.View>
@@ -83,12 +89,10 @@ const styles = StyleSheet.create({
   titles: {padding: SPACING.md, pointerEvents: 'none'},
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.xl,
     pointerEvents: 'box-none',
   },
-  button: {minWidth: 120},
 });

@@ -1,14 +1,17 @@
 import {useIsFocused, useNavigation, useRouter} from 'expo-router';
 import {StatusBar} from 'expo-status-bar';
 import ImageOff from 'lucide-react-native/icons/image-off';
+import X from 'lucide-react-native/icons/x';
 import {type ReactNode, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 
+import {Button} from '@/components/common/Button';
 import {EmptyState} from '@/components/common/EmptyState';
 import {SlideshowPlayer} from '@/components/slideshow/SlideshowPlayer';
 import {SlideshowSpinner} from '@/components/slideshow/SlideshowSpinner';
-import {COLORS} from '@/constants/theme';
+import {COLORS, SPACING} from '@/constants/theme';
 import {findAssetIndex} from '@/domain/assetOrder';
 import {useAsset} from '@/hooks/useAsset';
 import {useGoBack} from '@/hooks/useGoBack';
@@ -27,6 +30,7 @@ export function SlideshowScreen({
   const router = useRouter();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const {slideshowSettingsStore} = useStores();
   const {isLooping} = useStore(slideshowSettingsStore).values;
@@ -55,7 +59,18 @@ export function SlideshowScreen({
     <ColorSchemeContext value="dark">
       <StatusBar style="light" hidden />
       <View onAccessibilityEscape={closeSlideshow} style={styles.screen}>
-        {isLoading && <SlideshowSpinner />}
+        {isLoading && (
+          <>
+            <SlideshowSpinner />
+            <Button
+              label="Close"
+              icon={X}
+              variant="overlay"
+              onPress={closeSlideshow}
+              style={[styles.closeButton, {marginBottom: insets.bottom}]}
+            />
+          </>
+        )}
         {!isLoading && !isPlayable && (
           <EmptyState
             icon={ImageOff}
@@ -80,4 +95,5 @@ export function SlideshowScreen({
 
 const styles = StyleSheet.create({
   screen: {flex: 1, backgroundColor: COLORS.dark.mediaBackground},
+  closeButton: {position: 'absolute', bottom: SPACING.xl, alignSelf: 'center'},
 });

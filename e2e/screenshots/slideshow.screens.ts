@@ -16,6 +16,16 @@ test('slideshow', async ({page, openApp, captureScreen}) => {
   await captureScreen('slideshow-empty');
 });
 
+test('slideshow while the library loads', async ({
+  page,
+  openApp,
+  captureScreen,
+}) => {
+  await openApp('/slideshow', {stalledCalls: 'listNewestAssets'});
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureScreen('slideshow-loading');
+});
+
 test('slideshow of failing assets', async ({page, openApp, captureScreen}) => {
   const video = createLibraryAsset('video', '2026-01-01T10:00:00Z', {
     mediaType: 'video',

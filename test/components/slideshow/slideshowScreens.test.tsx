@@ -61,6 +61,17 @@ describe('Slideshow screen', () => {
     expect(screen.queryByRole('button', {name: 'Pause'})).toBeNull();
   });
 
+  it('pauses when a screen reader shows the controls', async () => {
+    await openSlideshow();
+
+    await fireEvent(
+      screen.getByRole('button', {name: 'Show controls'}),
+      'accessibilityAction',
+    );
+
+    expect(screen.getByRole('button', {name: 'Play'})).toBeOnTheScreen();
+  });
+
   it('keeps the screen awake', async () => {
     const {device} = await openSlideshow();
 
@@ -85,7 +96,18 @@ describe('Slideshow screen', () => {
     expect(app.getPathnameWithParams()).toBe('/preview?assetId=c');
   });
 
-  it('says so when its assets are deleted elsewhere', async () => {
+  it('can be closed while the library loads', async () => {
+    const {app} = await renderApp({
+      url: '/slideshow',
+      stalledCalls: ['listNewestAssets'],
+    });
+
+    await pressButton('Close');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it('shows "Nothing to play" when its assets are deleted elsewhere', async () => {
     const {device} = await openSlideshow();
 
     await act(() => device.mediaStore.removeRecords(['a', 'b', 'c']));
