@@ -4,20 +4,14 @@ import {useStore} from 'zustand';
 
 import {AppText} from '@/components/common/AppText';
 import {LoadErrorState} from '@/components/common/LoadErrorState';
-import {SegmentedControl} from '@/components/common/SegmentedControl';
 import {WidgetContent} from '@/components/widget/WidgetContent';
+import {WidgetSizePicker} from '@/components/widget/WidgetSizePicker';
 import {RADIUS, SHADOW, SPACING} from '@/constants/theme';
 import {MAX_WIDGET_AGE_DAYS} from '@/domain/widget/widgetAssets';
-import {WIDGET_SIZES, type WidgetSize} from '@/domain/widget/widgetLayout';
+import type {WidgetSize} from '@/domain/widget/widgetLayout';
 import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
-
-const SIZE_LABELS: Record<WidgetSize, string> = {
-  small: 'Small',
-  medium: 'Medium',
-  large: 'Large',
-};
 
 function getHintText(isLimited: boolean, isEmpty: boolean): string {
   if (isLimited) {
@@ -45,13 +39,7 @@ export function WidgetPreviewCard(): ReactNode {
   return (
     <View style={[styles.card, {backgroundColor: colors.sheetBackground}]}>
       <View style={styles.column}>
-        <SegmentedControl
-          label="Widget size"
-          values={WIDGET_SIZES}
-          valueLabels={SIZE_LABELS}
-          selectedValue={size}
-          onChange={setSize}
-        />
+        <WidgetSizePicker size={size} onChange={setSize} />
         <View
           style={[
             styles.widget,

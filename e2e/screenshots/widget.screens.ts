@@ -13,10 +13,10 @@ test('widget help', async ({page, openApp, captureScreen}) => {
     .waitFor();
   await captureScreen('widget-medium');
 
-  await page.getByRole('radio', {name: 'Small'}).tap();
+  await page.getByText('Small').tap();
   await captureScreen('widget-small');
 
-  await page.getByRole('radio', {name: 'Large'}).tap();
+  await page.getByText('Large').tap();
   await captureScreen('widget-large');
 });
 
@@ -29,7 +29,7 @@ test('widget help without recent photos', async ({
   await page.getByText('No recent photos').waitFor();
   await captureScreen('widget-empty');
 
-  await page.getByRole('radio', {name: 'Small'}).tap();
+  await page.getByText('Small').tap();
   await captureScreen('widget-empty-small');
 });
 
