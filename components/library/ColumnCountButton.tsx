@@ -11,7 +11,11 @@ import {useLocale} from '@/hooks/useLocale';
 import {formatNumber} from '@/utils/numberFormat';
 
 /** Changes the column count without a pinch. */
-export function ColumnCountButton(): ReactNode {
+export function ColumnCountButton({
+  isDisabled,
+}: {
+  isDisabled: boolean;
+}): ReactNode {
   const locale = useLocale();
   const {columnCount, isAdjustable, setColumnCount} = useGridColumns();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -25,6 +29,7 @@ export function ColumnCountButton(): ReactNode {
       <IconButton
         label="Thumbnail size"
         icon={LayoutGrid}
+        isDisabled={isDisabled}
         onPress={() => setIsSheetOpen(true)}
       />
       <Sheet

@@ -67,6 +67,8 @@ export function GridHeader({
         {hasInlineChips && (
           <View style={styles.inlineChips}>{filterChips}</View>
         )}
+        {/* Hiding a button would move the inline chips. */}
+        <ColumnCountButton isDisabled={!hasAssets} />
         {isSelecting && hasLargeText && (
           <IconButton label="Cancel" icon={X} onPress={endSelection} />
         )}
@@ -78,16 +80,14 @@ export function GridHeader({
             onPress={endSelection}
           />
         )}
-        {!isSelecting && hasAssets && (
-          <>
-            <ColumnCountButton />
-            <Button
-              label="Select"
-              variant="tinted"
-              size="small"
-              onPress={startSelection}
-            />
-          </>
+        {!isSelecting && (
+          <Button
+            label="Select"
+            variant="tinted"
+            size="small"
+            isDisabled={!hasAssets}
+            onPress={startSelection}
+          />
         )}
       </ScreenHeader>
       {!hasLargeText && subtitleText}
