@@ -34,40 +34,37 @@ test('check 11: Exhibition plays after 10 s, pauses on a tap and resumes 10 s la
   await expect(slideshow).toBeVisible();
 });
 
-/** Reaches the default idle timeout, and waits for the pager to unmount. */
-async function advanceToSlideshow(page) {
-  await page.clock.fastForward(60_000);
-  await expect(page.getByTestId(/^page-/)).toHaveCount(0);
-}
+test.describe('with a slide interval of 60 s', () => {
+  test.beforeEach(async ({page, openApp}) => {
+    await storeSettings(page, 'slideshowSettings', {intervalSec: 60});
+    await openApp('/settings', SHOP_PARAMETERS);
+    await startLock(page, 'Start Exhibition');
+  });
 
-test('the swipe that pauses the slideshow also pages', async ({
-  page,
-  openApp,
-  touchscreen,
-}) => {
-  await storeSettings(page, 'slideshowSettings', {intervalSec: 60});
-  await openApp('/settings', SHOP_PARAMETERS);
-  await startLock(page, 'Start Exhibition');
-  await advanceToSlideshow(page);
+  /** Reaches the default idle timeout, and waits for the pager to unmount. */
+  async function advanceToSlideshow(page) {
+    await page.clock.fastForward(60_000);
+    await expect(page.getByTestId(/^page-/)).toHaveCount(0);
+  }
 
-  await swipeToNextPage(touchscreen);
+  test('the swipe that pauses the slideshow also pages', async ({
+    page,
+    touchscreen,
+  }) => {
+    await advanceToSlideshow(page);
 
-  await expect(page.getByText('2 of 4')).toBeVisible();
-});
+    await swipeToNextPage(touchscreen);
 
-test('a resumed slideshow resets the zoom', async ({
-  page,
-  openApp,
-  touchscreen,
-}) => {
-  await storeSettings(page, 'slideshowSettings', {intervalSec: 60});
-  await openApp('/settings', SHOP_PARAMETERS);
-  await startLock(page, 'Start Exhibition');
-  await touchscreen.pinchAt(WINDOW_CENTER, 60, 260);
-  await expect.poll(() => getContentWidth(page, 'z')).toBeGreaterThan(390);
+    await expect(page.getByText('2 of 4')).toBeVisible();
+  });
 
-  await advanceToSlideshow(page);
-  await page.touchscreen.tap(WINDOW_CENTER.x, WINDOW_CENTER.y);
+  test('a resumed slideshow resets the zoom', async ({page, touchscreen}) => {
+    await touchscreen.pinchAt(WINDOW_CENTER, 60, 260);
+    await expect.poll(() => getContentWidth(page, 'z')).toBeGreaterThan(390);
 
-  await expect.poll(() => getContentWidth(page, 'z')).toBe(390);
+    await advanceToSlideshow(page);
+    await page.touchscreen.tap(WINDOW_CENTER.x, WINDOW_CENTER.y);
+
+    await expect.poll(() => getContentWidth(page, 'z')).toBe(390);
+  });
 });

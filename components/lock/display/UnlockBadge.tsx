@@ -20,7 +20,7 @@ export function UnlockBadge({cornerPoint, progress}: UnlockPress): ReactNode {
   });
 
   return (
-    <Animated.View style={[styles.badge, pressStyle]}>
+    <Animated.View aria-hidden style={[styles.badge, pressStyle]}>
       <IconBadge icon={Lock} diameter={DIAMETER} />
     </Animated.View>
   );

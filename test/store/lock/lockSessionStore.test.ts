@@ -1,7 +1,11 @@
 import {LIBRARY_SCOPE} from '@/domain/assetScope';
 import {createLockDeviceOptions, PASSCODE} from '@/test/support/lockDevice';
 import {startLockedStores} from '@/test/support/lockStores';
-import {flushDeviceEvents, startStores} from '@/test/support/startStores';
+import {
+  flushDeviceEvents,
+  returnToForeground,
+  startStores,
+} from '@/test/support/startStores';
 
 describe('startLock', () => {
   it.each([
@@ -24,6 +28,26 @@ describe('startLock', () => {
 
     expect(getLockedIds()).toEqual(['a', 'b']);
   });
+
+  it.each([
+    [false, 'playing'],
+    [true, 'standby'],
+  ])(
+    'outside the schedule with isScheduleEnabled=%s reaches state=%s',
+    async (isScheduleEnabled, expectedState) => {
+      const {getSession} = await startLockedStores({
+        mode: 'exhibition',
+        settings: {
+          isScheduleEnabled,
+          schedule: {startMinute: 0, endMinute: 60},
+        },
+      });
+
+      await jest.advanceTimersByTimeAsync(10_000);
+
+      expect(getSession().state).toBe(expectedState);
+    },
+  );
 
   it('does not survive a cold restart', async () => {
     const {device} = await startLockedStores();
@@ -91,6 +115,33 @@ describe('biometrics', () => {
 
   it('shows no prompt while the setting is off', async () => {
     const {device, requestUnlock} = await startLockedStores();
+
+    requestUnlock();
+    await flushDeviceEvents();
+
+    expect(device.showPrompt).not.toHaveBeenCalled();
+  });
+
+  it('shows no prompt during a lockout', async () => {
+    const {device, requestUnlock, submitPasscode} = await startLockedStores({
+      settings,
+    });
+    ['0001', '0002', '0003', '0004', '0005'].forEach(submitPasscode);
+
+    requestUnlock();
+    await flushDeviceEvents();
+
+    expect(device.showPrompt).not.toHaveBeenCalled();
+  });
+
+  it('shows no prompt after the enrollment was removed in the background', async () => {
+    const {device, services, requestUnlock} = await startLockedStores({
+      settings,
+    });
+    jest
+      .spyOn(services.biometrics, 'getBiometricSupport')
+      .mockResolvedValue({method: 'faceId', isEnrolled: false});
+    await returnToForeground(device);
 
     requestUnlock();
     await flushDeviceEvents();
