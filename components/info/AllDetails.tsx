@@ -6,6 +6,7 @@ import {ListGroup} from '@/components/common/ListGroup';
 import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
 import type {AssetDetail} from '@/domain/exif/assetDetail';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {formatFileRows} from '@/utils/detailFormat';
 import {formatExifSections} from '@/utils/exifFormat';
@@ -15,6 +16,7 @@ type AllDetailsProps = {asset: Asset; detail: AssetDetail};
 /** The file's properties, then every EXIF tag. */
 export function AllDetails({asset, detail}: AllDetailsProps): ReactNode {
   const locale = useLocale();
+  const hasLargeText = useHasLargeText();
   const sections = [
     {title: 'File', rows: formatFileRows(asset, detail, locale)},
     ...formatExifSections(detail.tags, locale),
@@ -23,7 +25,11 @@ export function AllDetails({asset, detail}: AllDetailsProps): ReactNode {
   return sections.map(({title, rows}) => (
     <ListGroup key={title} title={title}>
       {rows.map(({label, value}, index) => (
-        <View key={index} accessible style={styles.row}>
+        <View
+          key={index}
+          accessible
+          style={[styles.row, !hasLargeText && styles.inlineRow]}
+        >
           <AppText color="textSecondary">{label}</AppText>
           <AppText selectable style={styles.value}>
             {value}
@@ -35,14 +41,13 @@ export function AllDetails({asset, detail}: AllDetailsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  row: {paddingHorizontal: 14, paddingVertical: 10},
   // A value that does not fit beside its label moves below it.
-  row: {
+  inlineRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.lg,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
   },
   value: {maxWidth: '100%'},
 });

@@ -72,6 +72,28 @@ describe('saving an edit', () => {
     expect(getCopyPage()).toHaveAccessibleName(COPY_LABEL);
   });
 
+  it('keeps a scope that contains the copy', async () => {
+    await renderApp({
+      ...DEVICE_OPTIONS,
+      now: '2020-05-04T12:00:00',
+      url: '/library?dayKey=18386',
+    });
+    await pressButton(/^Photo, May 4, 2020/);
+    await rotateInEditor();
+
+    await pressButton('Save copy');
+
+    expect(screen.getByText(/1 of 2/)).toBeOnTheScreen();
+  });
+
+  it('disables Cancel until it has finished', async () => {
+    await renderUnsavedEdit({stalledCalls: ['createAsset']});
+
+    await pressButton('Save copy');
+
+    expect(screen.getByRole('button', {name: 'Cancel'})).toBeDisabled();
+  });
+
   it('creates one asset for a double tap', async () => {
     const {device} = await renderUnsavedEdit({stalledCalls: ['renderEdit']});
 

@@ -53,14 +53,21 @@ describe('Delete', () => {
 });
 
 describe('Favorite', () => {
-  it('marks the current asset', async () => {
-    const {device} = await renderPreview('B');
+  it('shows its button as selected', async () => {
+    await renderPreview('B');
 
     await pressButton('Favorite');
 
     expect(
       await screen.findByRole('button', {name: 'Favorite', selected: true}),
     ).toBeOnTheScreen();
+  });
+
+  it('marks the current asset in the library', async () => {
+    const {device} = await renderPreview('B');
+
+    await pressButton('Favorite');
+
     expect(device.mediaStore.getRecord('B').isFavorite).toBe(true);
   });
 

@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from 'expo-router/testing-library';
+import {AccessibilityInfo} from 'react-native';
 
 import {
   createRecords,
@@ -44,6 +45,17 @@ describe('a cloud-only photo', () => {
     await renderPreview('A', {assets, failingCalls: ['getFileUri']});
 
     expect(await screen.findByText("Couldn't download")).toBeOnTheScreen();
+  });
+
+  it('announces a failed download to a screen reader', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+    await renderPreview('A', {assets, failingCalls: ['getFileUri']});
+
+    await advanceTime(DOWNLOAD_DURATION_MS);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      "Couldn't download",
+    );
   });
 
   it('downloads on Retry', async () => {
@@ -131,6 +143,16 @@ describe('a cloud-only video', () => {
 
     expect(getCurrentAssetId()).toBe('C');
     expect(screen.queryByTestId('video')).toBeNull();
+  });
+
+  it('downloads again when the network returns after a failure', async () => {
+    const {device} = await renderPreview('C', {assets});
+    await fireEvent(screen.getByTestId('video'), 'error');
+    await act(() => device.state.setState({isOnline: false}));
+
+    await act(() => device.state.setState({isOnline: true}));
+
+    expect(screen.getByText('Downloading…')).toBeOnTheScreen();
   });
 
   it('has no player offline', async () => {

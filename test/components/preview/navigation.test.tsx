@@ -1,5 +1,6 @@
 import {router} from 'expo-router';
 import {act, screen} from 'expo-router/testing-library';
+import {Dimensions} from 'react-native';
 import {State} from 'react-native-gesture-handler';
 
 import {
@@ -19,12 +20,17 @@ import {
 } from '@/test/support/renderApp';
 
 describe('a link to an asset', () => {
-  it('opens that asset in the whole library', async () => {
+  it('opens that asset', async () => {
     await renderPreview('B');
 
     expect(
       screen.getByRole('img', {name: /^Photo, June 26, 2026, 7:41/}),
     ).toBeOnTheScreen();
+  });
+
+  it('has the whole library as its scope', async () => {
+    await renderPreview('B');
+
     expect(screen.getByText(/2 of 4/)).toBeOnTheScreen();
   });
 
@@ -102,10 +108,16 @@ describe('the second tap of a double tap', () => {
   });
 });
 
-describe('a vertical swipe', () => {
-  function swipeVertically(translationY) {
-    const start = {absoluteX: 200, absoluteY: 400, translationY: 0};
-    const end = {...start, absoluteY: 400 + translationY, translationY};
+describe('a swipe', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  // Info is a sheet only at the width of a phone.
+  beforeAll(() => Dimensions.set({window: {...defaultWindow, width: 390}}));
+  afterAll(() => Dimensions.set({window: defaultWindow}));
+
+  function swipePager({x = 0, y = 0}) {
+    const start = {absoluteX: 0, absoluteY: 0};
+    const end = {absoluteX: x, absoluteY: y, translationX: x, translationY: y};
     return fireGesture('pager-drag', [
       {state: State.BEGAN, ...start},
       {state: State.ACTIVE, ...end},
@@ -113,20 +125,37 @@ describe('a vertical swipe', () => {
     ]);
   }
 
-  it('opens Info if it goes up', async () => {
+  it('to the right shows the previous asset', async () => {
     await renderPreview('B');
 
-    await swipeVertically(-200);
+    await swipePager({x: 200});
+
+    expect(getCurrentAssetId()).toBe('A');
+  });
+
+  it('up opens Info', async () => {
+    await renderPreview('B');
+
+    await swipePager({y: -200});
 
     expect(screen.getByText('Show this day')).toBeOnTheScreen();
   });
 
-  it('leaves Preview open if it goes down a short distance', async () => {
+  it('down by less than 110 points leaves Preview open', async () => {
     await renderPreview('B');
 
-    await swipeVertically(100);
+    await swipePager({y: 109});
 
     expect(getCurrentAssetId()).toBe('B');
+  });
+
+  it('down returns from the Info sheet to the controls', async () => {
+    await renderPreview('B');
+    await pressButton('Info');
+
+    await swipePager({y: 200});
+
+    expect(screen.getByRole('button', {name: 'Edit'})).toBeOnTheScreen();
   });
 });
 

@@ -1,4 +1,4 @@
-import {getOutputFile} from '@/domain/editor/outputFile';
+import {getOutputFile, hasMotion} from '@/domain/editor/outputFile';
 
 describe('getOutputFile', () => {
   it.each(['IMG_1.HEIC', 'a.jpeg', 'raw.DNG'])('saves %s as JPEG', filename => {
@@ -26,5 +26,15 @@ describe('getOutputFile', () => {
     const {filename} = getOutputFile(`${'😀'.repeat(62)}.jpg`);
 
     expect(Buffer.byteLength(filename)).toBe(251);
+  });
+});
+
+describe('hasMotion', () => {
+  it.each([
+    [true, 'live', 'IMG_1.HEIC'],
+    [true, 'photo', 'loop.GIF'],
+    [false, 'photo', 'gif.jpg'],
+  ])('is %s for a %s asset named %s', (expectedResult, mediaType, filename) => {
+    expect(hasMotion({mediaType, filename})).toBe(expectedResult);
   });
 });
