@@ -22,6 +22,8 @@ const LEVEL_LABELS = {day: 'Day', month: 'Month', year: 'Year'};
 /** The level control beside the title; its text at a font scale of 1. */
 const CONTROL_TEXT_WIDTH = 100;
 const CONTROL_PADDING_WIDTH = 150;
+/** Fits "September 2026" beside Latest, at a font scale of 1. */
+const MIN_FULL_MONTH_WINDOW_WIDTH = 310;
 
 type HeaderProps = ComponentProps<typeof ScreenHeader>;
 
@@ -60,13 +62,15 @@ function getHeaderProps(
 export function CalendarHeader({calendar}: {calendar: Calendar}): ReactNode {
   const {viewPrefsStore} = useStores();
   const {openGrid} = useAssetNavigation();
-  const {isWide} = useWindowLayout();
+  const {width, isWide} = useWindowLayout();
+  const fontScale = useFontScale();
   const hasLargeText = useHasLargeText();
-  const controlWidth =
-    CONTROL_PADDING_WIDTH + CONTROL_TEXT_WIDTH * useFontScale();
+  const controlWidth = CONTROL_PADDING_WIDTH + CONTROL_TEXT_WIDTH * fontScale;
+  const isMonthAbbreviated =
+    hasLargeText || width < MIN_FULL_MONTH_WINDOW_WIDTH * fontScale;
   const headerProps = getHeaderProps(
     calendar,
-    hasLargeText ? 'shortMonthYear' : 'monthYear',
+    isMonthAbbreviated ? 'shortMonthYear' : 'monthYear',
     useLocale(),
   );
 
