@@ -87,6 +87,18 @@ describe('navigation', () => {
       screen.getByLabelText('July 1, 2026, No items'),
     );
   });
+
+  it('follows midnight again after the chevrons return to this month', async () => {
+    await renderCalendar(['2026-06-30', '2026-05-01'], {
+      now: '2026-06-30T23:59:30',
+    });
+    await pressButton('Previous month');
+    await pressButton('Next month');
+
+    await advanceTime(60_000);
+
+    expect(getHeading('July 2026')).toBeOnTheScreen();
+  });
 });
 
 describe('states', () => {

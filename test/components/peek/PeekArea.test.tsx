@@ -108,6 +108,16 @@ describe('PeekArea', () => {
     expect(onOpen).toHaveBeenCalledTimes(1);
   });
 
+  it('does not open when the finger moves up by less than 48 points', async () => {
+    const {onOpen} = await renderPeekArea();
+    await emitGestureEvent('onActivate');
+
+    await emitGestureEvent('onUpdate', {translationY: -47});
+    await advanceTime(100);
+
+    expect(onOpen).not.toHaveBeenCalled();
+  });
+
   it('disables its gesture when a second finger lands', async () => {
     await renderPeekArea();
 
