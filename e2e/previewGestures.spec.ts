@@ -1,3 +1,4 @@
+import {doubleTapPoint} from '@/e2e/support/doubleTap';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {
   CENTER,
@@ -39,10 +40,11 @@ test('a double tap zooms until the photo fills the window', async ({
   page,
   openApp,
 }) => {
+  await page.clock.install();
   await openApp('/preview', {assetId: 'a20'});
   await expectCurrentAsset(page, 'a20');
 
-  await page.mouse.dblclick(CENTER.x, CENTER.y);
+  await doubleTapPoint(page, CENTER, () => page.clock.runFor(100));
 
   await expectFrame(page.getByTestId('content-a20'), {top: 0, width: 1266});
 });

@@ -153,8 +153,8 @@ export function PreviewViewer({
         openProgress={openProgress}
         onClose={closeInfo}
       />
-      {/* Restarts when a screen above closes, and when Info opens or closes. */}
-      {isFocused && <DoubleTapGuard key={String(isInfoOpen)} />}
+      {/* The key restarts the guard when Info opens or closes. */}
+      <DoubleTapGuard key={String(isInfoOpen)} />
       {phase === 'closing' && <TouchBlocker />}
     </View>
   );
