@@ -15,10 +15,10 @@ export type LocationRun = Bounds & {
   locatedCount: number;
 };
 
-/** About 1 km. */
-const MAX_RUN_SPAN_DEGREES = 0.01;
+/** About 50 km. */
+const MAX_RUN_SPAN_DEGREES = 0.5;
 /** Limits the run count of a library whose locations are scattered. */
-const MIN_RUN_LOCATED_COUNT = 6;
+const MIN_RUN_LOCATED_COUNT = 32;
 
 function readRun(
   locations: readonly AssetLocation[],
