@@ -8,8 +8,6 @@ import {IconButton} from '@/components/common/IconButton';
 import {FloatingControl} from '@/components/map/FloatingControl';
 import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {getMinZoom, MAX_ZOOM, type Viewport} from '@/domain/map/viewport';
-import {useHasLargeText} from '@/hooks/useHasLargeText';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 type CameraButtonsProps = {
   viewport: Viewport;
@@ -17,19 +15,14 @@ type CameraButtonsProps = {
   onChangeZoom: (zoomDelta: number) => void;
 };
 
-/** Lies in its parent's bottom right corner. */
+/** A row in its parent's bottom right corner. A column would cover fitted pins. */
 export function CameraButtons({
   viewport: {camera, size},
   onFit,
   onChangeZoom,
 }: CameraButtonsProps): ReactNode {
-  const {isShort} = useWindowLayout();
-  const hasLargeText = useHasLargeText();
-  // Both leave too little height for a column below the header.
-  const flexDirection = isShort || hasLargeText ? 'row' : 'column';
-
   return (
-    <View style={[styles.corner, {flexDirection}]}>
+    <View style={styles.corner}>
       <FloatingControl>
         <IconButton
           label="Fit map to photos"
@@ -39,20 +32,20 @@ export function CameraButtons({
         />
       </FloatingControl>
       <FloatingControl>
-        <View style={{flexDirection}}>
-          <IconButton
-            label="Zoom in"
-            icon={Plus}
-            variant="card"
-            isDisabled={camera.zoom >= MAX_ZOOM}
-            onPress={() => onChangeZoom(1)}
-          />
+        <View style={styles.zoomButtons}>
           <IconButton
             label="Zoom out"
             icon={Minus}
             variant="card"
             isDisabled={camera.zoom <= getMinZoom(size)}
             onPress={() => onChangeZoom(-1)}
+          />
+          <IconButton
+            label="Zoom in"
+            icon={Plus}
+            variant="card"
+            isDisabled={camera.zoom >= MAX_ZOOM}
+            onPress={() => onChangeZoom(1)}
           />
         </View>
       </FloatingControl>
@@ -65,6 +58,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: SCREEN_MARGIN,
     bottom: SPACING.md,
+    flexDirection: 'row',
     gap: SPACING.sm,
   },
+  zoomButtons: {flexDirection: 'row'},
 });

@@ -3,18 +3,14 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-import {useFontScale} from '@/hooks/useFontScale';
 import {useTheme} from '@/hooks/useTheme';
 
-/** At the default text size. */
-const TITLE_HEIGHT = 44;
-const FADE_HEIGHT = 44;
+const HEIGHT_BELOW_INSET = 88;
 
 /** Fades the map's labels and pins out under the status bar and the title. */
 export function HeaderGradient(): ReactNode {
   const {screenBackground} = useTheme().colors;
-  const insets = useSafeAreaInsets();
-  const height = insets.top + TITLE_HEIGHT * useFontScale() + FADE_HEIGHT;
+  const height = useSafeAreaInsets().top + HEIGHT_BELOW_INSET;
 
   return (
     <View style={[styles.gradient, {height}]}>

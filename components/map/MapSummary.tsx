@@ -44,6 +44,13 @@ export function MapSummary({
   const countLabel = hasAssets
     ? formatCount(assetCount, 'item', locale)
     : 'No items';
+  // Whatever changes the title, except the map's height, resets its height.
+  const titleKey = JSON.stringify([
+    width,
+    fontScale,
+    source.locatedCount,
+    layout?.viewport.camera,
+  ]);
 
   function listAssets(maxCount: number): readonly Asset[] {
     return layout
@@ -73,7 +80,7 @@ export function MapSummary({
       >
         <View accessible aria-live="polite" style={styles.counts}>
           <SummaryTitle
-            key={`${width}x${fontScale}`}
+            key={titleKey}
             title={`${countLabel} ${layout ? 'in this area' : 'with location'}`}
           />
           {source.unlocatedCount > 0 && (

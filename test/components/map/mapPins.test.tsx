@@ -23,6 +23,12 @@ const ZERO_COORDINATE_ASSETS = createRawAssetsAt([
   [51.48, 0],
 ]);
 
+function setHeight(element, height) {
+  return fireEvent(element, 'layout', {
+    nativeEvent: {layout: {width: 390, height}},
+  });
+}
+
 describe('map pins', () => {
   it('opens on the located assets', async () => {
     await renderMap({assets: ZERO_COORDINATE_ASSETS});
@@ -77,16 +83,25 @@ describe('map pins', () => {
     expect(screen.getByRole('button', {name: 'Show all'})).toBeDisabled();
   });
 
-  it('keeps the height of a wrapped count that gets shorter', async () => {
-    await renderMap({assets: NEIGHBORS});
-    await fireEvent(screen.getByText('2 items in this area'), 'layout', {
-      nativeEvent: {layout: {height: 82}},
+  it('keeps the height of a wrapped count that the smaller map changes', async () => {
+    await renderMap({assets: createRawAssetsAt([MUNICH, ROME])});
+    await setHeight(screen.getByText('2 items in this area'), 82);
+
+    await setHeight(screen.getByTestId('map-area'), 200);
+
+    expect(screen.getByText('No items in this area')).toHaveStyle({
+      minHeight: 82,
     });
+  });
+
+  it('resets the height of a wrapped count when the camera moves', async () => {
+    await renderMap({assets: NEIGHBORS});
+    await setHeight(screen.getByText('2 items in this area'), 82);
 
     await emitCameraEvent('idle', ROME, 10);
 
     expect(screen.getByText('No items in this area')).toHaveStyle({
-      minHeight: 82,
+      minHeight: 0,
     });
   });
 
