@@ -9,7 +9,8 @@ const PREFERRED_CARD_WIDTH = 190;
 const MIN_CARD_WIDTH = 100;
 const MIN_PREFERRED_COLUMN_COUNT = 2;
 const MAX_COLUMN_COUNT = 5;
-const SINGLE_COLUMN_ASPECT_RATIO = 2;
+/** A card that is widened for its text must not push that text out of view. */
+const WIDENED_COVER_ASPECT_RATIO = 2;
 
 export function getAlbumGridLayout(
   gridWidth: number,
@@ -26,6 +27,7 @@ export function getAlbumGridLayout(
     preferredCount,
   );
   const width = Math.floor((gridWidth + ALBUM_GAP) / columnCount - ALBUM_GAP);
-  const height = columnCount === 1 ? width / SINGLE_COLUMN_ASPECT_RATIO : width;
+  const height =
+    columnCount < preferredCount ? width / WIDENED_COVER_ASPECT_RATIO : width;
   return {columnCount, coverSize: {width, height}};
 }

@@ -35,7 +35,7 @@ export function AddToAlbumSheet({
     >
       {isDirectoryBased && (
         <AppText variant="caption" color="textSecondary">
-          Albums are folders here, so adding moves the files.
+          Albums are folders here, so this moves files.
         </AppText>
       )}
       <AlbumPicker

@@ -11,7 +11,7 @@ export function FullAccessState(): ReactNode {
     <EmptyState
       icon={FolderLock}
       title="Albums need full access"
-      message="To see and change your albums, choose Full Access for Vitrine in Settings."
+      message="To use your albums, choose Full Access in Settings."
       action={{
         label: 'Allow full access',
         variant: 'primary',

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   date: {maxWidth: '100%', justifyContent: 'center'},
   // The top margin aligns the baseline with the date's.
-  weekday: {marginTop: 1},
+  weekday: {marginTop: 1, marginRight: SPACING.md},
 });

@@ -38,10 +38,11 @@ export function GridHeader({
 }: GridHeaderProps): ReactNode {
   const locale = useLocale();
   const goBack = useGoBack();
-  const {isWide} = useWindowLayout();
+  const {isWide, isShort} = useWindowLayout();
   const hasLargeText = useHasLargeText();
-  // With a date chip, the chips are too wide to fit beside the title.
-  const hasInlineChips = isWide && !hasDateChip;
+  // A date chip or large text makes the chips too wide to fit beside the title,
+  // but with large text a short window cannot spare a row.
+  const hasInlineChips = isWide && !hasDateChip && (isShort || !hasLargeText);
   const {isSelecting, selectedIds, startSelection, endSelection} =
     useStore(selectionStore);
   const selectionTitle = `${formatNumber(selectedIds.size, locale)} selected`;

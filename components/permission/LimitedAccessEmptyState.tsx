@@ -12,7 +12,7 @@ export function LimitedAccessEmptyState(): ReactNode {
     <EmptyState
       icon={Images}
       title="No photos chosen"
-      message="Vitrine sees only the photos and videos that you choose for it."
+      message="Vitrine sees only what you choose."
       action={{label: 'Choose photos', onPress: manageSelection}}
     />
   );

@@ -24,7 +24,7 @@ describe('getAlbumGridLayout', () => {
     });
   });
 
-  it('halves the cover height in a single column', () => {
+  it('halves the height of a cover that large text widens', () => {
     expect(getAlbumGridLayout(358, 2).coverSize).toEqual({
       width: 358,
       height: 179,

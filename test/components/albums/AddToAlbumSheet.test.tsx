@@ -50,9 +50,7 @@ describe('Add to album', () => {
     await pressButton('Add to album');
 
     expect(
-      await screen.findByText(
-        'Albums are folders here, so adding moves the files.',
-      ),
+      await screen.findByText('Albums are folders here, so this moves files.'),
     ).toBeOnTheScreen();
   });
 
