@@ -22,7 +22,7 @@ export function formatCompactCount(count: number, locale: string): string {
   return `${formatNumber(value, locale, 1)}${unit.suffix}`;
 }
 
-/** "47.5576° N, 10.7498° E" */
+/** "47.5576° N, 10.7498° E", which can wrap only after the comma. */
 export function formatCoordinate(
   {latitude, longitude}: Coordinate,
   locale: string,
@@ -35,7 +35,7 @@ export function formatCoordinate(
       DEGREE_FRACTION_DIGITS,
     ),
   );
-  return `${latitudeText}° ${latitude < 0 ? 'S' : 'N'}, ${longitudeText}° ${longitude < 0 ? 'W' : 'E'}`;
+  return `${latitudeText}°\u00a0${latitude < 0 ? 'S' : 'N'}, ${longitudeText}°\u00a0${longitude < 0 ? 'W' : 'E'}`;
 }
 
 /** "June 26, 2026", "June 2026", "2026" or "2019 – 2026", for non-empty `assets`. */

@@ -124,7 +124,7 @@ test('mini map', async ({page, openApp, captureScreen}) => {
   await openApp('/preview', {assetId: 'a20'});
   await page.getByRole('button', {name: 'Info'}).tap();
   await page.getByTestId('map-outlines').waitFor();
-  await page.getByText(/° N/).scrollIntoViewIfNeeded();
+  await page.getByText('° N').scrollIntoViewIfNeeded();
   await captureScreen('map-mini');
 
   await setDeviceState(page, {isOnline: false});
