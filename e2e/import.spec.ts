@@ -1,3 +1,4 @@
+import {runWithPausedClock} from '@/e2e/support/clock';
 import {doubleTapPoint} from '@/e2e/support/doubleTap';
 import {expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
@@ -45,13 +46,14 @@ test('a double tap on the Read In row starts no import', async ({
   await openApp('/settings', {assetCount: 0});
   const row = page.getByRole('button', {name: 'Read In'});
   await row.waitFor();
-  await page.clock.pauseAt(Date.now() + 60_000);
   const importButton = page.getByRole('button', {name: 'Import', exact: true});
 
-  await row.tap();
-  await advanceClockUntilVisible(page, importButton);
-  await importButton.tap({force: true});
-  await page.clock.runFor(1_000);
+  await runWithPausedClock(page, async () => {
+    await row.tap();
+    await advanceClockUntilVisible(page, importButton);
+    await importButton.tap({force: true});
+    await page.clock.runFor(1_000);
+  });
 
   await expect(page.getByText('5 files found')).toBeVisible();
 });

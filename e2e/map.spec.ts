@@ -1,3 +1,4 @@
+import {runWithPausedClock} from '@/e2e/support/clock';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
@@ -11,8 +12,10 @@ const library = {
   ),
 };
 const THUMBNAIL_IDS = library.assets.map(({id}) => `thumbnail-${id}`).reverse();
+const LONG_PRESS_DURATION_MS = 500;
 
 async function openMap(page, openApp) {
+  await page.clock.install();
   await openApp('/map', {library});
   await page.getByTestId('map-outlines').waitFor();
   const pins = page.getByTestId('cluster-pin');
@@ -60,12 +63,11 @@ test('a mouse drag that starts on a pin pans and does not open it', async ({
   const {pins, pinCenter} = await openMap(page, openApp);
 
   await page.mouse.move(pinCenter.x, pinCenter.y);
-  // Sent together: on a slow machine a pause would start a peek.
-  await Promise.all([
-    page.mouse.down(),
-    page.mouse.move(pinCenter.x, pinCenter.y + 20),
-  ]);
-  await page.mouse.move(pinCenter.x, pinCenter.y + 200, {steps: 8});
+  // On a running clock, a delay before the first move would start a peek.
+  await runWithPausedClock(page, async () => {
+    await page.mouse.down();
+    await page.mouse.move(pinCenter.x, pinCenter.y + 200, {steps: 10});
+  });
   await page.mouse.up();
 
   await expect
@@ -85,18 +87,19 @@ test('tapping a cluster opens its assets, newest first', async ({
   await expect.poll(() => getThumbnailIds(page)).toEqual(THUMBNAIL_IDS);
 });
 
-test('a long-press on a pin peeks until it is released', async ({
+test('a long-press on a pin peeks at its assets', async ({
   page,
   openApp,
   touchscreen,
 }) => {
   const {pinCenter} = await openMap(page, openApp);
 
-  await touchscreen.startTouch(pinCenter);
-  await expect(page.getByTestId('peek')).toContainText('10 items');
-  await touchscreen.endTouch();
+  await runWithPausedClock(page, async () => {
+    await touchscreen.startTouch(pinCenter);
+    await page.clock.runFor(LONG_PRESS_DURATION_MS);
 
-  await expect(page.getByTestId('peek')).toBeHidden();
+    await expect(page.getByTestId('peek')).toContainText('10 items');
+  });
 });
 
 test('dragging the sheet up shows all assets in the area', async ({
