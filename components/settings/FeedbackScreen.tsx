@@ -17,7 +17,8 @@ export function FeedbackScreen(): ReactNode {
   const {feedbackAddress} = useServices().mailComposer;
   const {isShort, isWide} = useWindowLayout();
   const hasLargeText = useHasLargeText();
-  // Otherwise a footer above the keyboard would leave no height for a field.
+  // In landscape or with large text, a footer above the keyboard would leave no
+  // height for a field.
   const hasFooter = !isWide && !hasLargeText;
   const {
     draft,
@@ -81,13 +82,13 @@ export function FeedbackScreen(): ReactNode {
           hasReplyAddressError ? 'Enter an address like you@example.com.' : null
         }
       />
-      <AppText variant="caption" color="textSecondary">
+      {!hasFooter && submitButton}
+      <AppText variant="caption" color="textSecondary" style={styles.footnote}>
         {feedbackAddress
           ? `Your mail app opens with a message to ${feedbackAddress}.`
           : 'Your mail app opens, where you choose the recipient.'}{' '}
         It includes the app version and no photos.
       </AppText>
-      {!hasFooter && submitButton}
     </FormScreen>
   );
 }
@@ -95,4 +96,5 @@ export function FeedbackScreen(): ReactNode {
 const styles = StyleSheet.create({
   message: {height: 160, textAlignVertical: 'top'},
   shortMessage: {height: 88},
+  footnote: {paddingHorizontal: 2},
 });

@@ -8,6 +8,7 @@ import {
   validateFeedbackDraft,
 } from '@/domain/feedback';
 import {type AsyncAction, useAsyncAction} from '@/hooks/useAsyncAction';
+import {useGoBack} from '@/hooks/useGoBack';
 import {useServices} from '@/hooks/useServices';
 import {useStores} from '@/hooks/useStores';
 
@@ -28,6 +29,7 @@ export function useFeedbackForm(): FeedbackForm {
   const {values: draft, updateValues: updateDraft} =
     useStore(feedbackDraftStore);
   const isForeground = useStore(deviceStore, state => state.isForeground);
+  const goBack = useGoBack('/settings');
   const [hasMailAccount, setHasMailAccount] = useState(true);
   const [shouldShowErrors, setShouldShowErrors] = useState(false);
   const {isMessageValid, isReplyAddressValid} = validateFeedbackDraft(draft);
@@ -62,6 +64,7 @@ export function useFeedbackForm(): FeedbackForm {
       toastStore
         .getState()
         .showToast('Thank you. Your mail app has the message.');
+      goBack();
     }
   }
 

@@ -1,6 +1,6 @@
 /**
  * Module state, because expo-router calls `redirectSystemPath` outside React,
- * where no store is in reach.
+ * where no store is accessible.
  */
 let isBlocking = false;
 

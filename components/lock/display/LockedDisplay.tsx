@@ -35,7 +35,7 @@ export function LockedDisplay({unlockGesture}: LockedDisplayProps): ReactNode {
       <EmptyState
         icon={ImageOff}
         title="Nothing to show"
-        message="The items on display are no longer available. Please let the owner know."
+        message="These items are no longer available. Please let the owner know."
       />
     );
   }

@@ -7,6 +7,7 @@ import {Keypad, type KeypadKey} from '@/components/lock/passcode/Keypad';
 import {PasscodeDots} from '@/components/lock/passcode/PasscodeDots';
 import {SPACING, TYPOGRAPHY} from '@/constants/theme';
 import {isValidPasscode, MAX_PASSCODE_LENGTH} from '@/domain/lock/passcode';
+import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useServices} from '@/hooks/useServices';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
@@ -32,6 +33,9 @@ export function PasscodeForm({
 }: PasscodeFormProps): ReactNode {
   const {haptics} = useServices();
   const {isShort, width, height} = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const hasTwoColumns = isShort && width > height;
+  const hasButtonRow = !hasTwoColumns || !hasLargeText;
   const [passcode, setPasscode] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
 
@@ -79,23 +83,23 @@ export function PasscodeForm({
     />
   );
   const buttons = (
-    <View style={styles.buttons}>
+    <View style={[styles.buttons, hasButtonRow && styles.buttonRow]}>
       <Button
         label="Cancel"
         variant="card"
         onPress={onCancel}
-        style={styles.button}
+        style={hasButtonRow && styles.rowButton}
       />
       <Button
         label={submitLabel}
         isDisabled={isDisabled || !isValidPasscode(passcode)}
         onPress={submitPasscode}
-        style={styles.button}
+        style={hasButtonRow && styles.rowButton}
       />
     </View>
   );
 
-  if (isShort && width > height) {
+  if (hasTwoColumns) {
     return (
       <View style={styles.columns}>
         {keypad}
@@ -119,19 +123,19 @@ export function PasscodeForm({
 const styles = StyleSheet.create({
   column: {gap: SPACING.md},
   columns: {flexDirection: 'row', gap: SPACING.xl},
-  sideColumn: {flex: 1, justifyContent: 'center'},
+  sideColumn: {flex: 1, justifyContent: 'center', gap: SPACING.xs},
   status: {gap: SPACING.md, paddingTop: SPACING.xs},
   errorMessage: {
     minHeight: TYPOGRAPHY.captionStrong.lineHeight,
     fontVariant: ['tabular-nums'],
   },
   buttons: {
-    flexDirection: 'row',
     alignSelf: 'center',
     gap: SPACING.sm,
     width: '100%',
     maxWidth: 300,
     marginTop: SPACING.sm,
   },
-  button: {flex: 1},
+  buttonRow: {flexDirection: 'row'},
+  rowButton: {flex: 1},
 });

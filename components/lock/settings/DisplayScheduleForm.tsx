@@ -7,6 +7,7 @@ import {ListGroup} from '@/components/common/ListGroup';
 import {StepperRow} from '@/components/common/StepperRow';
 import {SwitchRow} from '@/components/common/SwitchRow';
 import {ScheduleTimeline} from '@/components/lock/settings/ScheduleTimeline';
+import {PreviewLayout} from '@/components/settings/PreviewLayout';
 import {
   type DisplaySchedule,
   stepScheduleMinute,
@@ -21,6 +22,7 @@ export function DisplayScheduleForm(): ReactNode {
   const locale = useLocale();
   const {settings, updateSettings} = useLockSettings();
   const {schedule, isScheduleEnabled} = settings;
+  const effectiveSchedule = isScheduleEnabled ? schedule : ALL_DAY_SCHEDULE;
 
   function stepBoundary(key: keyof DisplaySchedule, direction: -1 | 1): void {
     const minute = stepScheduleMinute(schedule[key], direction);
@@ -28,10 +30,7 @@ export function DisplayScheduleForm(): ReactNode {
   }
 
   return (
-    <>
-      <ScheduleTimeline
-        schedule={isScheduleEnabled ? schedule : ALL_DAY_SCHEDULE}
-      />
+    <PreviewLayout preview={<ScheduleTimeline schedule={effectiveSchedule} />}>
       <ListGroup footnote="Outside these hours Exhibition is black and still locked. A touch wakes it until the idle time has passed. The hours can run past midnight.">
         <SwitchRow
           icon={Moon}
@@ -61,6 +60,6 @@ export function DisplayScheduleForm(): ReactNode {
           />
         )}
       </ListGroup>
-    </>
+    </PreviewLayout>
   );
 }

@@ -17,6 +17,7 @@ import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLocale} from '@/hooks/useLocale';
 import {useScopeAssets} from '@/hooks/useScopeAssets';
 import {useTheme} from '@/hooks/useTheme';
+import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatDay} from '@/utils/dateFormat';
 
 const SAMPLE_COUNT = 3;
@@ -49,6 +50,8 @@ export function OrderPreview(): ReactNode {
   const {settings} = useLockSettings();
   const {colors} = useTheme();
   const hasLargeText = useHasLargeText();
+  const {isNarrow, isShort} = useWindowLayout();
+  const hasRows = hasLargeText || isNarrow || isShort;
   const {assets, loadStatus} = useScopeAssets(useLockScope('exhibition'));
 
   if (assets.length < SAMPLE_COUNT) {
@@ -74,11 +77,11 @@ export function OrderPreview(): ReactNode {
       style={[
         styles.card,
         {backgroundColor: colors.sheetBackground},
-        !hasLargeText && styles.columns,
+        !hasRows && styles.columns,
       ]}
     >
       {orderAssets(sampleAssets, settings.displayOrder).map(asset => (
-        <AssetSample key={asset.id} asset={asset} isRow={hasLargeText} />
+        <AssetSample key={asset.id} asset={asset} isRow={hasRows} />
       ))}
     </View>
   );

@@ -16,7 +16,7 @@ import {usePhotoAccess} from '@/hooks/usePhotoAccess';
 import {useStores} from '@/hooks/useStores';
 import {formatCount} from '@/utils/numberFormat';
 
-/** Says why no album is listed, and offers the next step. */
+/** The no-access, error and empty states of the album list. */
 function NoAlbumsRow(): ReactNode {
   const {albumStore} = useStores();
   const {loadStatus, hasAccess} = useAlbums();

@@ -45,7 +45,7 @@ type SourceSummaryProps = {
   onChange: () => void;
 };
 
-/** Says what visitors will see. Pressing it lets the owner change that. */
+/** The title and the asset count of `scope`, or its load status. */
 export function SourceSummary({
   overline,
   scope,

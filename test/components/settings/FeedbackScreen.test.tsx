@@ -57,10 +57,19 @@ describe('Feedback', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
   });
 
-  it('clears the draft once the mail app has accepted it', async () => {
-    await renderApp({url: URL});
+  it('returns to Settings once the mail app has accepted the message', async () => {
+    const {app} = await renderApp({url: URL});
 
     await submitFeedback('Hello');
+
+    expect(app.getPathname()).toBe('/settings');
+  });
+
+  it('clears the draft once the mail app has accepted it', async () => {
+    await renderApp({url: URL});
+    await submitFeedback('Hello');
+
+    await pressButton('Feedback');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
   });
