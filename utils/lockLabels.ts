@@ -48,9 +48,12 @@ export function formatCaption(
   }
 }
 
-/** `minute` counts from midnight. */
+/** `minute` counts from midnight. A no-break space keeps "6:00 PM" on one line. */
 export function formatScheduleMinute(minute: number, locale: string): string {
-  return formatTimeOfDay(minute * MS_PER_MINUTE, locale);
+  return formatTimeOfDay(minute * MS_PER_MINUTE, locale).replace(
+    / /g,
+    '\u00a0',
+  );
 }
 
 export function formatSchedule(

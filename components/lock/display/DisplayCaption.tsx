@@ -52,7 +52,7 @@ export function DisplayCaption({
         onLayout={onLayout}
         style={[
           styles.caption,
-          isOverPhoto && {backgroundColor: colors.mediaOverlay},
+          isOverPhoto && {backgroundColor: colors.mediaControl},
         ]}
       >
         {caption !== '' && (

@@ -9,6 +9,7 @@ import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {FONT_FAMILY, RADIUS} from '@/constants/theme';
 import {clampNumber} from '@/domain/geometry';
+import {useFontScale} from '@/hooks/useFontScale';
 import {useServices} from '@/hooks/useServices';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -40,15 +41,14 @@ export function Keypad({
   const {haptics} = useServices();
   const {colors} = useTheme();
   const {height} = useWindowLayout();
+  const fontScale = useFontScale();
   const keySize = clampNumber(
     Math.round(height * KEY_SIZE_RATIO),
     MIN_KEY_SIZE,
     MAX_KEY_SIZE,
   );
-  const digitStyle = {
-    fontFamily: FONT_FAMILY.medium,
-    fontSize: Math.round(keySize * DIGIT_SIZE_RATIO),
-  };
+  const digitSize = Math.round(keySize * DIGIT_SIZE_RATIO);
+  const digitStyle = {fontFamily: FONT_FAMILY.medium, fontSize: digitSize};
 
   function createDigitKey(digit: string): KeypadKey {
     return {label: digit, onPress: () => onDigit(digit)};
@@ -84,7 +84,11 @@ export function Keypad({
               ]}
             >
               {key.icon ? (
-                <Icon icon={key.icon} size={26} strokeWidth={1.75} />
+                <Icon
+                  icon={key.icon}
+                  size={digitSize * fontScale}
+                  strokeWidth={1.75}
+                />
               ) : (
                 <AppText variant="title" style={digitStyle}>
                   {key.label}

@@ -1,5 +1,5 @@
 import {router} from 'expo-router';
-import {act, fireEvent, screen} from 'expo-router/testing-library';
+import {act, screen} from 'expo-router/testing-library';
 
 import {redirectSystemPath} from '@/app/+native-intent';
 import {createRawAsset} from '@/test/support/createAsset';
