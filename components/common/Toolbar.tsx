@@ -2,18 +2,26 @@ import type {ReactNode} from 'react';
 import {type Role, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {WrappedColumnCountContext} from '@/components/common/ToolbarButton';
 import {MAX_FORM_WIDTH} from '@/constants/theme';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useIsToolbarWrapped} from '@/hooks/useIsToolbarWrapped';
 import {useTheme} from '@/hooks/useTheme';
 
-type ToolbarProps = {children: ReactNode; role?: Role; isTransparent?: boolean};
+type ToolbarProps = {
+  children: ReactNode;
+  role?: Role;
+  isTransparent?: boolean;
+  /** The buttons in each row if large text needs two rows. */
+  wrappedColumnCount?: 2 | 3;
+};
 
 /** A row of `ToolbarButton`s along the bottom edge of the window. */
 export function Toolbar({
   children,
   role = 'toolbar',
   isTransparent = false,
+  wrappedColumnCount = 3,
 }: ToolbarProps): ReactNode {
   const {colors} = useTheme();
   const isWrapped = useIsToolbarWrapped();
@@ -39,7 +47,11 @@ export function Toolbar({
         role={role}
         style={[styles.row, {maxWidth}, isWrapped && styles.wrappedRow]}
       >
-        {children}
+        <WrappedColumnCountContext
+          value={isWrapped ? wrappedColumnCount : null}
+        >
+          {children}
+        </WrappedColumnCountContext>
       </View>
     </View>
   );

@@ -9,11 +9,13 @@ import {
 import {AppText} from '@/components/common/AppText';
 import {Icon} from '@/components/common/Icon';
 import {type ColorName, MIN_TOUCH_TARGET, SPACING} from '@/constants/theme';
-import {useIsToolbarWrapped} from '@/hooks/useIsToolbarWrapped';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
 /** True where the buttons share a row with a title and have no room for labels. */
 export const IconOnlyToolbarContext = createContext(false);
+
+/** The buttons in each row of a wrapped toolbar; null if it has one row. */
+export const WrappedColumnCountContext = createContext<2 | 3 | null>(null);
 
 type ToolbarButtonProps = Pick<
   AppPressableProps,
@@ -37,7 +39,7 @@ export function ToolbarButton({
   ...accessibilityProps
 }: ToolbarButtonProps): ReactNode {
   const {isWide} = useWindowLayout();
-  const isWrapped = useIsToolbarWrapped();
+  const wrappedColumnCount = use(WrappedColumnCountContext);
   const isIconOnly = use(IconOnlyToolbarContext);
 
   return (
@@ -52,7 +54,8 @@ export function ToolbarButton({
           : [
               styles.button,
               isWide && styles.wideButton,
-              isWrapped && styles.wrappedButton,
+              wrappedColumnCount !== null && styles.wrappedButton,
+              wrappedColumnCount === 2 && styles.halfWidthButton,
             ]
       }
     >
@@ -101,8 +104,10 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     gap: 0,
   },
+  halfWidthButton: {minWidth: '50%', paddingHorizontal: 0},
   wideButton: {
     flexDirection: 'row',
+    flexBasis: 'auto',
     minHeight: MIN_TOUCH_TARGET + SPACING.xs,
     gap: SPACING.sm,
   },

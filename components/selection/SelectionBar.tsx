@@ -44,7 +44,7 @@ export function SelectionBar({
 
   return (
     <>
-      <Toolbar>
+      <Toolbar wrappedColumnCount={2}>
         <ShareAssetsButton assetIds={selectedIds} />
         <ToolbarButton
           label="Add to album"
