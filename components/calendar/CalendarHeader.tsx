@@ -19,7 +19,7 @@ import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatDay} from '@/utils/dateFormat';
 
 const LEVEL_LABELS = {day: 'Day', month: 'Month', year: 'Year'};
-/** The level control beside the title; its text at a font scale of 1. */
+/** The parts of the level control's width, when it is beside the title. */
 const CONTROL_TEXT_WIDTH = 100;
 const CONTROL_PADDING_WIDTH = 150;
 /** Fits "September 2026" beside Latest, at a font scale of 1. */
@@ -90,7 +90,8 @@ export function CalendarHeader({calendar}: {calendar: Calendar}): ReactNode {
     />
   );
 
-  // Not children of ScreenHeader, which gives them their own row at large text.
+  // The actions are outside ScreenHeader, which at large text would move them
+  // to a second row at the Day and Month levels only.
   return (
     <>
       <View style={styles.row}>

@@ -57,6 +57,7 @@ export function DayGrid({calendar, cellSize}: DayGridProps): ReactNode {
         ))}
       </View>
       <ScrollView
+        key={month.firstDayKey}
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.weeks, spacing]}
       >

@@ -54,7 +54,11 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // The middle of the grid may be outside the viewport.
-  largeTextOverlay: {justifyContent: 'flex-start', padding: SPACING.md},
+  largeTextOverlay: {
+    justifyContent: 'flex-start',
+    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.lg,
+  },
   card: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,

@@ -8,7 +8,7 @@ import {PeriodCard} from '@/components/calendar/PeriodCard';
 import {Skeleton} from '@/components/common/Skeleton';
 import {RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {buildYearCells} from '@/domain/calendar/calendarCells';
-import {getYearListLayout} from '@/domain/calendar/cardLayout';
+import {getMaxTopIndex, getYearListLayout} from '@/domain/calendar/cardLayout';
 import {isInPeriod} from '@/domain/calendar/period';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
@@ -24,10 +24,9 @@ export function YearList({
   onOpen,
 }: CardGridProps): ReactNode {
   const locale = useLocale();
-  const {columnCount, rowHeight} = getYearListLayout(pageSize, useFontScale());
+  const layout = getYearListLayout(pageSize, useFontScale());
+  const {columnCount, rowHeight, visibleCardCount} = layout;
   const cells = buildYearCells(source);
-  const visibleCardCount =
-    Math.max(Math.floor(pageSize.height / rowHeight), 1) * columnCount;
   const skeletons = source.isComplete
     ? []
     : range(visibleCardCount + columnCount).map(() => null);
@@ -37,6 +36,12 @@ export function YearList({
   // The card that stays in the top row when the layout changes.
   const [anchorIndex, setAnchorIndex] = useState(
     selectedIndex >= visibleCardCount ? selectedIndex : 0,
+  );
+  // FlashList throws past the last index, and omits the rows above an index
+  // that it cannot scroll to.
+  const initialIndex = Math.min(
+    anchorIndex,
+    getMaxTopIndex(cells.length, layout),
   );
 
   function updateAnchor(scrollOffset: number): void {
@@ -52,7 +57,7 @@ export function YearList({
       key={`${columnCount}x${rowHeight}`}
       data={[...cells, ...skeletons]}
       numColumns={columnCount}
-      initialScrollIndex={anchorIndex > 0 ? anchorIndex : undefined}
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       maintainVisibleContentPosition={{disabled: true}}
       onScroll={event => updateAnchor(event.nativeEvent.contentOffset.y)}
       contentContainerStyle={styles.content}

@@ -6,7 +6,12 @@ export type PeriodCardSize = 'compact' | 'small' | 'medium' | 'large';
 
 type MonthGridLayout = {columnCount: number; cardSize: PeriodCardSize};
 
-type YearListLayout = {columnCount: number; rowHeight: number};
+type YearListLayout = {
+  columnCount: number;
+  rowHeight: number;
+  /** The cards in the rows that fit the page whole. */
+  visibleCardCount: number;
+};
 
 export const CARD_GAP = SPACING.sm;
 
@@ -82,8 +87,19 @@ export function getYearListLayout(
     height / VISIBLE_YEAR_ROW_COUNT,
     MIN_YEAR_COVER_HEIGHT + YEAR_TEXT_HEIGHT * fontScale,
   );
+  const columnCount = Math.ceil(width / MAX_YEAR_COLUMN_WIDTH);
   return {
-    columnCount: Math.ceil(width / MAX_YEAR_COLUMN_WIDTH),
+    columnCount,
     rowHeight: Math.round(rowHeight),
+    visibleCardCount: Math.max(Math.floor(height / rowHeight), 1) * columnCount,
   };
+}
+
+/** The first card of the last row that can be scrolled to the top. */
+export function getMaxTopIndex(
+  cardCount: number,
+  {columnCount, visibleCardCount}: YearListLayout,
+): number {
+  const rowCount = Math.ceil(cardCount / columnCount);
+  return Math.max(rowCount * columnCount - visibleCardCount, 0);
 }

@@ -1,4 +1,5 @@
 import {
+  getMaxTopIndex,
   getMonthGridLayout,
   getSheetCardWidth,
   getYearListLayout,
@@ -46,4 +47,19 @@ describe('getYearListLayout', () => {
   it('makes rows taller for large text', () => {
     expect(getYearListLayout({width: 390, height: 510}, 2).rowHeight).toBe(210);
   });
+});
+
+describe('getMaxTopIndex', () => {
+  it.each([
+    [1, 0],
+    [9, 0],
+    [10, 3],
+  ])(
+    'for %i cards in 3 by 3 visible ones is %i',
+    (cardCount, expectedIndex) => {
+      const layout = getYearListLayout({width: 1180, height: 670}, 1);
+
+      expect(getMaxTopIndex(cardCount, layout)).toBe(expectedIndex);
+    },
+  );
 });
