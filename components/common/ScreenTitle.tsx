@@ -9,6 +9,8 @@ import {useHasLargeText} from '@/hooks/useHasLargeText';
 
 /** The mean glyph advance of Inter ExtraBold in a title. */
 const CHARACTER_WIDTH_EM = 0.59;
+/** A short title of digits is wider than the mean predicts. */
+const WIDTH_TOLERANCE_EM = 0.3;
 const MIN_FONT_SIZE = 16;
 
 type ScreenTitleProps = {title: string; availableWidth: number};
@@ -19,7 +21,8 @@ export function ScreenTitle({
   availableWidth,
 }: ScreenTitleProps): ReactNode {
   const hasLargeText = useHasLargeText();
-  const titleWidthEm = title.length * CHARACTER_WIDTH_EM * useFontScale();
+  const titleWidthEm =
+    (title.length * CHARACTER_WIDTH_EM + WIDTH_TOLERANCE_EM) * useFontScale();
   const fontSize = clampNumber(
     Math.floor(availableWidth / titleWidthEm),
     MIN_FONT_SIZE,
