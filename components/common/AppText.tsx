@@ -9,12 +9,16 @@ import {
 } from '@/constants/theme';
 import {useTheme} from '@/hooks/useTheme';
 
-type AppTextProps = ComponentProps<typeof Text> & {
+type AppTextProps = Omit<
+  ComponentProps<typeof Text>,
+  'allowFontScaling' | 'maxFontSizeMultiplier'
+> & {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
 };
 
+/** Always follows the system's text size: a layout adapts instead of limiting it. */
 export function AppText({
   variant = 'body',
   color = 'textPrimary',
