@@ -12,10 +12,6 @@ function createLibrary(...creationDates) {
   };
 }
 
-test.beforeEach(async ({page}) => {
-  await page.clock.setSystemTime('2026-06-28T12:00:00Z');
-});
-
 test('check 3: a day with 3 photos shows 3 and opens the Library on that day', async ({
   page,
   openApp,

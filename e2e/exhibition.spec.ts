@@ -9,8 +9,6 @@ import {
   WINDOW_CENTER,
 } from '@/e2e/support/lock';
 
-test.beforeEach(({page}) => page.clock.install());
-
 test('check 11: Exhibition plays after 10 s, pauses on a tap and resumes 10 s later', async ({
   page,
   openApp,

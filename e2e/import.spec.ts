@@ -1,5 +1,4 @@
-import {runWithPausedClock} from '@/e2e/support/clock';
-import {doubleTapPoint} from '@/e2e/support/doubleTap';
+import {runWithPausedClock, doubleTapPoint} from '@/e2e/support/clock';
 import {expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
@@ -42,7 +41,6 @@ test('a double tap on the Read In row starts no import', async ({
   page,
   openApp,
 }) => {
-  await page.clock.install();
   await openApp('/settings', {assetCount: 0});
   const row = page.getByRole('button', {name: 'Read In'});
   await row.waitFor();
@@ -63,7 +61,6 @@ test('a double tap on Import does not close the result of a short job', async ({
   openApp,
 }) => {
   const importFiles = [{path: 'empty.jpg', uri: 'data:,'}];
-  await page.clock.install();
   await openApp('/settings/import', {library: {importFiles}});
   const importButton = page.getByRole('button', {name: 'Import', exact: true});
   const resultTitle = page.getByText('Import failed');

@@ -15,7 +15,6 @@ const THUMBNAIL_IDS = library.assets.map(({id}) => `thumbnail-${id}`).reverse();
 const LONG_PRESS_DURATION_MS = 500;
 
 async function openMap(page, openApp) {
-  await page.clock.install();
   await openApp('/map', {library});
   await page.getByTestId('map-outlines').waitFor();
   const pins = page.getByTestId('cluster-pin');

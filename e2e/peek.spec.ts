@@ -15,10 +15,6 @@ async function waitForPeek(page) {
   await page.getByTestId('peek').waitFor();
 }
 
-test.beforeEach(async ({page}) => {
-  await page.clock.setSystemTime('2026-06-28T12:00:00Z');
-});
-
 test.describe('on a Calendar cell', () => {
   let cellCenter;
 

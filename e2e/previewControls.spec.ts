@@ -1,5 +1,5 @@
+import {doubleTapPoint} from '@/e2e/support/clock';
 import {setDeviceState} from '@/e2e/support/deviceState';
-import {doubleTapPoint} from '@/e2e/support/doubleTap';
 import {expect, test} from '@/e2e/support/fixtures';
 import {
   CENTER,
@@ -121,7 +121,6 @@ test("a double tap on the Editor's Cancel does not reach Preview's Back", async 
   page,
   openApp,
 }) => {
-  await page.clock.install();
   await openApp('/preview', {assetId: 'a20'});
   await page.getByRole('button', {name: 'Edit'}).tap();
   const cancelButton = page.getByRole('button', {name: 'Cancel'});

@@ -1,4 +1,4 @@
-import {doubleTapPoint} from '@/e2e/support/doubleTap';
+import {doubleTapPoint} from '@/e2e/support/clock';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {
   CENTER,
@@ -40,7 +40,6 @@ test('a double tap zooms until the photo fills the window', async ({
   page,
   openApp,
 }) => {
-  await page.clock.install();
   await openApp('/preview', {assetId: 'a20'});
   await expectCurrentAsset(page, 'a20');
 

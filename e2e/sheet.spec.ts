@@ -1,9 +1,8 @@
-import {doubleTapPoint} from '@/e2e/support/doubleTap';
+import {doubleTapPoint} from '@/e2e/support/clock';
 import {expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
 async function openMap(page, openApp) {
-  await page.clock.install();
   await openApp('/map', {networkState: 'offline'});
   const button = page.getByRole('button', {name: 'All years'});
   return {

@@ -32,10 +32,6 @@ async function fastForwardUntilVisible(page, locator) {
     .toBe(true);
 }
 
-test.beforeEach(async ({page}) => {
-  await page.clock.setSystemTime('2026-06-28T12:00:00Z');
-});
-
 test('the next photo slides fully into view after the interval', async ({
   page,
   openApp,

@@ -1,3 +1,4 @@
+import {doubleTapPoint, pauseClock} from '@/e2e/support/clock';
 import {expect, test} from '@/e2e/support/fixtures';
 import {
   enterPasscode,
@@ -56,10 +57,9 @@ test.describe('with a mouse', () => {
 
 test.describe('a corner press', () => {
   test.beforeEach(async ({page, openApp, touchscreen}) => {
-    await page.clock.install();
     await openApp('/settings', SHOP_PARAMETERS);
     await startLock(page, 'Start Kiosk');
-    await page.clock.pauseAt(Date.now() + 60_000);
+    await pauseClock(page);
     await touchscreen.startTouch({x: 20, y: 20});
   });
 
@@ -87,18 +87,15 @@ test('a double tap on Unlock does not press the tab below it', async ({
   openApp,
   touchscreen,
 }) => {
-  await page.clock.install();
   await openApp('/settings', SHOP_PARAMETERS);
   await startLock(page, 'Start Kiosk');
   await longPressCorner(page, touchscreen);
   await pressDigits(page, PASSCODE);
-  const {x, y} = await getCenter(getButton(page, 'Unlock'));
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 15_000);
+  const buttonCenter = await getCenter(getButton(page, 'Unlock'));
 
-  await page.touchscreen.tap(x, y);
-  await getButton(page, 'Change passcode').waitFor();
-  await page.touchscreen.tap(x, y);
-  await page.clock.runFor(1_000);
+  await doubleTapPoint(page, buttonCenter, () =>
+    getButton(page, 'Change passcode').waitFor(),
+  );
 
   await expect(page.getByRole('tab', {selected: true})).toHaveText('Settings');
 });

@@ -2,6 +2,13 @@ import {z} from 'zod';
 
 import {LIBRARY_SHAPES} from '@/dev/library/generateRecords';
 
+declare global {
+  interface Window {
+    /** The Navigation API, which TypeScript's DOM types lack. */
+    navigation?: {activation: NavigationActivation | null};
+  }
+}
+
 const QUERY_STORAGE_KEY = 'dev.query';
 
 const listSchema = z
@@ -35,10 +42,7 @@ type DevParameters = z.infer<typeof parametersSchema> & {
 
 /** Navigation drops the query string, so a reload reuses the one it began with. */
 export function readParameters(): DevParameters {
-  const [navigationEntry] = performance.getEntriesByType('navigation');
-  const isReload =
-    navigationEntry instanceof PerformanceNavigationTiming &&
-    navigationEntry.type === 'reload';
+  const isReload = window.navigation?.activation?.navigationType === 'reload';
   if (!isReload) {
     sessionStorage.setItem(QUERY_STORAGE_KEY, location.search);
   }

@@ -91,7 +91,6 @@ test('starting a lock', async ({page, openApp, captureScreen}) => {
 });
 
 test('exhibition', async ({page, openApp, touchscreen, captureScreen}) => {
-  await page.clock.install();
   await storeLockSettings(page, CATALOG_SETTINGS);
   await openApp('/settings', {library, passcode: PASSCODE});
   await startLock(page, 'Start Exhibition');
@@ -144,6 +143,10 @@ test('empty source', async ({page, openApp, captureScreen}) => {
 
   await page.getByRole('button', {name: 'Captions'}).tap();
   await captureScreen('lock-captions-empty');
+
+  await getButton(page, 'Back').tap();
+  await page.getByRole('button', {name: /^Order/}).tap();
+  await captureScreen('lock-order-empty');
 });
 
 test('source album with limited access', async ({

@@ -7,7 +7,6 @@ for (const [name, cellLabel] of [
   ['peek-photo', 'June 13, 2026, 1 item'],
 ]) {
   test(name, async ({page, openApp, touchscreen, captureScreen}) => {
-    await page.clock.setSystemTime('2026-06-28T12:00:00Z');
     await openApp();
     const cell = page.getByRole('button', {name: cellLabel});
     await cell.scrollIntoViewIfNeeded();

@@ -19,6 +19,12 @@ export function createLibraryAsset(id, creationDate, overrides = {}) {
 }
 
 export const test = baseTest.extend({
+  /** Every test starts at the same time, whatever the machine's date is. */
+  page: async ({page}, provideFixture) => {
+    await page.clock.install({time: '2026-06-28T12:00:00Z'});
+    await provideFixture(page);
+  },
+
   /** The system's text size, as a project or `test.use` option. */
   fontScale: [1, {option: true}],
 
