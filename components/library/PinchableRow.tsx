@@ -8,16 +8,18 @@ export const PinchTransformContext = createContext<PinchTransform | null>(null);
 
 type PinchableRowProps = Pick<
   ComponentProps<typeof Animated.View>,
-  'ref' | 'onLayout' | 'children'
+  'ref' | 'children'
 > & {style: {top: number}};
 
 /**
  * FlashList's container for one row. Scaling each row, and not the list, brings
  * the rows beyond the viewport into view as a pinch shrinks them.
+ *
+ * It omits `onLayout`. A row resizes only in a render, after which FlashList
+ * measures it anyway, and a late event for a removed index would throw.
  */
 export function PinchableRow({
   ref,
-  onLayout,
   style,
   children,
 }: PinchableRowProps): ReactNode {
@@ -39,7 +41,7 @@ export function PinchableRow({
   return (
     <Animated.View
       ref={ref}
-      onLayout={onLayout}
+
       style={[style, styles.row, pinchStyle]}
     >
       {children}
