@@ -15,8 +15,8 @@ import {PagerOverlayHost} from '@/components/pager/PagerOverlay';
 import {VideoLayer} from '@/components/pager/VideoLayer';
 import {SPACING} from '@/constants/theme';
 import type {Asset} from '@/domain/asset';
+import {type AssetList, getAssetAt} from '@/domain/assetList';
 import {fitSize} from '@/domain/geometry';
-import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {getMountedPages} from '@/domain/preview/paging';
 import {
   useDragAndPinch,

@@ -15,8 +15,8 @@ import {
 
 import {FilmstripCell} from '@/components/preview/FilmstripCell';
 import {SPACING} from '@/constants/theme';
+import {type AssetList, getAssetAt} from '@/domain/assetList';
 import {clampNumber} from '@/domain/geometry';
-import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {CELL_STRIDE} from '@/domain/preview/filmstrip';
 import {useFilmstripScrub} from '@/hooks/preview/useFilmstripScrub';
 import {useServices} from '@/hooks/useServices';

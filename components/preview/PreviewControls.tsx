@@ -15,8 +15,8 @@ import {
   PreviewHeader,
 } from '@/components/preview/PreviewHeader';
 import {PreviewTitle} from '@/components/preview/PreviewTitle';
+import {type AssetList, getAssetAt} from '@/domain/assetList';
 import type {AssetScope} from '@/domain/assetScope';
-import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';

@@ -4,9 +4,9 @@ import {useStore} from 'zustand';
 
 import {PreviewPlaceholder} from '@/components/preview/PreviewPlaceholder';
 import {PreviewViewer} from '@/components/preview/PreviewViewer';
+import {createAssetList} from '@/domain/assetList';
 import {findAssetIndex} from '@/domain/assetOrder';
 import type {AssetScope} from '@/domain/assetScope';
-import {createAssetList} from '@/domain/preview/assetList';
 import {includeAsset} from '@/domain/preview/previewAssets';
 import {
   type PreviewRequest,

@@ -17,8 +17,8 @@ import {
   type PreviewContent,
   PreviewControls,
 } from '@/components/preview/PreviewControls';
+import {getAssetAt} from '@/domain/assetList';
 import {fitSize} from '@/domain/geometry';
-import {getAssetAt} from '@/domain/preview/assetList';
 import {getInfoLayout} from '@/domain/preview/infoLayout';
 import {
   TRANSITION_TIMING,

@@ -11,6 +11,7 @@ import {
   TRANSITION_DURATION_MS,
 } from '@/components/slideshow/SlideTransitionView';
 import type {Asset} from '@/domain/asset';
+import type {AssetList} from '@/domain/assetList';
 import type {Slide, SlideRole} from '@/domain/slideshow/slide';
 import {
   FIRST_SLIDE_KEY,
@@ -25,7 +26,7 @@ const UNMOUNT_DELAY_MS = 100;
 
 type SlideshowProps = {
   /** Not empty, in playing order. It may change while the slideshow runs. */
-  assets: readonly Asset[];
+  assets: AssetList;
   initialAssetIndex: number;
   isPaused?: boolean;
   isMuted: boolean;
@@ -63,7 +64,12 @@ export function Slideshow({
     slideshowSettingsStore,
   ).values;
   const [state, dispatch] = useSlideshowState(
-    {assets, isLooping, isShuffled, isPaused: isPaused || !isForeground},
+    {
+      assets: assets.toArray(),
+      isLooping,
+      isShuffled,
+      isPaused: isPaused || !isForeground,
+    },
     initialAssetIndex,
   );
   const {previousSlide, currentSlide, nextSlide} = state;

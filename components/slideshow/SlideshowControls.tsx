@@ -10,7 +10,7 @@ import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {Scrim} from '@/components/common/Scrim';
 import {DURATION_MS, SPACING} from '@/constants/theme';
-import type {Asset} from '@/domain/asset';
+import {type AssetList, getAssetAt} from '@/domain/assetList';
 import {getDayKey} from '@/domain/dayKey';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
@@ -22,7 +22,7 @@ const BUTTON_WIDTH = 120;
 const LARGE_TEXT_BUTTON_WIDTH = 156;
 
 type SlideshowControlsProps = {
-  assets: readonly Asset[];
+  assets: AssetList;
   assetIndex: number;
   isPaused: boolean;
   onTogglePause: () => void;
@@ -53,7 +53,11 @@ export function SlideshowControls({
       <Scrim edge="bottom" height={insets.bottom + SCRIM_HEIGHT} />
       <View style={[styles.titles, {marginTop: insets.top}]}>
         <AppText variant="bodyStrong" color="textOnMedia" isCentered>
-          {formatDay(getDayKey(assets[assetIndex].timeMs), 'long', locale)}
+          {formatDay(
+            getDayKey(getAssetAt(assets, assetIndex).timeMs),
+            'long',
+            locale,
+          )}
         </AppText>
         <AppText variant="caption" color="textOnMedia" isCentered>
           {formatPosition(assetIndex, assets.length, locale)}

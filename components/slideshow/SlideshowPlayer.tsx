@@ -5,13 +5,14 @@ import {Pressable, StyleSheet} from 'react-native';
 import {Slideshow} from '@/components/slideshow/Slideshow';
 import {SlideshowControls} from '@/components/slideshow/SlideshowControls';
 import type {Asset} from '@/domain/asset';
+import type {AssetList} from '@/domain/assetList';
 import {useTimeout} from '@/hooks/useTimeout';
 import {useWakeLock} from '@/hooks/useWakeLock';
 
 const CONTROLS_TIMEOUT_MS = 5_000;
 
 type SlideshowPlayerProps = {
-  assets: readonly Asset[];
+  assets: AssetList;
   assetIndex: number;
   isLooping: boolean;
   onAssetChange: (asset: Asset) => void;

@@ -12,6 +12,7 @@ import {EmptyState} from '@/components/common/EmptyState';
 import {SlideshowPlayer} from '@/components/slideshow/SlideshowPlayer';
 import {SlideshowSpinner} from '@/components/slideshow/SlideshowSpinner';
 import {COLORS, SPACING} from '@/constants/theme';
+import {createAssetList} from '@/domain/assetList';
 import {findAssetIndex} from '@/domain/assetOrder';
 import {useAsset} from '@/hooks/useAsset';
 import {useGoBack} from '@/hooks/useGoBack';
@@ -81,7 +82,7 @@ export function SlideshowScreen({
         )}
         {isPlayable && (
           <SlideshowPlayer
-            assets={assets}
+            assets={createAssetList(assets)}
             assetIndex={assetIndex}
             isLooping={isLooping}
             onAssetChange={nextAsset => setAssetId(nextAsset.id)}

@@ -1,6 +1,6 @@
 import type {Asset} from '@/domain/asset';
+import {type AssetList, getAssetAt} from '@/domain/assetList';
 import type {Point} from '@/domain/geometry';
-import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
 import {
   getMaxOffset,
   isZoomedIn,

@@ -1,6 +1,6 @@
 import {AccessibilityInfo, type ViewProps} from 'react-native';
 
-import {type AssetList, getAssetAt} from '@/domain/preview/assetList';
+import {type AssetList, getAssetAt} from '@/domain/assetList';
 import {useLocale} from '@/hooks/useLocale';
 import {formatAssetLabel} from '@/utils/assetLabels';
 

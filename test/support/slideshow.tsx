@@ -3,6 +3,7 @@ import {act, render, screen} from '@testing-library/react-native';
 import {AppProviders} from '@/components/root/AppProviders';
 import {Slideshow} from '@/components/slideshow/Slideshow';
 import {normalizeAsset} from '@/domain/asset';
+import {createAssetList} from '@/domain/assetList';
 import {createRawAsset} from '@/test/support/createAsset';
 import {createTestDevice} from '@/test/support/createTestDevice';
 import {createTestServices} from '@/test/support/createTestServices';
@@ -73,13 +74,13 @@ export async function renderSlideshow(
     ...deviceOptions,
   });
   const services = createTestServices(device);
-  const assets = rawAssets.map(normalizeAsset);
+  const initialAssets = rawAssets.map(normalizeAsset);
 
-  function createElement(nextProps) {
+  function createElement({assets = initialAssets, ...nextProps} = {}) {
     return (
       <AppProviders services={services}>
         <Slideshow
-          assets={assets}
+          assets={createAssetList(assets)}
           initialAssetIndex={0}
           isMuted
           isLooping

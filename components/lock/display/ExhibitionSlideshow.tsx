@@ -11,6 +11,7 @@ import {BlurredBackground} from '@/components/lock/display/BlurredBackground';
 import {DisplayCaption} from '@/components/lock/display/DisplayCaption';
 import {Slideshow} from '@/components/slideshow/Slideshow';
 import {DURATION_MS} from '@/constants/theme';
+import {createAssetList} from '@/domain/assetList';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
 import {useStores} from '@/hooks/useStores';
 import {useTheme} from '@/hooks/useTheme';
@@ -43,7 +44,7 @@ export function ExhibitionSlideshow({
       ]}
     >
       <Slideshow
-        assets={assets}
+        assets={createAssetList(assets)}
         initialAssetIndex={initialAssetIndex}
         isPaused={!isPlaying}
         isMuted

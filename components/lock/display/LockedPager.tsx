@@ -6,7 +6,7 @@ import {BrowsingHint} from '@/components/lock/display/BrowsingHint';
 import {DisplayCaption} from '@/components/lock/display/DisplayCaption';
 import {PagerBackground} from '@/components/lock/display/PagerBackground';
 import {AssetPager} from '@/components/pager/AssetPager';
-import {createAssetList} from '@/domain/preview/assetList';
+import {createAssetList} from '@/domain/assetList';
 import {useLockSettings} from '@/hooks/lock/useLockSettings';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';

@@ -1,4 +1,4 @@
-import {createAssetList, getAssetAt} from '@/domain/preview/assetList';
+import {createAssetList, getAssetAt} from '@/domain/assetList';
 import {createAsset} from '@/test/support/createAsset';
 
 const assets = [...'ABC'].map(id => createAsset({id}));
@@ -8,7 +8,11 @@ it('reads an asset by its index', () => {
 });
 
 it('has no enumerable asset for React to diff', () => {
-  expect(Object.keys(createAssetList(assets))).toEqual(['length', 'slice']);
+  expect(Object.keys(createAssetList(assets))).toEqual([
+    'length',
+    'slice',
+    'toArray',
+  ]);
 });
 
 it('returns the same list for the same array', () => {

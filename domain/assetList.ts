@@ -2,8 +2,10 @@ import {weakMapMemoize} from 'reselect';
 
 import type {Asset} from '@/domain/asset';
 
-/** The part of an array's interface that the pager and the filmstrip use. */
-export type AssetList = Pick<readonly Asset[], 'length' | 'slice'>;
+/** An asset array in a form that is cheap to pass as a prop. */
+export type AssetList = Pick<readonly Asset[], 'length' | 'slice'> & {
+  toArray: () => readonly Asset[];
+};
 
 /**
  * Hides the elements of `assets` from React's development build, which diffs a
@@ -13,6 +15,7 @@ export const createAssetList = weakMapMemoize(
   (assets: readonly Asset[]): AssetList => ({
     length: assets.length,
     slice: (start, end) => assets.slice(start, end),
+    toArray: () => assets,
   }),
 );
 
