@@ -8,6 +8,21 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
 ];
 
+/** Reading a global in Jest's VM is slow, and React reads these per element. */
+const INJECTED_GLOBALS = [
+  'Array',
+  'Boolean',
+  'Error',
+  'Map',
+  'Math',
+  'Number',
+  'Object',
+  'Reflect',
+  'Set',
+  'String',
+  'Symbol',
+];
+
 function createProject(preset, platform, testOptions) {
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
   const babelTransform = [
@@ -31,6 +46,7 @@ function createProject(preset, platform, testOptions) {
       packagePattern.replace('(?!(', `(?!(${TRANSFORMED_PACKAGES.join('|')}|`),
       ...otherPatterns,
     ],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     ...testOptions,
   };
