@@ -9,19 +9,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 /** Reading a global in Jest's VM is slow, and React reads these per element. */
-const INJECTED_GLOBALS = [
-  'Array',
-  'Boolean',
-  'Error',
-  'Map',
-  'Math',
-  'Number',
-  'Object',
-  'Reflect',
-  'Set',
-  'String',
-  'Symbol',
-];
+const INJECTED_GLOBALS = ['Array', 'Error', 'Math', 'Object'];
 
 function createProject(preset, platform, testOptions) {
   const [packagePattern, ...otherPatterns] = preset.transformIgnorePatterns;
@@ -31,6 +19,8 @@ function createProject(preset, platform, testOptions) {
       caller: {
         name: 'metro',
         bundler: 'jest',
+        // As on a phone. The default also transpiles classes and async functions.
+        engine: 'hermes',
         platform,
         supportsReactCompiler: true,
       },
