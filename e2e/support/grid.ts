@@ -72,9 +72,17 @@ export function scrollGridBy(page, distance) {
   return getGrid(page).evaluate(async (grid, scrollDistance) => {
     const previousOffset = grid.scrollTop;
     grid.scrollTop += scrollDistance;
+    if (grid.scrollTop === previousOffset) {
+      return false;
+    }
+    // The test clock's frames are timers, so they can precede the scroll event.
+    await new Promise(resolve =>
+      grid.addEventListener('scroll', resolve, {once: true}),
+    );
     await new Promise(requestAnimationFrame);
-    await new Promise(resolve => requestIdleCallback(resolve));
-    return grid.scrollTop !== previousOffset;
+    // A background task runs after React's pending renders.
+    await window.scheduler.postTask(() => {}, {priority: 'background'});
+    return true;
   }, distance);
 }
 
