@@ -14,6 +14,9 @@ import {
 } from '@/services/device/mediaLibrary/nativeRequests';
 import {requireValidTitle} from '@/services/device/mediaLibrary/requireValidTitle';
 
+/** PhotoKit's title can be nil, which `getAlbumsMetadata` reports as empty. */
+const UNTITLED_ALBUM_TITLE = 'Untitled';
+
 async function readContents(
   album: NativeAlbum,
 ): Promise<Pick<Album, 'assetCount' | 'coverAssetId'>> {
@@ -30,7 +33,7 @@ async function listUserAlbums(): Promise<Album[]> {
     await NativeAlbum.getAlbumsMetadata(),
     async ({id, title}) => ({
       id,
-      title,
+      title: title || UNTITLED_ALBUM_TITLE,
       kind: 'user',
       ...(await readContents(new NativeAlbum(id))),
     }),

@@ -12,6 +12,8 @@ const NOT_FOUND_ERROR_CODES = [
   'ERR_ALBUM_NOT_FOUND',
   // iOS, for an asset whose file is unavailable.
   'ERR_FAILED_TO_EXTRACT_URI',
+  // iOS, for an album without a title.
+  'ERR_FAILED_TO_GET_PROPERTY',
   // Android, for a deleted row and for one that limited access excludes.
   'ERR_ASSET_PROPERTY_NOT_FOUND',
   'ERR_PERMISSION',

@@ -74,7 +74,7 @@ export class Album {
     return callNative('Album.getAlbumsMetadata', () =>
       listIosAlbums({isSmart: false}).map(({id, title}) => ({
         id,
-        title,
+        title: title ?? '',
         type: 'album',
       })),
     );
@@ -87,7 +87,13 @@ export class Album {
   }
 
   getTitle() {
-    return callNative('Album.getTitle', () => requireIosAlbum(this.id).title);
+    return callNative('Album.getTitle', () => {
+      const {title} = requireIosAlbum(this.id);
+      if (title === null) {
+        throw createNativeError('ERR_FAILED_TO_GET_PROPERTY');
+      }
+      return title;
+    });
   }
 
   getAssetCount() {

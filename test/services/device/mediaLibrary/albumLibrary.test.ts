@@ -44,6 +44,24 @@ describe('albumLibrary on iOS', () => {
     ]);
   });
 
+  it('omits a smart album that has no title', async () => {
+    const assetIds = addRows(1);
+    nativeLibrary.albums = [
+      {id: 'untitled', title: null, isSmart: true, assetIds},
+      {id: 'selfies', title: 'Selfies', isSmart: true, assetIds},
+    ];
+
+    expect(await albumLibrary.listAlbums()).toMatchObject([{id: 'selfies'}]);
+  });
+
+  it('names a user album that has no title', async () => {
+    nativeLibrary.albums = [{id: 'untitled', title: null, assetIds: []}];
+
+    expect(await albumLibrary.listAlbums()).toMatchObject([
+      {title: 'Untitled'},
+    ]);
+  });
+
   it('rejects the listing under limited access', async () => {
     nativeLibrary.permission.accessPrivileges = 'limited';
 
