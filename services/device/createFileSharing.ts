@@ -2,6 +2,7 @@ import {File} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import Share from 'react-native-share';
 
+import {normalizeFileUri} from '@/services/device/fileUri';
 import {createTemporaryDirectory} from '@/services/device/temporaryDirectory';
 import type {FileSharing} from '@/services/fileSharing';
 
@@ -22,7 +23,8 @@ async function createSharedCopy(
     baseName + sourceFile.extension,
   );
   await sourceFile.copy(cacheFile);
-  return cacheFile.uri;
+  // On Android, react-native-share derives the media type from this URI.
+  return normalizeFileUri(cacheFile.uri);
 }
 
 export function createFileSharing(): FileSharing {

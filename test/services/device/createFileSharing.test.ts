@@ -56,6 +56,12 @@ describe('createSharedCopy', () => {
     ).toBe(`file:///cache/${expectedName}`);
   });
 
+  it('encodes the characters that hide a media type from Android', async () => {
+    expect(
+      await createSharedCopy('file:///DCIM/a.jpg', "Tom's café, R&D!.jpg"),
+    ).toBe('file:///cache/Tom%27s%20caf%C3%A9%2C%20R%26D%21.jpg');
+  });
+
   it('rejects when the copy fails', async () => {
     mockCopyFile.mockRejectedValueOnce(new Error('No space left'));
 
