@@ -12,7 +12,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import {PixelRatio, Platform, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import type {ColorScheme} from '@/constants/theme';
 import {type MapCamera, MAX_ZOOM} from '@/domain/map/viewport';
@@ -30,17 +30,6 @@ function createCameraStop({center, zoom}: MapCamera): CameraStop {
     centerCoordinate: [center.longitude, center.latitude],
     zoomLevel: zoom,
   };
-}
-
-/** Android multiplies these margins by the pixel ratio rounded down. */
-function getOrnamentPosition(
-  left: number,
-  bottom: number,
-): MapViewProps['attributionPosition'] {
-  const pixelRatio = Math.max(1, PixelRatio.get());
-  const scale =
-    Platform.OS === 'android' ? pixelRatio / Math.floor(pixelRatio) : 1;
-  return {left: Math.round(left * scale), bottom: Math.round(bottom * scale)};
 }
 
 export function MapboxMap({
@@ -92,8 +81,8 @@ export function MapboxMap({
       pitchEnabled={false}
       rotateEnabled={false}
       scaleBarEnabled={false}
-      logoPosition={getOrnamentPosition(left, bottom)}
-      attributionPosition={getOrnamentPosition(left + LOGO_WIDTH, bottom)}
+      logoPosition={{left, bottom}}
+      attributionPosition={{left: left + LOGO_WIDTH, bottom}}
       // Android's SurfaceView ignores rounded corners and screen transitions.
       surfaceView={false}
       onDidFinishLoadingMap={reportLoad}

@@ -1,6 +1,6 @@
 import {setAccessToken, setTelemetryEnabled} from '@rnmapbox/maps';
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {View} from 'react-native';
+import {PixelRatio, Platform, View} from 'react-native';
 
 import {createMapboxView} from '@/services/device/map/createMapboxView';
 
@@ -42,6 +42,8 @@ beforeEach(() => {
   setTelemetryEnabled.mockReset();
 });
 
+afterEach(() => jest.restoreAllMocks());
+
 describe('Mapbox adapter', () => {
   it.each([undefined, '', ' '])('provides no map for the token %p', token => {
     expect(createMapboxView(token, logger)).toBeNull();
@@ -69,6 +71,18 @@ describe('Mapbox adapter', () => {
       'styleURL',
       'mapbox://styles/mapbox/dark-v11',
     );
+  });
+
+  it('positions the logo in points at a fractional Android pixel ratio', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(PixelRatio, 'get').mockReturnValue(2.625);
+
+    await renderMapbox({attributionPosition: {left: 8, bottom: 100}});
+
+    expect(findElement('MapView')).toHaveProp('logoPosition', {
+      left: 8,
+      bottom: 100,
+    });
   });
 
   it('passes a marker its longitude first', async () => {
