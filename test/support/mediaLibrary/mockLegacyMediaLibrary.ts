@@ -34,7 +34,11 @@ export function getAssetsAsync({
   mediaType = ['photo'],
 }) {
   return callNative('getAssetsAsync', () => {
-    const assets = sortRows(listRows(album), sortBy, false)
+    // Without `sortBy`, iOS starts with the asset that was added last.
+    const rows = sortBy
+      ? sortRows(listRows(album), sortBy, false)
+      : [...listRows(album)].reverse();
+    const assets = rows
       .map(convertToIosLegacyAsset)
       .filter(asset => mediaType.includes(asset.mediaType));
     if (isAndroid) {

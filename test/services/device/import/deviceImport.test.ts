@@ -8,6 +8,7 @@ import {
 } from '@/test/support/mediaLibrary/mockFileSystem';
 import {
   addRow,
+  addRows,
   getRowFileUri,
   nativeLibrary,
 } from '@/test/support/mediaLibrary/nativeLibrary';
@@ -57,6 +58,16 @@ describe('an import through the iOS adapters', () => {
     await runImport(services);
 
     expect(nativeLibrary.rows).toHaveLength(1);
+  });
+
+  it('finds an unrecorded, backdated asset in a large library', async () => {
+    addRows(100);
+    await runKilledImport(services, 'createAsset', {hasEffect: true});
+    nativeLibrary.rows[100].modificationTime = 1000;
+
+    await runImport(services);
+
+    expect(nativeLibrary.rows).toHaveLength(101);
   });
 
   it('does not reuse an asset of the same name and size', async () => {
