@@ -69,6 +69,10 @@ export async function createAndroidChecks(
     path.join(androidDirectory, 'gradle.properties'),
     'utf8',
   );
+  const proguardRules = readFileSync(
+    path.join(androidDirectory, 'app', 'proguard-rules.pro'),
+    'utf8',
+  );
   const manifest = await readAndroidManifestAsync(
     path.join(androidDirectory, 'app', MANIFEST_PATH),
   );
@@ -90,6 +94,14 @@ export async function createAndroidChecks(
       name: 'android: minSdkVersion is Android 11',
       actual: gradleProperties.match(/^android\.minSdkVersion=(\d+)$/m)?.[1],
       expected: '30',
+    },
+    {
+      // Expo derives an error's code from the name of its class.
+      name: 'android: minification keeps the error codes',
+      actual: /^-keep class \* extends .*\.CodedException$/m.test(
+        proguardRules,
+      ),
+      expected: true,
     },
     {
       name: 'android: predictive back is off',
