@@ -118,6 +118,9 @@ export function createBrowserVideoView(
   assetReader: AssetReader,
 ): VideoView {
   return function BrowserVideoView(props) {
+    if (device.state.getState().failingCalls.includes('renderVideo')) {
+      throw new Error('Injected failure in methodName=renderVideo');
+    }
     return (
       <HtmlVideoView {...props} device={device} assetReader={assetReader} />
     );
