@@ -122,6 +122,15 @@ describe('Read In', () => {
     expect(await screen.findByText('2 files found')).toBeOnTheScreen();
   });
 
+  it('blocks the second tap of a double tap on Import', async () => {
+    await renderImport(['a.jpg'], {stalledCalls: ['stageFile']});
+    await advanceTime(1_000);
+
+    await pressButton('Import');
+
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+  });
+
   it('announces the result to a screen reader', async () => {
     await renderImport(['a.jpg']);
     AccessibilityInfo.announceForAccessibility.mockClear();

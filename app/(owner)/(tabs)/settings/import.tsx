@@ -1,6 +1,5 @@
 import type {ReactNode} from 'react';
 
-import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {ImportListingScreen} from '@/components/import/ImportListingScreen';
 import {ImportProgressScreen} from '@/components/import/ImportProgressScreen';
 import {ImportResultScreen} from '@/components/import/ImportResultScreen';
@@ -10,24 +9,22 @@ export default function ImportRoute(): ReactNode {
   const {job, isStopRequested, startJob, stopJob, dismissResult} =
     useImportJob();
 
-  return (
-    <>
-      {job.status === 'idle' && (
-        <ImportListingScreen onImport={plan => void startJob(plan)} />
-      )}
-      {job.status === 'running' && (
+  switch (job.status) {
+    case 'idle':
+      return <ImportListingScreen onImport={plan => void startJob(plan)} />;
+    case 'running':
+      return (
         <ImportProgressScreen
           plan={job.plan}
           progress={job.progress}
           isStopRequested={isStopRequested}
           onStop={stopJob}
         />
-      )}
-      {(job.status === 'done' || job.status === 'failed') && (
+      );
+    case 'done':
+    case 'failed':
+      return (
         <ImportResultScreen result={job.result} onDismiss={dismissResult} />
-      )}
-      {/* The Settings row, Import and Done can all lie at one point. */}
-      <DoubleTapGuard key={job.status} />
-    </>
-  );
+      );
+  }
 }
