@@ -2,7 +2,10 @@ import type {ReactNode} from 'react';
 import {type Role, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {WrappedColumnCountContext} from '@/components/common/ToolbarButton';
+import {
+  ToolbarLayoutContext,
+  type WrappedToolbarLayout,
+} from '@/components/common/ToolbarButton';
 import {MAX_FORM_WIDTH} from '@/constants/theme';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useIsToolbarWrapped} from '@/hooks/useIsToolbarWrapped';
@@ -12,8 +15,8 @@ type ToolbarProps = {
   children: ReactNode;
   role?: Role;
   isTransparent?: boolean;
-  /** The buttons in each row if large text needs two rows. */
-  wrappedColumnCount?: 2 | 3;
+  /** Applies if large text needs two rows. */
+  wrappedLayout?: WrappedToolbarLayout;
 };
 
 /** A row of `ToolbarButton`s along the bottom edge of the window. */
@@ -21,7 +24,7 @@ export function Toolbar({
   children,
   role = 'toolbar',
   isTransparent = false,
-  wrappedColumnCount = 3,
+  wrappedLayout = 'threeColumns',
 }: ToolbarProps): ReactNode {
   const {colors} = useTheme();
   const isWrapped = useIsToolbarWrapped();
@@ -47,11 +50,9 @@ export function Toolbar({
         role={role}
         style={[styles.row, {maxWidth}, isWrapped && styles.wrappedRow]}
       >
-        <WrappedColumnCountContext
-          value={isWrapped ? wrappedColumnCount : null}
-        >
+        <ToolbarLayoutContext value={isWrapped ? wrappedLayout : 'singleRow'}>
           {children}
-        </WrappedColumnCountContext>
+        </ToolbarLayoutContext>
       </View>
     </View>
   );

@@ -11,11 +11,13 @@ import {Icon} from '@/components/common/Icon';
 import {type ColorName, MIN_TOUCH_TARGET, SPACING} from '@/constants/theme';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
 
-/** True where the buttons share a row with a title and have no room for labels. */
-export const IconOnlyToolbarContext = createContext(false);
+/** The layouts that spread the buttons over two rows. */
+export type WrappedToolbarLayout = 'twoColumns' | 'threeColumns';
 
-/** The buttons in each row of a wrapped toolbar; null if it has one row. */
-export const WrappedColumnCountContext = createContext<2 | 3 | null>(null);
+/** `iconOnly` is for buttons that share a row with a title. */
+type ToolbarLayout = 'singleRow' | 'iconOnly' | WrappedToolbarLayout;
+
+export const ToolbarLayoutContext = createContext<ToolbarLayout>('singleRow');
 
 type ToolbarButtonProps = Pick<
   AppPressableProps,
@@ -39,8 +41,8 @@ export function ToolbarButton({
   ...accessibilityProps
 }: ToolbarButtonProps): ReactNode {
   const {isWide} = useWindowLayout();
-  const wrappedColumnCount = use(WrappedColumnCountContext);
-  const isIconOnly = use(IconOnlyToolbarContext);
+  const layout = use(ToolbarLayoutContext);
+  const isIconOnly = layout === 'iconOnly';
 
   return (
     <AppPressable
@@ -54,8 +56,8 @@ export function ToolbarButton({
           : [
               styles.button,
               isWide && styles.wideButton,
-              wrappedColumnCount !== null && styles.wrappedButton,
-              wrappedColumnCount === 2 && styles.halfWidthButton,
+              layout !== 'singleRow' && styles.wrappedButton,
+              layout === 'twoColumns' && styles.halfWidthButton,
             ]
       }
     >

@@ -17,7 +17,7 @@ export function EditorToolbar({
   const isInitialState = !hasChanges(edit) && edit.aspectPreset === 'free';
 
   return (
-    <Toolbar isTransparent wrappedColumnCount={2}>
+    <Toolbar isTransparent wrappedLayout="twoColumns">
       <ToolbarButton
         label="Rotate"
         icon={RotateCcwSquare}

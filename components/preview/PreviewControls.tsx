@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/common/IconButton';
 import {Toolbar} from '@/components/common/Toolbar';
-import {IconOnlyToolbarContext} from '@/components/common/ToolbarButton';
+import {ToolbarLayoutContext} from '@/components/common/ToolbarButton';
 import {FadingControls} from '@/components/pager/FadingControls';
 import {Filmstrip} from '@/components/preview/Filmstrip';
 import {PreviewActions} from '@/components/preview/PreviewActions';
@@ -82,7 +82,9 @@ export function PreviewControls({
             isCentered={!hasActionsInHeader}
           />
           {hasActionsInHeader && (
-            <IconOnlyToolbarContext value>{actions}</IconOnlyToolbarContext>
+            <ToolbarLayoutContext value="iconOnly">
+              {actions}
+            </ToolbarLayoutContext>
           )}
           <IconButton
             label="Info"

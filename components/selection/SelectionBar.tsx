@@ -44,7 +44,7 @@ export function SelectionBar({
 
   return (
     <>
-      <Toolbar wrappedColumnCount={2}>
+      <Toolbar wrappedLayout="twoColumns">
         <ShareAssetsButton assetIds={selectedIds} />
         <ToolbarButton
           label="Add to album"
