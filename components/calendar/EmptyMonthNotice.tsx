@@ -47,7 +47,8 @@ const styles = StyleSheet.create({
   overlay: {
     position: 'absolute',
     inset: 0,
-    zIndex: 1,
+    // Above today's cell, which view flattening makes a sibling on a phone.
+    zIndex: 2,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.xl,
