@@ -1,4 +1,4 @@
-import {range} from 'es-toolkit';
+import {range} from 'es-toolkit/math';
 
 import {createScopeStore} from '@/store/scopeStore';
 
