@@ -1,11 +1,9 @@
-import {useFontScale} from '@/hooks/useFontScale';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
+import {useIsWiderThanWindow} from '@/hooks/useIsWiderThanWindow';
 
-/** The width of five labelled buttons at the default text size. */
+/** The width of five labelled buttons at a font scale of 1. */
 const MIN_ROW_WIDTH = 280;
 
 /** Whether large text spreads a full toolbar over two rows. */
 export function useIsToolbarWrapped(): boolean {
-  const {width} = useWindowLayout();
-  return width < MIN_ROW_WIDTH * useFontScale();
+  return useIsWiderThanWindow(MIN_ROW_WIDTH);
 }

@@ -13,6 +13,7 @@ import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useHasLargeText} from '@/hooks/useHasLargeText';
+import {useIsWiderThanWindow} from '@/hooks/useIsWiderThanWindow';
 import {useLocale} from '@/hooks/useLocale';
 import {useStores} from '@/hooks/useStores';
 import {useWindowLayout} from '@/hooks/useWindowLayout';
@@ -62,15 +63,14 @@ function getHeaderProps(
 export function CalendarHeader({calendar}: {calendar: Calendar}): ReactNode {
   const {viewPrefsStore} = useStores();
   const {openGrid} = useAssetNavigation();
-  const {width, isWide} = useWindowLayout();
+  const {isWide} = useWindowLayout();
   const fontScale = useFontScale();
   const hasLargeText = useHasLargeText();
   const controlWidth = CONTROL_PADDING_WIDTH + CONTROL_TEXT_WIDTH * fontScale;
-  const isMonthAbbreviated =
-    hasLargeText || width < MIN_FULL_MONTH_WINDOW_WIDTH * fontScale;
+  const isFullMonthTooWide = useIsWiderThanWindow(MIN_FULL_MONTH_WINDOW_WIDTH);
   const headerProps = getHeaderProps(
     calendar,
-    isMonthAbbreviated ? 'shortMonthYear' : 'monthYear',
+    hasLargeText || isFullMonthTooWide ? 'shortMonthYear' : 'monthYear',
     useLocale(),
   );
 

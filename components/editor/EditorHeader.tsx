@@ -5,9 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@/components/common/AppText';
 import {Button} from '@/components/common/Button';
 import {SPACING} from '@/constants/theme';
-import {useFontScale} from '@/hooks/useFontScale';
 import {useGoBack} from '@/hooks/useGoBack';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
+import {useIsWiderThanWindow} from '@/hooks/useIsWiderThanWindow';
 
 type EditorHeaderProps = {
   isCancelDisabled?: boolean;
@@ -15,7 +14,7 @@ type EditorHeaderProps = {
   children?: ReactNode;
 };
 
-/** Of both buttons and the title, at font scale 1. */
+/** Of both buttons and the title, at a font scale of 1. */
 const MIN_WIDTH_WITH_TITLE = 260;
 
 export function EditorHeader({
@@ -24,9 +23,7 @@ export function EditorHeader({
 }: EditorHeaderProps): ReactNode {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const {width} = useWindowLayout();
-  const fontScale = useFontScale();
-  const hasRoomForTitle = width >= MIN_WIDTH_WITH_TITLE * fontScale;
+  const hasRoomForTitle = !useIsWiderThanWindow(MIN_WIDTH_WITH_TITLE);
 
   return (
     <View

@@ -3,25 +3,23 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
 import {RADIUS, SPACING} from '@/constants/theme';
-import {useFontScale} from '@/hooks/useFontScale';
+import {useIsWiderThanWindow} from '@/hooks/useIsWiderThanWindow';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatNumber} from '@/utils/numberFormat';
 
 type CountTile = {label: string; count: number; isError?: boolean};
 
 /** A longer number does not fit a third of a narrow window at title size. */
 const MAX_TITLE_SIZE_COUNT = 999;
-/** The window width that three tiles in a row need at the default text size. */
+/** The window width that three tiles in a row need at a font scale of 1. */
 const MIN_ROW_WINDOW_WIDTH = 300;
 
 /** Tiles in a row, or stacked where large text needs the width. */
 export function CountTiles({tiles}: {tiles: readonly CountTile[]}): ReactNode {
   const {colors} = useTheme();
   const locale = useLocale();
-  const {width} = useWindowLayout();
-  const isStacked = width < MIN_ROW_WINDOW_WIDTH * useFontScale();
+  const isStacked = useIsWiderThanWindow(MIN_ROW_WINDOW_WIDTH);
   const hasLongCount = tiles.some(tile => tile.count > MAX_TITLE_SIZE_COUNT);
 
   return (

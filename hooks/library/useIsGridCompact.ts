@@ -1,10 +1,9 @@
-import {useFontScale} from '@/hooks/useFontScale';
-import {useWindowLayout} from '@/hooks/useWindowLayout';
+import {useIsWiderThanWindow} from '@/hooks/useIsWiderThanWindow';
 
-/** Fits the date index, "September 30, 2025" and "Deselect" at 100% text. */
+/** Fits the date index, "September 30, 2025" and "Deselect" at a font scale of 1. */
 const MIN_REGULAR_WIDTH = 290;
 
 /** Whether the text is too large for a full date and a second text in one row. */
 export function useIsGridCompact(): boolean {
-  return useWindowLayout().width < MIN_REGULAR_WIDTH * useFontScale();
+  return useIsWiderThanWindow(MIN_REGULAR_WIDTH);
 }
