@@ -16,9 +16,10 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {DoubleTapGuard, TouchBlocker} from '@/components/common/DoubleTapGuard';
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {IconButton} from '@/components/common/IconButton';
 import {SheetHeader} from '@/components/common/SheetHeader';
+import {TouchBlocker} from '@/components/common/TouchBlocker';
 import {DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {useScreenReaderFocus} from '@/hooks/useScreenReaderFocus';
 import {useSheetDrag} from '@/hooks/useSheetDrag';

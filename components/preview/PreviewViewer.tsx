@@ -9,7 +9,8 @@ import {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {DoubleTapGuard, TouchBlocker} from '@/components/common/DoubleTapGuard';
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
+import {TouchBlocker} from '@/components/common/TouchBlocker';
 import {AssetPager} from '@/components/pager/AssetPager';
 import {InfoFrame} from '@/components/preview/InfoFrame';
 import {PagerTransition} from '@/components/preview/PagerTransition';
