@@ -15,10 +15,10 @@ type LevelPagerProps = {calendar: Calendar; pageSize: Size};
 
 /** The Day, Month and Year pages, side by side. */
 export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
-  const {source, level, selectedDayKey, selectLevel, selectCell} = calendar;
+  const {level, selectLevel, selectCell} = calendar;
   const swipe = useLevelSwipe(level, pageSize.width, selectLevel);
   const [openedCellCount, setOpenedCellCount] = useState(0);
-  const gridProps = {source, selectedDayKey, pageSize};
+  const pageProps = {calendar, pageSize};
 
   function openCell(cell: CalendarCell, nextLevel: CalendarLevel): void {
     setOpenedCellCount(count => count + 1);
@@ -28,16 +28,16 @@ export function LevelPager({calendar, pageSize}: LevelPagerProps): ReactNode {
   return (
     <>
       {swipe.visibleLevels.includes('day') && (
-        <DayPage calendar={calendar} swipe={swipe} pageSize={pageSize} />
+        <DayPage {...pageProps} swipe={swipe} />
       )}
       {swipe.visibleLevels.includes('month') && (
         <LevelPage level="month" swipe={swipe}>
-          <MonthGrid {...gridProps} onOpen={cell => openCell(cell, 'day')} />
+          <MonthGrid {...pageProps} onOpen={cell => openCell(cell, 'day')} />
         </LevelPage>
       )}
       {swipe.visibleLevels.includes('year') && (
         <LevelPage level="year" swipe={swipe}>
-          <YearList {...gridProps} onOpen={cell => openCell(cell, 'month')} />
+          <YearList {...pageProps} onOpen={cell => openCell(cell, 'month')} />
         </LevelPage>
       )}
       {openedCellCount > 0 && <DoubleTapGuard key={openedCellCount} />}

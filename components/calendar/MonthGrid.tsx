@@ -7,18 +7,16 @@ import {SCREEN_MARGIN, SPACING} from '@/constants/theme';
 import {
   buildMonthCells,
   type CalendarCell,
-  type CalendarSource,
 } from '@/domain/calendar/calendarCells';
 import {CARD_GAP, getMonthGridLayout} from '@/domain/calendar/cardLayout';
-import type {DayKey} from '@/domain/dayKey';
 import type {Size} from '@/domain/geometry';
+import type {Calendar} from '@/hooks/calendar/useCalendarNavigation';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {formatDay} from '@/utils/dateFormat';
 
 export type CardGridProps = {
-  source: CalendarSource;
-  selectedDayKey: DayKey;
+  calendar: Calendar;
   pageSize: Size;
   onOpen: (cell: CalendarCell) => void;
 };
@@ -28,8 +26,7 @@ const MIN_ROW_HEIGHT = 84;
 
 /** The months of the year that contains `selectedDayKey`. */
 export function MonthGrid({
-  source,
-  selectedDayKey,
+  calendar: {source, selectedDayKey},
   pageSize,
   onOpen,
 }: CardGridProps): ReactNode {

@@ -18,8 +18,7 @@ const CARD_PADDING = 5;
 
 /** A card for each year that has assets, newest first. */
 export function YearList({
-  source,
-  selectedDayKey,
+  calendar: {source, selectedDayKey},
   pageSize,
   onOpen,
 }: CardGridProps): ReactNode {
