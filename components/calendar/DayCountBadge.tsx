@@ -7,7 +7,7 @@ import type {DayCellSize} from '@/domain/calendar/dayPageLayout';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
-import {formatCompactCount} from '@/utils/calendarLabels';
+import {formatNarrowCellCount} from '@/utils/calendarLabels';
 import {formatNumber} from '@/utils/numberFormat';
 
 /** At a font scale of 1. */
@@ -30,7 +30,7 @@ export function DayCountBadge({
   const minWidth = MIN_WIDTHS[cellSize] * useFontScale();
   const isNarrow = cellSize === 'narrow';
   const label = isNarrow
-    ? formatCompactCount(assetCount, locale)
+    ? formatNarrowCellCount(assetCount, locale)
     : formatNumber(assetCount, locale);
   const isLabelLong =
     cellSize === 'regular' && label.length > MAX_REGULAR_LABEL_LENGTH;

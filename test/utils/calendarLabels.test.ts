@@ -1,11 +1,11 @@
-import {formatCompactCount} from '@/utils/calendarLabels';
+import {formatNarrowCellCount} from '@/utils/calendarLabels';
 
-describe('formatCompactCount', () => {
+describe('formatNarrowCellCount', () => {
   it.each([
     [999, '999'],
     [1_000, '1K'],
     [5_999, '5K'],
   ])('formats %i as %s', (count, expectedLabel) => {
-    expect(formatCompactCount(count, 'en-US')).toBe(expectedLabel);
+    expect(formatNarrowCellCount(count, 'en-US')).toBe(expectedLabel);
   });
 });
