@@ -43,11 +43,7 @@ export function AlbumCard({
         aria-label={`${album.title}, ${countLabel}`}
         onPress={() => onOpen(album)}
       >
-        <AlbumCover
-          assetId={album.coverAssetId}
-          size={coverSize.width}
-          height={coverSize.height}
-        />
+        <AlbumCover assetId={album.coverAssetId} {...coverSize} />
         <AppText
           variant="bodyStrong"
           numberOfLines={2}

@@ -15,28 +15,28 @@ const MAX_THUMBNAIL_SIZE = 64;
 
 type AlbumCoverProps = {
   assetId: string | null;
-  size?: number;
-  /** Replaces `size` as the height of a cover that is not square. */
+  width?: number;
+  /** Defaults to `width`. */
   height?: number;
 };
 
 export function AlbumCover({
   assetId,
-  size = ROW_COVER_SIZE,
-  height = size,
+  width = ROW_COVER_SIZE,
+  height = width,
 }: AlbumCoverProps): ReactNode {
   const {colors} = useTheme();
   const asset = useAsset(assetId);
-  const isThumbnailSize = size <= MAX_THUMBNAIL_SIZE;
+  const isThumbnailSize = width <= MAX_THUMBNAIL_SIZE;
 
   return (
     <View
       style={[
         styles.cover,
         {
-          width: size,
+          width,
           height,
-          borderRadius: Math.min(RADIUS.card, size / 5),
+          borderRadius: Math.min(RADIUS.card, width / 5),
           backgroundColor: colors.emptyCellBackground,
         },
       ]}
@@ -48,7 +48,7 @@ export function AlbumCover({
       {!asset && (
         <Icon
           icon={Images}
-          size={Math.min(36, size / 2)}
+          size={Math.min(36, width / 2)}
           color="sheetHandle"
           strokeWidth={1.5}
         />

@@ -70,7 +70,7 @@ export function SourceSummary({
       style={styles.row}
     >
       {!hasLargeText && (
-        <AlbumCover size={56} assetId={assets[0]?.id ?? null} />
+        <AlbumCover width={56} assetId={assets[0]?.id ?? null} />
       )}
       <View style={[styles.texts, !hasLargeText && styles.textsBesideCover]}>
         <AppText variant="overline" color="textSecondary">
