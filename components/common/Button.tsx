@@ -89,7 +89,6 @@ export function Button({
         <AppText
           variant={size === 'large' ? 'subheading' : 'control'}
           color={colorNames.label}
-
           isCentered
           style={styles.label}
         >

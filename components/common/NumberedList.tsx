@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
   number: {
     alignItems: 'center',
     justifyContent: 'center',
-
     borderRadius: RADIUS.round,
   },
 });

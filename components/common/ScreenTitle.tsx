@@ -36,7 +36,6 @@ export function ScreenTitle({
       numberOfLines={hasLargeText ? 2 : 1}
       adjustsFontSizeToFit
       minimumFontScale={0.7}
-
       style={[styles.title, {fontSize}]}
     >
       {title}

@@ -48,12 +48,7 @@ export function StepperRow({
         isDisabled={isAtMinimum}
         onPress={() => stepValue(-1)}
       />
-      <AppText
-        variant="bodyStrong"
-
-        isCentered
-        style={styles.value}
-      >
+      <AppText variant="bodyStrong" isCentered style={styles.value}>
         {valueLabel}
       </AppText>
       <IconButton

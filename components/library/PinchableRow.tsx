@@ -39,11 +39,7 @@ export function PinchableRow({
   }));
 
   return (
-    <Animated.View
-      ref={ref}
-
-      style={[style, styles.row, pinchStyle]}
-    >
+    <Animated.View ref={ref} style={[style, styles.row, pinchStyle]}>
       {children}
     </Animated.View>
   );
