@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {renderCalendar} from '@/test/support/calendar';
 import {advanceTime, pressButton} from '@/test/support/renderApp';
@@ -99,6 +100,27 @@ describe('navigation', () => {
 
     expect(getHeading('July 2026')).toBeOnTheScreen();
   });
+});
+
+describe('month title', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  afterEach(() => act(() => Dimensions.set({window: defaultWindow})));
+
+  it.each([
+    [390, 1.2, 'June 2026'],
+    [390, 1.3, 'Jun 2026'],
+    [820, 1.5, 'Jun 2026'],
+  ])(
+    'at width=%d and fontScale=%d is %p',
+    async (width, fontScale, expectedTitle) => {
+      Dimensions.set({window: {...defaultWindow, width}});
+
+      await renderCalendar(['2026-06-28'], {fontScale});
+
+      expect(getHeading(expectedTitle)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('states', () => {

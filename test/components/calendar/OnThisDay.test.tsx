@@ -64,6 +64,15 @@ describe('On this day', () => {
     ).toBeOnTheScreen();
   });
 
+  it('blocks the second tap of a double tap on its handle', async () => {
+    await renderCalendar(['2025-06-28']);
+
+    await pressButton('Expand sheet');
+    await advanceTime(0);
+
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+  });
+
   it('hides the grid from screen readers while it is expanded', async () => {
     await renderCalendar(['2026-06-26', '2025-06-28']);
 

@@ -92,6 +92,20 @@ describe('filter chips', () => {
     expect(listThumbnailIds()).toEqual(['video']);
   });
 
+  it('ignores a late layout event of a row that the filter removed', async () => {
+    await renderLibrary();
+    const layoutHandlers = screen
+      .getByTestId('asset-grid')
+      .queryAll(element => 'onLayout' in element.props)
+      .map(element => element.props.onLayout);
+    await pressButton('Videos');
+
+    const event = {nativeEvent: {layout: {width: 390, height: 100}}};
+    await act(() => layoutHandlers.forEach(onLayout => onLayout(event)));
+
+    expect(listThumbnailIds()).toEqual(['video']);
+  });
+
   it('offers no Live filter on Android', async () => {
     await renderLibrary({platform: 'android'});
 

@@ -121,6 +121,14 @@ describe('Exhibition settings', () => {
     expect(screen.getByRole('button', {name})).toBeDisabled();
   });
 
+  it('blocks the second tap of a double tap that opens a form', async () => {
+    await renderSettings();
+
+    await pressButton(/^Opening hours/);
+
+    expect(screen.getByTestId('touch-blocker')).toBeOnTheScreen();
+  });
+
   it('steps the opening hours by half an hour', async () => {
     await renderSettings({settings: {isScheduleEnabled: true}});
     await pressButton(/^Opening hours/);

@@ -11,6 +11,14 @@ async function selectOption(name) {
   await fireEvent.press(await screen.findByRole('radio', {name}));
 }
 
+function getScrollViewAround(text) {
+  let element = screen.getByText(text);
+  while (element.type !== 'RCTScrollView') {
+    element = element.parent;
+  }
+  return element;
+}
+
 describe('Start', () => {
   it.each([
     'Visitors see only these 2 items',
@@ -34,6 +42,17 @@ describe('Start', () => {
     await pressButton(linkLabel);
 
     expect(screen.getByText(instruction)).toBeOnTheScreen();
+  });
+
+  it("gives the help sheet its own scroll view, without Start's offset", async () => {
+    await renderSettings();
+    await pressButton('Start Kiosk');
+    const startScrollView = getScrollViewAround(/hold a corner/);
+
+    await pressButton('Set up Guided Access');
+    await advanceTime(1_000);
+
+    expect(startScrollView).not.toBeOnTheScreen();
   });
 
   it('lets the owner change the source', async () => {
