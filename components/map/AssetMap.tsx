@@ -1,4 +1,4 @@
-import {type ReactNode, useRef, useState} from 'react';
+import {type ReactNode, use, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -14,12 +14,12 @@ import {MapSurface} from '@/components/map/MapSurface';
 import {YearFilter} from '@/components/map/YearFilter';
 import {LimitedAccessBanner} from '@/components/permission/LimitedAccessBanner';
 import {RADIUS, SPACING} from '@/constants/theme';
-import type {MapSource} from '@/domain/map/mapSource';
 import type {PinLayout} from '@/domain/map/pinLayout';
 import {filterByYear} from '@/domain/map/yearFilter';
 import {useHasSidePanel} from '@/hooks/map/useHasSidePanel';
 import {useMapCamera} from '@/hooks/map/useMapCamera';
 import {useMapLoad} from '@/hooks/map/useMapLoad';
+import {MapSourceContext} from '@/hooks/map/useMapSource';
 import {usePinLayout} from '@/hooks/map/usePinLayout';
 import {useHasLargeText} from '@/hooks/useHasLargeText';
 import {useLayoutSize} from '@/hooks/useLayoutSize';
@@ -38,12 +38,9 @@ function createMarkers(layout: PinLayout): MapMarker[] {
     }));
 }
 
-/** `librarySource` has at least one located asset. */
-export function AssetMap({
-  librarySource,
-}: {
-  librarySource: MapSource;
-}): ReactNode {
+/** The map of a source that has at least one located asset. */
+export function AssetMap(): ReactNode {
+  const librarySource = use(MapSourceContext);
   const insets = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const hasLargeText = useHasLargeText();
@@ -89,11 +86,7 @@ export function AssetMap({
         )}
         <MapOverlay isOpaque={!isReady} bottomInset={sheetOverlap}>
           <ScreenHeader title="Map">
-            <YearFilter
-              librarySource={librarySource}
-              selectedYear={year}
-              onSelect={selectYear}
-            />
+            <YearFilter selectedYear={year} onSelect={selectYear} />
           </ScreenHeader>
           {/* With large text the banner would cover most of the map. */}
           {!hasLargeText && <LimitedAccessBanner />}
@@ -107,7 +100,7 @@ export function AssetMap({
           )}
         </MapOverlay>
       </View>
-      <MapSummary source={source} layout={isAvailable ? layout : null}>
+      <MapSummary year={year} layout={isAvailable ? layout : null}>
         {hasLargeText && <LimitedAccessRow />}
       </MapSummary>
     </MapFrame>

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {type ReactNode, use} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/common/AppText';
@@ -14,8 +14,9 @@ import {
   getLocatedAssets,
   getMapScope,
 } from '@/domain/map/mapScope';
-import type {MapSource} from '@/domain/map/mapSource';
 import type {PinLayout} from '@/domain/map/pinLayout';
+import {filterByYear} from '@/domain/map/yearFilter';
+import {MapSourceContext} from '@/hooks/map/useMapSource';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useFontScale} from '@/hooks/useFontScale';
 import {useLocale} from '@/hooks/useLocale';
@@ -23,7 +24,8 @@ import {useWindowLayout} from '@/hooks/useWindowLayout';
 import {formatCount} from '@/utils/numberFormat';
 
 type MapSummaryProps = {
-  source: MapSource;
+  /** Null means all years. */
+  year: number | null;
   /** Null while the map is unavailable: the summary then covers every location. */
   layout: PinLayout | null;
   /** More rows, below the counts. */
@@ -31,10 +33,11 @@ type MapSummaryProps = {
 };
 
 export function MapSummary({
-  source,
+  year,
   layout,
   children,
 }: MapSummaryProps): ReactNode {
+  const source = filterByYear(use(MapSourceContext), year);
   const locale = useLocale();
   const {width, isWide} = useWindowLayout();
   const fontScale = useFontScale();

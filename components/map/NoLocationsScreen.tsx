@@ -1,6 +1,6 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactNode} from 'react';
+import {type ReactNode, use} from 'react';
 import {useStore} from 'zustand';
 
 import {EmptyState} from '@/components/common/EmptyState';
@@ -9,8 +9,8 @@ import {Screen} from '@/components/common/Screen';
 import {MapHeader} from '@/components/map/MapHeader';
 import {MapSkeleton} from '@/components/map/MapSkeleton';
 import {LimitedAccessEmptyState} from '@/components/permission/LimitedAccessEmptyState';
-import type {MapSource} from '@/domain/map/mapSource';
 import {useIndexFailure} from '@/hooks/map/useIndexFailure';
+import {MapSourceContext} from '@/hooks/map/useMapSource';
 import {useAssetNavigation} from '@/hooks/useAssetNavigation';
 import {useLocale} from '@/hooks/useLocale';
 import {usePhotoAccess} from '@/hooks/usePhotoAccess';
@@ -21,8 +21,8 @@ const EMPTY_MESSAGE =
   'Photos appear here when your camera is allowed to save where they were taken.';
 
 /** Explains why the map has no located asset to show, or none yet. */
-export function NoLocationsScreen({source}: {source: MapSource}): ReactNode {
-  const {assets, unlocatedCount} = source;
+export function NoLocationsScreen(): ReactNode {
+  const {assets, unlocatedCount} = use(MapSourceContext);
   const {libraryStore} = useStores();
   const locale = useLocale();
   const {openImport, openLibrary} = useAssetNavigation();

@@ -1,18 +1,17 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {type ReactNode, useState} from 'react';
+import {type ReactNode, use, useState} from 'react';
 
 import {Chip} from '@/components/common/Chip';
 import {ListGroup} from '@/components/common/ListGroup';
 import {OptionRow} from '@/components/common/OptionRow';
 import {Sheet} from '@/components/common/Sheet';
 import {FloatingControl} from '@/components/map/FloatingControl';
-import type {MapSource} from '@/domain/map/mapSource';
 import {listLocatedYears} from '@/domain/map/yearFilter';
+import {MapSourceContext} from '@/hooks/map/useMapSource';
 import {useLocale} from '@/hooks/useLocale';
 import {formatCount} from '@/utils/numberFormat';
 
 type YearFilterProps = {
-  librarySource: MapSource;
   /** Null means all years. */
   selectedYear: number | null;
   onSelect: (year: number | null) => void;
@@ -23,11 +22,8 @@ function formatYear(year: number | null): string {
 }
 
 /** A component of its own, so that years are counted only in an open sheet. */
-function YearOptions({
-  librarySource,
-  selectedYear,
-  onSelect,
-}: YearFilterProps): ReactNode {
+function YearOptions({selectedYear, onSelect}: YearFilterProps): ReactNode {
+  const librarySource = use(MapSourceContext);
   const locale = useLocale();
   const options = [
     {year: null, locatedCount: librarySource.locatedCount},

@@ -1,5 +1,5 @@
 import {useIsFocused} from 'expo-router';
-import {useState} from 'react';
+import {createContext, useState} from 'react';
 import {useStore} from 'zustand';
 
 import type {Asset} from '@/domain/asset';
@@ -7,6 +7,9 @@ import {createMapSource, type MapSource} from '@/domain/map/mapSource';
 import {useStores} from '@/hooks/useStores';
 
 const NO_ASSETS: readonly Asset[] = [];
+
+/** The result of `useMapSource`. React would diff its arrays if it were a prop. */
+export const MapSourceContext = createContext(createMapSource(NO_ASSETS, null));
 
 /**
  * The whole library, and no asset until it is listed. A hidden map keeps its
