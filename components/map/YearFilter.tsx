@@ -17,22 +17,24 @@ type YearFilterProps = {
   onSelect: (year: number | null) => void;
 };
 
+type YearOption = {year: number | null; locatedCount: number};
+type YearOptionsProps = YearFilterProps & {listOptions: () => YearOption[]};
+
 function formatYear(year: number | null): string {
   return year === null ? 'All years' : String(year);
 }
 
 /** A component of its own, so that years are counted only in an open sheet. */
-function YearOptions({selectedYear, onSelect}: YearFilterProps): ReactNode {
-  const librarySource = use(MapSourceContext);
+function YearOptions({
+  listOptions,
+  selectedYear,
+  onSelect,
+}: YearOptionsProps): ReactNode {
   const locale = useLocale();
-  const options = [
-    {year: null, locatedCount: librarySource.locatedCount},
-    ...listLocatedYears(librarySource),
-  ];
 
   return (
     <ListGroup>
-      {options.map(({year, locatedCount}) => (
+      {listOptions().map(({year, locatedCount}) => (
         <OptionRow
           key={formatYear(year)}
           label={formatYear(year)}
@@ -45,9 +47,20 @@ function YearOptions({selectedYear, onSelect}: YearFilterProps): ReactNode {
   );
 }
 
-export function YearFilter(props: YearFilterProps): ReactNode {
-  const {selectedYear, onSelect} = props;
+export function YearFilter({
+  selectedYear,
+  onSelect,
+}: YearFilterProps): ReactNode {
+  // The sheet's content renders in a portal, outside this context.
+  const librarySource = use(MapSourceContext);
   const [isOpen, setIsOpen] = useState(false);
+
+  function listOptions(): YearOption[] {
+    return [
+      {year: null, locatedCount: librarySource.locatedCount},
+      ...listLocatedYears(librarySource),
+    ];
+  }
 
   function selectYear(year: number | null): void {
     setIsOpen(false);
@@ -65,7 +78,11 @@ export function YearFilter(props: YearFilterProps): ReactNode {
         />
       </FloatingControl>
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Year">
-        <YearOptions {...props} onSelect={selectYear} />
+        <YearOptions
+          listOptions={listOptions}
+          selectedYear={selectedYear}
+          onSelect={selectYear}
+        />
       </Sheet>
     </>
   );
