@@ -22,22 +22,37 @@ type LocationCache = LocationIndex & {
 
 type CacheEntry = AssetLocation & {modificationTimeMs: number};
 type Shard = {key: string; entries: Map<string, CacheEntry>; isDirty: boolean};
+type StoredRow = [
+  assetId: string,
+  modificationTimeMs: number,
+  latitude: number | null,
+  longitude: number | null,
+];
 
 const CACHE_VERSION = 1;
 const SHARD_COUNT = 64;
 /** Indexing goes by date, so sharding by date lets a save rewrite few shards. */
 const SHARD_INTERVAL_MS = 30 * MS_PER_DAY;
 
+function isNumberOrNull(value: unknown): boolean {
+  return value === null || typeof value === 'number';
+}
+
+function isStoredRow(row: unknown): row is StoredRow {
+  return (
+    Array.isArray(row) &&
+    typeof row[0] === 'string' &&
+    typeof row[1] === 'number' &&
+    isNumberOrNull(row[2]) &&
+    isNumberOrNull(row[3])
+  );
+}
+
 const storedShardSchema = z.object({
   version: z.literal(CACHE_VERSION),
-  /** Asset id, modification time, latitude, longitude. */
-  rows: z.array(
-    z.tuple([
-      z.string(),
-      z.number(),
-      z.number().nullable(),
-      z.number().nullable(),
-    ]),
+  // On Hermes, a zod tuple per asset would double the duration of a restore.
+  rows: z.custom<StoredRow[]>(
+    rows => Array.isArray(rows) && rows.every(isStoredRow),
   ),
 });
 

@@ -41,7 +41,9 @@ describe('location cache', () => {
   it.each([
     ['is truncated', SHARD_TEXT.slice(0, -5)],
     ['has another version', SHARD_TEXT.replace('"version":1', '"version":2')],
-    ['has an invalid row', SHARD_TEXT.replace('48.137', '"north"')],
+    ['has an invalid latitude', SHARD_TEXT.replace('48.137', '"north"')],
+    ['has an invalid longitude', SHARD_TEXT.replace('11.575', '"east"')],
+    ['has an incomplete row', SHARD_TEXT.replace(',11.575', '')],
   ])('ignores a shard that %s', async (_description, shardText) => {
     const {cache} = await restoreCache(shardText);
 
