@@ -42,6 +42,10 @@ const COMMON_PATTERNS = [
     message:
       'Import lucide-react-native/icons/<name>: the barrel adds 2,200 modules.',
   },
+  {
+    regex: '^es-toolkit$',
+    message: 'Import es-toolkit/<category>: the barrel bundles every category.',
+  },
 ];
 const DEVICE_PATTERN = {
   group: [...DEVICE_MODULES, '@/services/device/*'],

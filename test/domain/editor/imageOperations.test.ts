@@ -1,4 +1,5 @@
-import {chunk, range, unzip} from 'es-toolkit';
+import {chunk, unzip} from 'es-toolkit/array';
+import {range} from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import {getCanvasLayout, getSourcePoint} from '@/domain/editor/canvasLayout';
