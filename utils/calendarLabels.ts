@@ -13,9 +13,9 @@ export function formatCellCount(
     : formatCount(assetCount, 'item', locale);
 }
 
-/** "999", "5K": a narrow day cell has no room for a fraction digit. */
+/** "999", "5k": a narrow day cell has no room for a fraction digit. */
 export function formatNarrowCellCount(count: number, locale: string): string {
   return count < 1_000
     ? formatNumber(count, locale)
-    : `${formatNumber(Math.floor(count / 1_000), locale)}K`;
+    : `${formatNumber(Math.floor(count / 1_000), locale)}k`;
 }
