@@ -3,6 +3,7 @@ import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {AssetImage} from '@/components/common/AssetImage';
 import {CoverImage} from '@/components/common/CoverImage';
+import {getCoverPosition} from '@/components/common/coverPosition';
 import {Skeleton} from '@/components/common/Skeleton';
 import {PeekArea} from '@/components/peek/PeekArea';
 import {PeekPressable} from '@/components/peek/PeekPressable';
@@ -10,9 +11,6 @@ import {type CalendarCell, hasCover} from '@/domain/calendar/calendarCells';
 import {useLocale} from '@/hooks/useLocale';
 import {useTheme} from '@/hooks/useTheme';
 import {formatCellCount} from '@/utils/calendarLabels';
-
-/** A centered crop to a wide cell would omit the face in a portrait photo. */
-const PORTRAIT_POSITION = {left: '50%', top: '15%'} as const;
 
 type PeriodCellProps = {
   cell: CalendarCell;
@@ -59,10 +57,9 @@ export function PeriodCell({
   }
 
   const [coverAsset] = cell.newestAssets;
-  const isPortrait = coverAsset.height > coverAsset.width;
   const coverProps = {
     asset: coverAsset,
-    contentPosition: isPortrait ? PORTRAIT_POSITION : undefined,
+    contentPosition: getCoverPosition(coverAsset),
   };
 
   return (

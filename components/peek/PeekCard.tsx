@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@/components/common/AppText';
 import {AssetImage} from '@/components/common/AssetImage';
 import {CoverImage} from '@/components/common/CoverImage';
+import {getCoverPosition} from '@/components/common/coverPosition';
 import {Icon} from '@/components/common/Icon';
 import {PeekProgress} from '@/components/peek/PeekProgress';
 import {GRID_GAP, RADIUS, SHADOW, SPACING} from '@/constants/theme';
@@ -55,7 +56,10 @@ export function PeekCard({target}: {target: PeekTarget}): ReactNode {
       <View
         style={[placeholderStyle, styles.cover, {height: layout.coverHeight}]}
       >
-        <CoverImage asset={coverAsset} />
+        <CoverImage
+          asset={coverAsset}
+          contentPosition={getCoverPosition(coverAsset)}
+        />
       </View>
       {otherAssets.length > 0 && (
         <View style={[styles.thumbnails, {height: layout.thumbnailHeight}]}>
