@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit/math';
 
-import {runWithPausedClock} from '@/e2e/support/clock';
+import {doubleTapPoint, runWithPausedClock} from '@/e2e/support/clock';
 import {createLibraryAsset, expect, test} from '@/e2e/support/fixtures';
 import {getCenter} from '@/e2e/support/touchscreen';
 
@@ -140,6 +140,23 @@ test('dragging On this day up reveals its assets', async ({
   await expect(
     page.getByRole('button', {name: /^Photo, June 28, 2024/}),
   ).toBeInViewport({ratio: 1});
+});
+
+test('a double tap on the handle of On this day only collapses it', async ({
+  page,
+  openApp,
+}) => {
+  await openApp('/');
+  await page.getByRole('button', {name: 'Expand sheet'}).tap();
+  const handle = page.getByRole('button', {name: 'Collapse sheet'});
+  await handle.tap({trial: true});
+  const point = await getCenter(handle);
+
+  await doubleTapPoint(page, point, () =>
+    page.getByRole('button', {name: 'Expand sheet'}).waitFor(),
+  );
+
+  await expect(page.getByText('All items')).toBeHidden();
 });
 
 test('scrolling the On this day cards keeps the Day level', async ({

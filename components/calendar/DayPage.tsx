@@ -8,6 +8,7 @@ import {
   OnThisDaySheet,
   SHEET_TOP_MARGIN,
 } from '@/components/calendar/OnThisDaySheet';
+import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {
   getDayCellSize,
   getDayPageLayout,
@@ -41,7 +42,12 @@ export function DayPage({calendar, swipe, pageSize}: DayPageProps): ReactNode {
         hasPanel ? (
           <OnThisDayPanel content={onThisDay} width={panelWidth} />
         ) : (
-          <OnThisDaySheet content={onThisDay} layout={layout} sheet={sheet} />
+          <>
+            <OnThisDaySheet content={onThisDay} layout={layout} sheet={sheet} />
+            {sheet.state !== 'collapsed' && (
+              <DoubleTapGuard key={sheet.state} />
+            )}
+          </>
         )
       }
     >

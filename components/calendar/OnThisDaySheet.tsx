@@ -9,7 +9,6 @@ import {OnThisDayDetails} from '@/components/calendar/OnThisDayDetails';
 import {OnThisDayEmptyState} from '@/components/calendar/OnThisDayEmptyState';
 import {OnThisDayHeader} from '@/components/calendar/OnThisDayHeader';
 import {AppPressable} from '@/components/common/AppPressable';
-import {DoubleTapGuard} from '@/components/common/DoubleTapGuard';
 import {SheetHandle} from '@/components/common/SheetHandle';
 import {MIN_TOUCH_TARGET, RADIUS, SPACING} from '@/constants/theme';
 import {getSheetCardWidth} from '@/domain/calendar/cardLayout';
@@ -84,14 +83,11 @@ export function OnThisDaySheet({
         </View>
       </GestureDetector>
       {sheet.state !== 'collapsed' && (
-        <>
-          <OnThisDayDetails
-            content={content}
-            width={gridSize.width}
-            hasSummary={isSheetTitleOnly}
-          />
-          <DoubleTapGuard />
-        </>
+        <OnThisDayDetails
+          content={content}
+          width={gridSize.width}
+          hasSummary={isSheetTitleOnly}
+        />
       )}
     </Animated.View>
   );
