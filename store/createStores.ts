@@ -10,6 +10,10 @@ import {
   type FeedbackDraftStore,
 } from '@/store/feedbackDraftStore';
 import {
+  createGridPositionStore,
+  type GridPositionStore,
+} from '@/store/gridPositionStore';
+import {
   createImportJobStore,
   type ImportJobStore,
 } from '@/store/import/importJobStore';
@@ -76,6 +80,7 @@ export type Stores = {
   cloudStateStore: CloudStateStore;
   deviceStore: DeviceStore;
   feedbackDraftStore: FeedbackDraftStore;
+  gridPositionStore: GridPositionStore;
   importJobStore: ImportJobStore;
   importListingStore: ImportListingStore;
   importSettingsStore: ImportSettingsStore;
@@ -114,6 +119,7 @@ export function createStores(services: Services): Stores {
     cloudStateStore: createCloudStateStore(services),
     deviceStore: createDeviceStore(services),
     feedbackDraftStore: createFeedbackDraftStore(services, toastStore),
+    gridPositionStore: createGridPositionStore(),
     importJobStore: createImportJobStore(services, sharedStores),
     importListingStore: createImportListingStore(services),
     importSettingsStore: createImportSettingsStore(services, toastStore),

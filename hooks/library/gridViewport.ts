@@ -2,6 +2,7 @@ import type {FlashListRef} from '@shopify/flash-list';
 
 import type {Asset} from '@/domain/asset';
 import {clampNumber, type Point, type Rect} from '@/domain/geometry';
+import type {GridAnchor} from '@/domain/grid/gridAnchor';
 import {
   findAssetIndexInRow,
   findNearestCell,
@@ -17,14 +18,6 @@ export type GridViewport = {
   layout: GridLayout;
   /** The scrollable space below the last row. */
   bottomPadding: number;
-};
-
-/** A scroll position that stays meaningful when the layout changes. */
-export type GridAnchor = {
-  asset: Asset;
-  /** The part of the asset's cell that is above `viewportY`, from 0 to 1. */
-  cellFraction: number;
-  viewportY: number;
 };
 
 function getRowTop(list: GridList, rowIndex: number): number {

@@ -2,17 +2,18 @@ import {useEffectEvent, useLayoutEffect, useRef, useState} from 'react';
 
 import type {DayKey} from '@/domain/dayKey';
 import type {Point} from '@/domain/geometry';
+import type {GridAnchor} from '@/domain/grid/gridAnchor';
 import type {GridLayout} from '@/domain/grid/gridLayout';
 import type {GridRow} from '@/domain/grid/gridRows';
 import {
   getAnchorAt,
   getFirstRowAnchor,
   getSectionAnchor,
-  type GridAnchor,
   hasMeasuredHeader,
   isAtAnchor,
   scrollToAnchor,
 } from '@/hooks/library/gridViewport';
+import {useAnchorRetention} from '@/hooks/library/useAnchorRetention';
 import type {ViewportGetter} from '@/hooks/library/useGridViewport';
 import {useRowDeferral} from '@/hooks/library/useRowDeferral';
 
@@ -116,6 +117,8 @@ export function useGridAnchor(
     // eslint-disable-next-line react-hooks/set-state-in-effect -- The state depends on what FlashList has just measured.
     handleLayoutChange();
   }, [layout, dayKey]);
+
+  useAnchorRetention(anchorRef, dayKey);
 
   useLayoutEffect(() => {
     if (!isMeasuringHeader) {

@@ -1,7 +1,7 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 
+import type {GridAnchor} from '@/domain/grid/gridAnchor';
 import type {GridLayout} from '@/domain/grid/gridLayout';
-import type {GridAnchor} from '@/hooks/library/gridViewport';
 
 /**
  * FlashList commits up to five intermediate positions on its way to an anchor,
