@@ -118,9 +118,7 @@ export function createBrowserVideoView(
   assetReader: AssetReader,
 ): VideoView {
   return function BrowserVideoView(props) {
-    if (device.state.getState().failingCalls.includes('renderVideo')) {
-      throw new Error('Injected failure in methodName=renderVideo');
-    }
+    device.throwIfFailing('renderVideo');
     return (
       <HtmlVideoView {...props} device={device} assetReader={assetReader} />
     );

@@ -61,6 +61,8 @@ export type FakeDevice = FakeHost & {
   backListeners: (() => void)[];
   /** Each asynchronous fake method starts with this: it delays, stalls or fails. */
   beginCall: (methodName: string) => Promise<void>;
+  /** Throws if `methodName` is in `failingCalls`. For synchronous code. */
+  throwIfFailing: (methodName: string) => void;
   /** Whether the permission lets the app read the asset. */
   isAccessible: (assetId: string) => boolean;
 };
@@ -117,6 +119,12 @@ export function createFakeDevice(
     });
   }
 
+  function throwIfFailing(methodName: string): void {
+    if (state.getState().failingCalls.includes(methodName)) {
+      throw new Error(`Injected failure in methodName=${methodName}`);
+    }
+  }
+
   return {
     ...host,
     info: {platform, isTablet, locale, firstWeekday, appVersion},
@@ -133,10 +141,9 @@ export function createFakeDevice(
       while (state.getState().stalledCalls.includes(methodName)) {
         await waitForStateChange();
       }
-      if (state.getState().failingCalls.includes(methodName)) {
-        throw new Error(`Injected failure in methodName=${methodName}`);
-      }
+      throwIfFailing(methodName);
     },
+    throwIfFailing,
     isAccessible: assetId => {
       const status = state.getState().permissionStatus;
       const isPermitted =
